@@ -1,0 +1,7 @@
+// Metro configuration: the workspace hoists packages to the root node_modules.
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.resolve(__dirname, '../../node_modules')],
+});
