@@ -1,0 +1,1 @@
+"""Development tooling. The release works without this package."""
