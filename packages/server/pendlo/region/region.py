@@ -1,0 +1,78 @@
+"""A dataset loaded for serving."""
+
+import re
+from datetime import date
+from functools import cached_property
+from typing import TYPE_CHECKING
+
+import shapely
+
+from pendlo.common.errors import InvalidInputError
+from pendlo.region.models import Dataset
+from pendlo.region.station_ids import IFOPT_STATION_PATTERN
+from pendlo.routing.geometry import Point
+from pendlo.routing.storage import load_arrays
+from pendlo.routing.timetable import Timetable
+
+if TYPE_CHECKING:
+    from pendlo.routing.streets import StreetRouter
+    from pendlo.routing.transit.index import TransitIndex
+
+# Entries of a dataset's directory.
+BOUNDARY_FILE_NAME = "boundary.wkb"
+TIMETABLE_DIRECTORY_NAME = "timetable"
+TRANSIT_INDEX_DIRECTORY_NAME = "transit_index"
+STREETS_DIRECTORY_NAME = "streets"
+
+
+class Region:
+    def __init__(self, dataset: Dataset) -> None:
+        self.dataset = dataset
+        self.version = dataset.version
+        self.center = Point(dataset.center_lat, dataset.center_lon)
+        self.feeds = list(dataset.feeds.all())
+        self.timetable = load_arrays(Timetable, dataset.directory / TIMETABLE_DIRECTORY_NAME)
+        self.boundary = shapely.from_wkb((dataset.directory / BOUNDARY_FILE_NAME).read_bytes())
+
+    @cached_property
+    def transit_index(self) -> "TransitIndex":
+        from pendlo.routing.transit.index import TransitIndex
+
+        return load_arrays(TransitIndex, self.dataset.directory / TRANSIT_INDEX_DIRECTORY_NAME)
+
+    @cached_property
+    def streets(self) -> "StreetRouter":
+        from pendlo.routing.streets import StreetRouter
+
+        return StreetRouter(self.dataset.directory / STREETS_DIRECTORY_NAME)
+
+    def contains(self, point: Point) -> bool:
+        # The boundary stays unprepared: a prepared GEOS geometry is not thread-safe.
+        return bool(shapely.intersects(self.boundary, shapely.Point(point.lon, point.lat)))
+
+    def require_inside(self, point: Point, field: str) -> None:
+        if not self.contains(point):
+            raise InvalidInputError("outside_service_area", "Outside service area", field=field)
+
+    def get_station_index(self, stop_id: str) -> int | None:
+        """Returns the station that a station, parent station or platform id belongs to."""
+        if stop_id in self._station_indexes:
+            return self._station_indexes[stop_id]
+        match = re.match(IFOPT_STATION_PATTERN, stop_id)
+        return self._station_indexes.get(match[1]) if match else None
+
+    def list_uncovered_operators(self, service_date: date) -> list[str]:
+        """Returns the operators that have no feed valid on `service_date`, sorted by name."""
+        operator_names = {name for feed in self.feeds for name in feed.operator_names}
+        for feed in self.feeds:
+            if feed.start_date <= service_date <= feed.end_date:
+                operator_names.difference_update(feed.operator_names)
+        return sorted(operator_names)
+
+    @cached_property
+    def _station_indexes(self) -> dict[str, int]:
+        platforms, stations = self.timetable.platforms, self.timetable.stations
+        indexes = dict(
+            zip(platforms.gtfs_id.tolist(), platforms.station_index.tolist(), strict=True)
+        )
+        return indexes | {id_: index for index, id_ in enumerate(stations.id.tolist())}
