@@ -1,0 +1,91 @@
+// A pill that toggles a filter, selects an option or opens a picker.
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { View } from 'react-native';
+import {
+  createStyles,
+  floatingShadow,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  icon?: IconComponent;
+  /** When defined, the chip is a checkbox, or a radio button with `role="radio"`. */
+  selected?: boolean;
+  /** Shows a chevron, for a chip that opens a picker. */
+  dropdown?: boolean;
+  floating?: boolean;
+}
+
+export function Chip({
+  label,
+  icon,
+  selected,
+  dropdown,
+  floating,
+  style,
+  ...touchableProps
+}: ChipProps) {
+  const styles = useStyles();
+  const color = selected ? 'primary' : 'text';
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={label}
+      style={[styles.touchArea, style]}
+      {...touchableProps}
+    >
+      <View
+        style={[
+          styles.pill,
+          selected && styles.selected,
+          floating && floatingShadow,
+        ]}
+      >
+        {icon && <Icon icon={icon} size={16} color={color} />}
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {dropdown && (
+          <Icon icon={ChevronDown} size={14} color="secondaryText" />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  touchArea: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
+  pill: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primarySurface,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,68 @@
+// What a screen shows in place of content: an icon, one sentence and the next action.
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isNetworkError } from '../../helpers/apiError';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { spacing } from '../../theme';
+import { Button } from './Button';
+import type { IconComponent } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconComponent;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  return (
+    <Column gap="lg" style={styles.container}>
+      <IconCircle icon={icon} size={56} />
+      <Column gap="xs">
+        <Text variant="headline" centered>
+          {title}
+        </Text>
+        {!!message && (
+          <Text color="secondaryText" centered>
+            {message}
+          </Text>
+        )}
+      </Column>
+      {action && <Button {...action} variant="secondary" />}
+    </Column>
+  );
+}
+
+/** Shows the cause of a failed request and a Retry button. */
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = isNetworkError(error);
+  return (
+    <EmptyState
+      icon={isOffline ? CloudOff : CircleAlert}
+      title={t(isOffline ? 'common.noConnection' : 'common.loadFailed')}
+      message={getErrorMessage(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.lg,
+  },
+});

@@ -1,0 +1,172 @@
+// A full-screen map with floating controls on top and a draggable sheet below.
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import {
+  useCallback,
+  useContext,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, floatingShadow, radii, spacing } from '../../theme';
+import { ThemedMap, type ThemedMapProps } from './ThemedMap';
+import { Touchable } from './Touchable';
+
+interface MapSheetLayoutProps {
+  map: Omit<ThemedMapProps, 'edgePadding'>;
+  /** Floats over the map under the status bar. The expanded sheet stops below it. */
+  overlay: ReactNode;
+  /** The share of the height that the sheet covers in its middle position. */
+  middleHeightRatio?: number;
+  /** Stays at the top of the sheet while its content scrolls. */
+  header?: ReactNode;
+  children: ReactNode;
+}
+
+const COLLAPSED_HEIGHT_RATIO = 0.2;
+const MIDDLE_INDEX = 1;
+const EXPANDED_INDEX = 2;
+
+export function MapSheetLayout({
+  map,
+  overlay,
+  middleHeightRatio = 0.5,
+  header,
+  children,
+}: MapSheetLayoutProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const sheetRef = useRef<BottomSheet>(null);
+  const [height, setHeight] = useState(
+    useWindowDimensions().height - (tabBarHeight ?? 0)
+  );
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const [sheetIndex, setSheetIndex] = useState(MIDDLE_INDEX);
+
+  const overlayTop = insets.top + spacing.sm;
+  const overlayBottom = overlayTop + overlayHeight + spacing.sm;
+  const collapsedHeight = Math.round(height * COLLAPSED_HEIGHT_RATIO);
+  const expandedHeight = height - overlayBottom;
+  const middleHeight = Math.round(
+    Math.min(height * middleHeightRatio, expandedHeight - spacing.xxl)
+  );
+  const snapPoints = useMemo(
+    () => [collapsedHeight, middleHeight, expandedHeight],
+    [collapsedHeight, middleHeight, expandedHeight]
+  );
+  // The expanded sheet hides the map, so the camera stays where the middle position put it.
+  const coveredHeight = sheetIndex === 0 ? collapsedHeight : middleHeight;
+  const edgePadding = useMemo(
+    () => ({ top: overlayBottom, bottom: coveredHeight }),
+    [overlayBottom, coveredHeight]
+  );
+
+  const isExpanded = sheetIndex === EXPANDED_INDEX;
+  const renderHandle = useCallback(
+    () => (
+      <Touchable
+        aria-label={t(
+          isExpanded ? 'common.collapseSheet' : 'common.expandSheet'
+        )}
+        hitSlop={spacing.md}
+        onPress={() =>
+          sheetRef.current?.snapToIndex(
+            isExpanded ? MIDDLE_INDEX : EXPANDED_INDEX
+          )
+        }
+        style={styles.handle}
+      >
+        <View style={styles.handleIndicator} />
+      </Touchable>
+    ),
+    [isExpanded, styles, t]
+  );
+
+  const paddingBottom =
+    spacing.xl + (tabBarHeight === undefined ? insets.bottom : 0);
+  return (
+    <View
+      style={styles.screen}
+      // A hidden tab reports a height of 0.
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)
+      }
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <ThemedMap {...map} edgePadding={edgePadding} />
+      </View>
+      <View
+        style={[styles.overlay, { top: overlayTop }]}
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.height > 0 &&
+          setOverlayHeight(nativeEvent.layout.height)
+        }
+      >
+        {overlay}
+      </View>
+      <BottomSheet
+        ref={sheetRef}
+        index={MIDDLE_INDEX}
+        snapPoints={snapPoints}
+        onChange={setSheetIndex}
+        // An accessible sheet would hide its children from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        // Leaves horizontal drags to the chip rows inside the sheet.
+        activeOffsetY={[-spacing.sm, spacing.sm]}
+        backgroundStyle={styles.sheet}
+        handleComponent={renderHandle}
+      >
+        {!!header && <View style={styles.header}>{header}</View>}
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom }]}>{children}</View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.secondaryBackground,
+  },
+  overlay: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    borderRadius: radii.xl,
+    backgroundColor: colors.background,
+    ...floatingShadow,
+  },
+  handle: {
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  handleIndicator: {
+    width: 40,
+    height: 5,
+    borderRadius: radii.full,
+    backgroundColor: colors.strongBorder,
+  },
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+}));

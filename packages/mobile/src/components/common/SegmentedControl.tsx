@@ -1,0 +1,73 @@
+// A choice of one among a few options, side by side.
+import { View } from 'react-native';
+import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+const SEGMENT_INSET = 3;
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchArea}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="label"
+                color={isSelected ? 'text' : 'secondaryText'}
+                centered
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radii.md,
+    backgroundColor: colors.secondaryBackground,
+  },
+  touchArea: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: SEGMENT_INSET,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.md - SEGMENT_INSET,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  selected: {
+    backgroundColor: colors.selectedSegment,
+    borderColor: colors.border,
+  },
+}));

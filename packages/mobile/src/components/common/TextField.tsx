@@ -1,0 +1,106 @@
+// A text input with its label, error or hint, and an optional character counter.
+import { useState, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import {
+  createStyles,
+  radii,
+  spacing,
+  typography,
+  useTheme,
+} from '../../theme';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Shows `length/counterLimit`. Unlike `maxLength`, it never truncates pasted text. */
+  counterLimit?: number;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  counterLimit,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  // Code points, as the server counts them.
+  const characterCount = [...(inputProps.value ?? '')].length;
+  const message = error ?? hint;
+  return (
+    <Column gap="xs">
+      <Text variant="label">{label}</Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.secondaryText}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+          style,
+        ]}
+        {...inputProps}
+      />
+      {(!!message || counterLimit !== undefined) && (
+        <Row style={styles.footer}>
+          <Text
+            variant="secondary"
+            color={error ? 'error' : 'secondaryText'}
+            role={error ? 'alert' : undefined}
+            style={styles.message}
+          >
+            {message}
+          </Text>
+          {counterLimit !== undefined && (
+            <Text
+              variant="secondary"
+              color={characterCount > counterLimit ? 'error' : 'secondaryText'}
+              tabular
+            >
+              {characterCount}/{counterLimit}
+            </Text>
+          )}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  input: {
+    minHeight: 50,
+    marginTop: 2,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+    backgroundColor: colors.card,
+    color: colors.text,
+    fontSize: typography.body.fontSize,
+  },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
+  footer: { alignItems: 'flex-start' },
+  message: { flex: 1 },
+}));

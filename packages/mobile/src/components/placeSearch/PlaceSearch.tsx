@@ -1,0 +1,142 @@
+// A search field with suggestions: current location, saved and recent places, then search results.
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Waypoint } from '../../helpers/waypoint';
+import { MIN_QUERY_LENGTH, usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { useRecentPlaces } from '../../hooks/useRecentPlaces';
+import { useSavedPlaces } from '../../hooks/useSavedPlaces';
+import { spacing } from '../../theme';
+import {
+  Column,
+  EmptyState,
+  ErrorState,
+  SearchField,
+  Section,
+  SkeletonRows,
+} from '../common';
+import { CurrentLocationRow } from './CurrentLocationRow';
+import { WaypointList } from './WaypointList';
+
+export interface PlaceSearchProps {
+  onSelect: (waypoint: Waypoint) => void;
+  showsCurrentLocation?: boolean;
+  /** False also keeps the selection out of the recent places, for choosing a place to save. */
+  showsSavedPlaces?: boolean;
+}
+
+function Suggestions({
+  onSelect,
+  showsCurrentLocation = true,
+  showsSavedPlaces,
+}: PlaceSearchProps) {
+  const { t } = useTranslation();
+  const { all: allSavedPlaces } = useSavedPlaces();
+  const { recentPlaces } = useRecentPlaces();
+  const savedPlaces = showsSavedPlaces ? allSavedPlaces : [];
+  return (
+    <>
+      {showsCurrentLocation && <CurrentLocationRow onSelect={onSelect} />}
+      {savedPlaces.length > 0 && (
+        <Section title={t('placeSearch.savedPlaces')}>
+          <WaypointList waypoints={savedPlaces} onSelect={onSelect} />
+        </Section>
+      )}
+      {recentPlaces.length > 0 && (
+        <Section title={t('placeSearch.recent')}>
+          <WaypointList waypoints={recentPlaces} onSelect={onSelect} />
+        </Section>
+      )}
+      {savedPlaces.length + recentPlaces.length === 0 && (
+        <EmptyState
+          icon={Search}
+          title={t('placeSearch.hintTitle')}
+          message={t('placeSearch.hintMessage')}
+        />
+      )}
+    </>
+  );
+}
+
+function SearchResults({
+  query,
+  onSelect,
+}: { query: string } & Pick<PlaceSearchProps, 'onSelect'>) {
+  const { t } = useTranslation();
+  const { results, isSearching, error, retry } = usePlaceSearch(query);
+  if (error && !isSearching) {
+    return <ErrorState error={error} onRetry={retry} />;
+  }
+  if (results.length > 0) {
+    return <WaypointList waypoints={results} onSelect={onSelect} />;
+  }
+  return isSearching ? (
+    <SkeletonRows />
+  ) : (
+    <EmptyState
+      icon={SearchX}
+      title={t('placeSearch.noResults', { query })}
+      message={t('placeSearch.noResultsHint')}
+    />
+  );
+}
+
+/** Fills its parent and scrolls by itself. */
+export function PlaceSearch({
+  onSelect,
+  showsCurrentLocation,
+  showsSavedPlaces = true,
+}: PlaceSearchProps) {
+  const { t } = useTranslation();
+  const { addRecentPlace } = useRecentPlaces();
+  const [text, setText] = useState('');
+  const query = text.trim();
+
+  const selectWaypoint = (waypoint: Waypoint): void => {
+    if (
+      showsSavedPlaces &&
+      (waypoint.kind === 'address' || waypoint.kind === 'station')
+    ) {
+      addRecentPlace(waypoint);
+    }
+    onSelect(waypoint);
+  };
+
+  return (
+    <Column fill gap="none">
+      <Column style={styles.field}>
+        <SearchField
+          autoFocus
+          placeholder={t('placeSearch.placeholder')}
+          value={text}
+          onChangeText={setText}
+        />
+      </Column>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      >
+        {query.length >= MIN_QUERY_LENGTH ? (
+          <SearchResults query={query} onSelect={selectWaypoint} />
+        ) : (
+          <Suggestions
+            onSelect={selectWaypoint}
+            showsCurrentLocation={showsCurrentLocation}
+            showsSavedPlaces={showsSavedPlaces}
+          />
+        )}
+      </ScrollView>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  list: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});

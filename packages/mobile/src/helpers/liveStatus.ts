@@ -1,0 +1,11 @@
+// The four states that a displayed public transport time can be in.
+import { SECOND_MS } from './time';
+
+export type LiveState = 'onTime' | 'delayed' | 'cancelled' | 'noLiveData';
+
+export const MAX_PREDICTION_AGE_MS = 90 * SECOND_MS;
+
+/** Returns whether predictions received at `receivedAt` may still be shown as live. */
+export function isPredictionFresh(receivedAt: number, now: number): boolean {
+  return now - receivedAt <= MAX_PREDICTION_AGE_MS;
+}

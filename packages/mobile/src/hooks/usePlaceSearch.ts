@@ -1,0 +1,51 @@
+// Searches addresses, stations and places while the user types.
+import { skipToken } from '@reduxjs/toolkit/query';
+import { formatPoint } from '../helpers/geo';
+import { splitStationName } from '../helpers/stationName';
+import type { Waypoint } from '../helpers/waypoint';
+import type { SearchPlacesResponse } from '../services/generated';
+import { geocodeApi } from '../services/geocodeApi';
+import { useAppSelector } from '../store/hooks';
+import { useDebouncedValue } from './useDebouncedValue';
+
+export const MIN_QUERY_LENGTH = 2;
+// About 1 km: enough for ranking, and stable while the user moves.
+const PROXIMITY_FRACTION_DIGITS = 2;
+
+function toWaypoint({
+  name,
+  address,
+  kind,
+  lat,
+  lon,
+}: SearchPlacesResponse['results'][number]): Waypoint {
+  if (kind !== 'station') {
+    return { kind: 'address', name, address, lat, lon };
+  }
+  const station = splitStationName(name);
+  return {
+    kind,
+    name: station.name,
+    address: station.city ?? address,
+    lat,
+    lon,
+  };
+}
+
+export function usePlaceSearch(text: string) {
+  const query = useDebouncedValue(text);
+  const position = useAppSelector(state => state.location.position);
+  const proximity = position
+    ? formatPoint(position, PROXIMITY_FRACTION_DIGITS)
+    : undefined;
+  const { data, error, isFetching, refetch } = geocodeApi.useSearchPlacesQuery(
+    query.length >= MIN_QUERY_LENGTH ? { query, proximity } : skipToken
+  );
+  return {
+    /** The previous query's results stay while the next ones load. */
+    results: data?.results.map(toWaypoint) ?? [],
+    isSearching: isFetching || query !== text,
+    error,
+    retry: refetch,
+  };
+}

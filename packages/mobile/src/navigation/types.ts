@@ -1,0 +1,62 @@
+// The screens and their parameters.
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LatLon } from '../adapters';
+import type { Waypoint } from '../helpers/waypoint';
+
+/** Values that replace those of the current search. */
+export interface PlanPreset {
+  from?: Waypoint;
+  to?: Waypoint;
+  time?: { kind: 'depart' | 'arrive'; at: string };
+  modes?: ('walk' | 'transit' | 'bike' | 'car' | 'ride')[];
+}
+
+export interface OfferPrefill {
+  origin: Waypoint;
+  destination: Waypoint;
+  departAt: string;
+}
+
+export type TabParamList = {
+  Plan: PlanPreset | undefined;
+  Map: undefined;
+  Departures: { stopId: string; stopName?: string } | undefined;
+  Rides: { section: 'find' | 'bookings' | 'offers' } | undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  RouteDetail: { routeId: string };
+  Profile: undefined;
+  Support: undefined;
+  /** `from` and `to` are the passenger's own trip, which decides pickup and drop-off. */
+  RideDetail: { offerId: string; from?: LatLon; to?: LatLon };
+  /** `offerId` edits an existing offer. */
+  OfferRide: { offerId?: string; prefill?: OfferPrefill } | undefined;
+  Chat: { bookingId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    NativeStackScreenProps<RootStackParamList>
+  >;
+
+declare global {
+  // React Navigation reads the default type of useNavigation from this namespace.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}

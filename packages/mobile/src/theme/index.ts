@@ -1,0 +1,3 @@
+// Public interface of the theme.
+export * from './themeContext';
+export * from './tokens';
