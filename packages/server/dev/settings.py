@@ -18,6 +18,12 @@ ENVIRONMENT_DEFAULTS = {
     "ALLOWED_HOSTS": "*",
     "DATASET_DIRECTORY": str(DATA_DIRECTORY / "datasets"),
     "EMAIL_URL": f"smtp://127.0.0.1:{ports.SMTP_PORT}",
+    "DEFAULT_FROM_EMAIL": "Pendlo <no-reply@pendlo.example>",
+    "SUPPORT_EMAIL": "support@pendlo.example",
+    "SUPPORT_PHONE": "+43 732 000000",
+    "STORAGE_BUCKET_NAME": "unused",
+    "APP_REDIRECT_URIS": f"pendlo://auth/callback,{ports.PREVIEW_URL}/auth/callback",
+    "TRUSTED_PROXY_COUNT": "0",
 }
 for name, value in ENVIRONMENT_DEFAULTS.items():
     os.environ.setdefault(name, value)
@@ -31,3 +37,14 @@ ROOT_URLCONF = "dev.urls"
 # Only the browser preview needs CORS. The app corrects its clock by the Date header.
 CORS_ALLOWED_ORIGINS = [ports.PREVIEW_URL, f"http://localhost:{ports.PREVIEW_PORT}"]
 CORS_EXPOSE_HEADERS = ["Date", "Retry-After"]
+
+# The development stack speaks plain HTTP, stores uploads on disk and needs no `collectstatic`.
+SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = False
+STORAGES = {
+    "default": {
+        "BACKEND": "django.core.files.storage.FileSystemStorage",
+        "OPTIONS": {"location": DATA_DIRECTORY / "uploads"},
+    },
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+WHITENOISE_USE_FINDERS = WHITENOISE_AUTOREFRESH = True

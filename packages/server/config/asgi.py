@@ -1,0 +1,17 @@
+"""The ASGI entry point for HTTP and the WebSocket: `daphne config.asgi:application`."""
+
+import os
+
+from channels.routing import ProtocolTypeRouter, URLRouter
+from django.core.asgi import get_asgi_application
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+# Sets Django up, which must happen before a consumer imports a model.
+http_application = get_asgi_application()
+
+from pendlo.rides.websocket.routing import websocket_urlpatterns  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
+)

@@ -1,0 +1,1 @@
+"""Companies, users, saved places and sign-in."""
