@@ -1,0 +1,1 @@
+"""Door-to-door routes and departure boards."""

@@ -1,0 +1,25 @@
+"""Query parameters of GET /routes."""
+
+import django_filters
+
+from pendlo.common.choices import Mode, TimeKind
+from pendlo.common.query_parameters import PointFilter, QueryParameters, TimestampFilter
+from pendlo.planner.choices import RouteSort
+
+
+class ChoiceListFilter(django_filters.BaseCSVFilter, django_filters.ChoiceFilter):
+    pass
+
+
+class RouteParameters(QueryParameters):
+    to = PointFilter(required=True, help_text="lat,lon")
+    time = TimestampFilter(help_text="Default: now.")
+    timeKind = django_filters.ChoiceFilter(choices=TimeKind.choices, help_text="Default: depart.")
+    modes = ChoiceListFilter(
+        choices=Mode.choices, help_text="Comma-separated. Default: the user's default modes."
+    )
+    sort = django_filters.ChoiceFilter(choices=RouteSort.choices, help_text="Default: duration.")
+
+
+# `from` is a Python keyword and cannot be a class attribute.
+RouteParameters.base_filters["from"] = PointFilter(required=True, help_text="lat,lon")

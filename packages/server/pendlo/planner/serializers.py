@@ -1,0 +1,105 @@
+"""Payloads of the route endpoints."""
+
+from typing import Any
+
+from rest_framework import serializers
+
+from pendlo.common.choices import Mode, VehicleKind
+from pendlo.common.serializers import PointSerializer
+from pendlo.common.transit_serializers import AlertSerializer, CoverageNoticeSerializer
+from pendlo.planner.choices import ConnectionStatus
+
+
+class IntermediateStopSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField()
+    time = serializers.DateTimeField()
+
+
+class TransitDetailsSerializer(serializers.Serializer[Any]):
+    vehicle_kind = serializers.ChoiceField(VehicleKind.choices)
+    color = serializers.CharField(allow_null=True, help_text="The feed's line colour, #RRGGBB.")
+    text_color = serializers.CharField(allow_null=True)
+    headsign = serializers.CharField()
+    operator_name = serializers.CharField()
+    from_stop_id = serializers.CharField()
+    to_stop_id = serializers.CharField()
+    from_platform = serializers.CharField(allow_null=True)
+    to_platform = serializers.CharField(allow_null=True)
+    scheduled_start = serializers.DateTimeField()
+    scheduled_end = serializers.DateTimeField()
+    intermediate_stops = IntermediateStopSerializer(many=True)
+    stays_on_board = serializers.BooleanField(help_text="The previous leg's vehicle continues.")
+    is_by_arrangement = serializers.BooleanField()
+    is_cancelled = serializers.BooleanField(help_text="True only in a refreshed route.")
+
+
+class RideDetailsSerializer(serializers.Serializer[Any]):
+    driver_name = serializers.CharField()
+    company_name = serializers.CharField(allow_null=True)
+    is_colleague = serializers.BooleanField()
+    is_detour = serializers.BooleanField(help_text="The driver leaves their route for this leg.")
+    is_confirmed = serializers.BooleanField(help_text="The user has a confirmed booking.")
+    seats_left = serializers.IntegerField()
+    booking_closes_at = serializers.DateTimeField()
+
+
+class LegSerializer(serializers.Serializer[Any]):
+    mode = serializers.ChoiceField(Mode.choices)
+    from_name = serializers.CharField(help_text='"Start" at the point of the `from` parameter.')
+    to_name = serializers.CharField(help_text='"Destination" at the point of the `to` parameter.')
+    from_point = PointSerializer()
+    to_point = PointSerializer()
+    start = serializers.DateTimeField(help_text="Best known time, delay included.")
+    end = serializers.DateTimeField()
+    distance_meters = serializers.IntegerField()
+    polyline = serializers.CharField(help_text="Encoded polyline with precision 5.")
+    is_estimated = serializers.BooleanField(help_text="A walk outside the street data.")
+    parking_min = serializers.IntegerField(help_text="Time to park, included before `end`.")
+    line_name = serializers.CharField(allow_null=True)
+    trip_id = serializers.CharField(allow_null=True)
+    delay_sec = serializers.IntegerField(allow_null=True, help_text="Null without live data.")
+    alerts = AlertSerializer(many=True)
+    transit = TransitDetailsSerializer(allow_null=True)
+    ride_offer_id = serializers.CharField(allow_null=True)
+    ride = RideDetailsSerializer(allow_null=True)
+
+
+class RouteSerializer(serializers.Serializer[Any]):
+    id = serializers.CharField(help_text="Equal for the same connection in different responses.")
+    legs = LegSerializer(many=True)
+    depart_at = serializers.DateTimeField()
+    arrive_at = serializers.DateTimeField()
+    duration_min = serializers.IntegerField()
+    transfers = serializers.IntegerField()
+    co2_grams = serializers.IntegerField()
+    refresh_token = serializers.CharField(
+        allow_null=True, help_text="For POST /routes/refresh. Null without a transit leg."
+    )
+
+
+class BestDurationsSerializer(serializers.Serializer[Any]):
+    """Each mode's shortest duration in minutes, selected or not; null where it has no route."""
+
+    walk = serializers.IntegerField(allow_null=True)
+    transit = serializers.IntegerField(allow_null=True)
+    bike = serializers.IntegerField(allow_null=True)
+    car = serializers.IntegerField(allow_null=True)
+    ride = serializers.IntegerField(allow_null=True)
+
+
+class RoutePlanSerializer(serializers.Serializer[Any]):
+    routes = RouteSerializer(many=True)
+    best_durations = BestDurationsSerializer()
+    notices = CoverageNoticeSerializer(many=True)
+
+
+class RouteRefreshInputSerializer(serializers.Serializer[Any]):
+    refresh_token = serializers.CharField(max_length=4000)
+
+
+class RouteRefreshSerializer(serializers.Serializer[Any]):
+    route = RouteSerializer()
+    connection_status = serializers.ChoiceField(ConnectionStatus.choices)
+    alternative = RouteSerializer(
+        allow_null=True, help_text="The next working connection when this one is not feasible."
+    )

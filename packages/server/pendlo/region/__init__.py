@@ -1,0 +1,1 @@
+"""Region data: import, stations, points of interest and address search."""

@@ -1,0 +1,1 @@
+"""Street and transit routing. Imports no Django."""

@@ -1,0 +1,33 @@
+"""Points and great-circle distances."""
+
+from typing import NamedTuple
+
+import numpy as np
+from numpy.typing import ArrayLike, NDArray
+
+EARTH_RADIUS_METERS = 6_371_008.8
+
+
+class Point(NamedTuple):
+    lat: float
+    lon: float
+
+
+def compute_distances(
+    from_lat: ArrayLike, from_lon: ArrayLike, to_lat: ArrayLike, to_lon: ArrayLike
+) -> NDArray[np.float64]:
+    """Returns the haversine distances in metres; the arguments broadcast against each other."""
+    lat1, lon1, lat2, lon2 = (np.radians(value) for value in (from_lat, from_lon, to_lat, to_lon))
+    haversine = np.sin((lat2 - lat1) / 2) ** 2
+    haversine = haversine + np.cos(lat1) * np.cos(lat2) * np.sin((lon2 - lon1) / 2) ** 2
+    return np.asarray(2 * EARTH_RADIUS_METERS * np.arcsin(np.sqrt(haversine)))
+
+
+def compute_distance(start: Point, end: Point) -> float:
+    """Returns the haversine distance in metres."""
+    return float(compute_distances(start.lat, start.lon, end.lat, end.lon))
+
+
+def compute_path_length(path: NDArray[np.float64]) -> float:
+    """Returns the length in metres of `path`, an array of (lat, lon) rows."""
+    return float(compute_distances(path[:-1, 0], path[:-1, 1], path[1:, 0], path[1:, 1]).sum())

@@ -1,0 +1,1 @@
+"""Range RAPTOR over the timetable."""
