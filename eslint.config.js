@@ -74,6 +74,11 @@ export default defineConfig(
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
+    files: ['packages/mobile/index.js'],
+    extends: [typescript.configs.recommended],
+    languageOptions: { globals: { __DEV__: 'readonly' } },
+  },
+  {
     files: ['packages/mobile/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks, 'react-native-a11y': accessibility },
     rules: {

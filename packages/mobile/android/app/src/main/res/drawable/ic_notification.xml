@@ -1,0 +1,20 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- The mark, for the status bar. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <group android:pivotX="54" android:pivotY="54" android:scaleX="2.1" android:scaleY="2.1">
+        <path
+            android:pathData="M44,61.5 V36 H56 A11,11 0 0 1 56,58 H54"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeLineJoin="round"
+            android:strokeWidth="7" />
+        <path
+            android:pathData="M38.5,69 a5.5,5.5 0 1 0 11,0 a5.5,5.5 0 1 0 -11,0"
+            android:strokeColor="#FFFFFF"
+            android:strokeWidth="4" />
+    </group>
+</vector>

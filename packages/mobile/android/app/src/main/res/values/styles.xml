@@ -1,0 +1,8 @@
+<resources>
+    <!-- From Android 12 the system shows the icon on windowBackground while the app launches. -->
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/background</item>
+        <item name="colorAccent">@color/primary</item>
+    </style>
+</resources>

@@ -1,0 +1,185 @@
+// Local notifications and Android's foreground service, through Notifee.
+import notifee, {
+  AlarmType,
+  AndroidForegroundServiceType,
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type EventDetail,
+  type Notification,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import type {
+  LocalNotification,
+  NotificationPress,
+  NotificationsAdapter,
+  OngoingNotification,
+} from '../notifications';
+import { createEmitter } from '../subscription';
+
+const DEFAULT_ACTION_ID = 'default';
+const ONGOING_CATEGORY_ID = 'ongoing';
+
+/** Android renders a notification's title and body as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+}
+
+async function buildNotification(
+  { id, title, body, channel, data }: LocalNotification,
+  importance = AndroidImportance.HIGH
+): Promise<Notification> {
+  await notifee.createChannel({ ...channel, importance });
+  return {
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    data: data ?? {},
+    android: {
+      channelId: channel.id,
+      smallIcon: 'ic_notification',
+      pressAction: { id: DEFAULT_ACTION_ID },
+    },
+    ios: { sound: 'default' },
+  };
+}
+
+async function buildOngoingNotification(
+  ongoing: OngoingNotification
+): Promise<Notification> {
+  const notification = await buildNotification(ongoing, AndroidImportance.LOW);
+  await notifee.setNotificationCategories([
+    { id: ONGOING_CATEGORY_ID, actions: ongoing.actions },
+  ]);
+  return {
+    ...notification,
+    android: {
+      ...notification.android,
+      asForegroundService: true,
+      foregroundServiceTypes: [
+        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
+      ],
+      ongoing: true,
+      autoCancel: false,
+      actions: ongoing.actions.map(({ id, title }) => ({
+        title,
+        pressAction: { id },
+      })),
+    },
+    ios: { categoryId: ONGOING_CATEGORY_ID },
+  };
+}
+
+function convertPress({
+  notification,
+  pressAction,
+}: EventDetail): NotificationPress {
+  const actionId = pressAction?.id ?? DEFAULT_ACTION_ID;
+  return {
+    notificationId: notification?.id ?? '',
+    actionId: actionId === DEFAULT_ACTION_ID ? null : actionId,
+    data: (notification?.data ?? {}) as Record<string, string>,
+  };
+}
+
+export function createNotificationsAdapter(): NotificationsAdapter {
+  const presses = createEmitter<NotificationPress>();
+  let listenerCount = 0;
+  let undeliveredPress: NotificationPress | null = null;
+  let hasReceivedPress = false;
+  let ongoingId: string | null = null;
+
+  function handlePress(detail: EventDetail): void {
+    hasReceivedPress = true;
+    if (listenerCount > 0) {
+      presses.emit(convertPress(detail));
+    } else {
+      undeliveredPress = convertPress(detail);
+    }
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
+      handlePress(detail);
+    }
+  }
+
+  /** iOS reports the press that launched the app as an event; Android may drop that event. */
+  async function recoverLaunchPress(): Promise<void> {
+    const launchPress =
+      Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
+    if (launchPress && !hasReceivedPress) {
+      handlePress(launchPress);
+    }
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+  // The pending task keeps JavaScript timers running until stopForegroundService.
+  notifee.registerForegroundService(() => new Promise(() => undefined));
+
+  async function stopOngoing(): Promise<void> {
+    const notificationId = ongoingId;
+    if (notificationId) {
+      ongoingId = null;
+      await notifee.stopForegroundService();
+      await notifee.cancelNotification(notificationId);
+    }
+  }
+
+  return {
+    async requestPermission() {
+      const { authorizationStatus } = await notifee.requestPermission();
+      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+    },
+    async display(notification) {
+      await notifee.displayNotification(await buildNotification(notification));
+    },
+    async schedule(notification, displayAt) {
+      const built = await buildNotification(notification);
+      // Notifee rejects a trigger in the past.
+      if (displayAt.getTime() <= Date.now()) {
+        await notifee.displayNotification(built);
+        return;
+      }
+      await notifee.createTriggerNotification(built, {
+        type: TriggerType.TIMESTAMP,
+        timestamp: displayAt.getTime(),
+        // Fires in Doze mode and needs no exact-alarm permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      });
+    },
+    cancel: notificationId => notifee.cancelNotification(notificationId),
+    async cancelAll() {
+      await stopOngoing();
+      await notifee.cancelAllNotifications();
+    },
+    async startOngoing(notification) {
+      ongoingId = notification.id;
+      const built = await buildOngoingNotification(notification);
+      // stopOngoing may have run while the channel was being created.
+      if (ongoingId === notification.id) {
+        await notifee.displayNotification(built);
+      }
+    },
+    stopOngoing,
+    subscribeToPresses(listener) {
+      const unsubscribe = presses.subscribe(listener);
+      listenerCount += 1;
+      if (undeliveredPress) {
+        listener(undeliveredPress);
+        undeliveredPress = null;
+      }
+      void recoverLaunchPress();
+      return () => {
+        listenerCount -= 1;
+        unsubscribe();
+      };
+    },
+  };
+}
