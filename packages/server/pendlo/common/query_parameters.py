@@ -22,7 +22,9 @@ class PointField(forms.Field):
         try:
             lat, lon = (float(part) for part in value.split(","))
         except ValueError:
-            raise forms.ValidationError('Expected "lat,lon" in decimal degrees.', "invalid") from None
+            raise forms.ValidationError(
+                'Expected "lat,lon" in decimal degrees.', "invalid"
+            ) from None
         if not (-90 <= lat <= 90 and -180 <= lon <= 180):
             raise forms.ValidationError("Expected lat within ±90 and lon within ±180.", "invalid")
         return Point(lat, lon)

@@ -30,7 +30,9 @@ def list_service_dates(start: int, end: int, latest_stop_time: int) -> list[date
     """Returns the service dates whose trips can run between the Unix times `start` and `end`."""
     first_date = datetime.fromtimestamp(start - latest_stop_time - HOUR_SECONDS, TIME_ZONE).date()
     last_date = datetime.fromtimestamp(end + HOUR_SECONDS, TIME_ZONE).date()
-    return [date.fromordinal(day) for day in range(first_date.toordinal(), last_date.toordinal() + 1)]
+    return [
+        date.fromordinal(day) for day in range(first_date.toordinal(), last_date.toordinal() + 1)
+    ]
 
 
 def get_active_services(timetable: Timetable, service_date: date) -> BoolColumn:

@@ -54,6 +54,8 @@ class Lines:
     color: TextColumn  # "#RRGGBB", or empty.
     text_color: TextColumn
     operator_name: TextColumn
+    agency_id: TextColumn
+    route_type: IntColumn
 
 
 @dataclass(frozen=True, eq=False)
@@ -65,6 +67,7 @@ class Trips:
     line_index: IntColumn
     service_index: IntColumn
     block_index: IntColumn  # Unique across feeds.
+    direction_id: NDArray[np.int8]  # -1 when the feed names none.
     offsets: IntColumn  # Into StopTimes; every trip has at least two.
 
 
