@@ -1,5 +1,7 @@
 """Payloads of the route endpoints."""
 
+from datetime import datetime
+from functools import lru_cache
 from typing import Any
 
 from rest_framework import serializers
@@ -8,11 +10,22 @@ from pendlo.common.choices import Mode, VehicleKind
 from pendlo.common.serializers import PointSerializer
 from pendlo.common.transit_serializers import AlertSerializer, CoverageNoticeSerializer
 from pendlo.planner.choices import ConnectionStatus
+from pendlo.routing.service_days import TIME_ZONE
+
+
+@lru_cache(maxsize=8192)
+def _format_unix_time(unix_time: int) -> str:
+    return datetime.fromtimestamp(unix_time, TIME_ZONE).isoformat()
+
+
+class UnixTimeField(serializers.DateTimeField):
+    def to_representation(self, value: Any) -> str:
+        return _format_unix_time(value)
 
 
 class IntermediateStopSerializer(serializers.Serializer[Any]):
     name = serializers.CharField()
-    time = serializers.DateTimeField()
+    time = UnixTimeField()
 
 
 class TransitDetailsSerializer(serializers.Serializer[Any]):
@@ -25,8 +38,8 @@ class TransitDetailsSerializer(serializers.Serializer[Any]):
     to_stop_id = serializers.CharField()
     from_platform = serializers.CharField(allow_null=True)
     to_platform = serializers.CharField(allow_null=True)
-    scheduled_start = serializers.DateTimeField()
-    scheduled_end = serializers.DateTimeField()
+    scheduled_start = UnixTimeField()
+    scheduled_end = UnixTimeField()
     intermediate_stops = IntermediateStopSerializer(many=True)
     stays_on_board = serializers.BooleanField(help_text="The previous leg's vehicle continues.")
     is_by_arrangement = serializers.BooleanField()
@@ -45,12 +58,16 @@ class RideDetailsSerializer(serializers.Serializer[Any]):
 
 class LegSerializer(serializers.Serializer[Any]):
     mode = serializers.ChoiceField(Mode.choices)
-    from_name = serializers.CharField(help_text='"Start" at the point of the `from` parameter.')
-    to_name = serializers.CharField(help_text='"Destination" at the point of the `to` parameter.')
-    from_point = PointSerializer()
-    to_point = PointSerializer()
-    start = serializers.DateTimeField(help_text="Best known time, delay included.")
-    end = serializers.DateTimeField()
+    from_name = serializers.CharField(
+        source="origin.name", help_text='"Start" at the point of the `from` parameter.'
+    )
+    to_name = serializers.CharField(
+        source="destination.name", help_text='"Destination" at the point of the `to` parameter.'
+    )
+    from_point = PointSerializer(source="origin.point")
+    to_point = PointSerializer(source="destination.point")
+    start = UnixTimeField(help_text="Best known time, delay included.")
+    end = UnixTimeField()
     distance_meters = serializers.IntegerField()
     polyline = serializers.CharField(help_text="Encoded polyline with precision 5.")
     is_estimated = serializers.BooleanField(help_text="A walk outside the street data.")
@@ -67,8 +84,8 @@ class LegSerializer(serializers.Serializer[Any]):
 class RouteSerializer(serializers.Serializer[Any]):
     id = serializers.CharField(help_text="Equal for the same connection in different responses.")
     legs = LegSerializer(many=True)
-    depart_at = serializers.DateTimeField()
-    arrive_at = serializers.DateTimeField()
+    depart_at = UnixTimeField()
+    arrive_at = UnixTimeField()
     duration_min = serializers.IntegerField()
     transfers = serializers.IntegerField()
     co2_grams = serializers.IntegerField()

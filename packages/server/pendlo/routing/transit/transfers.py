@@ -33,6 +33,11 @@ class TransferGraph:
     target_node: IntColumn
     seconds: IntColumn
 
+    def get_seconds(self, source: int, target: int) -> int:
+        """Returns the duration of an existing edge."""
+        edges = slice(self.offsets[source], self.offsets[source + 1])
+        return int(self.seconds[edges][self.target_node[edges] == target][0])
+
 
 class RuleSide(NamedTuple):
     platform_index: int

@@ -1,0 +1,113 @@
+"""Plans a trip by every selected mode and their combinations."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from pendlo.common.choices import Mode
+from pendlo.planner.access import DEFAULT_WALK_SECONDS, find_platform_walks
+from pendlo.planner.choices import RouteSort
+from pendlo.planner.connections import Connection, build_connection_legs
+from pendlo.planner.direct_routes import find_direct_routes, is_last_resort
+from pendlo.planner.live_updates import (
+    is_live_data_relevant,
+    list_boarding_platforms,
+    refresh_live_data,
+)
+from pendlo.planner.query import PlanningContext, RouteQuery
+from pendlo.planner.refresh_tokens import create_refresh_token
+from pendlo.planner.routes import Route, count_clock_minutes
+from pendlo.planner.transit_search import find_transit_results
+from pendlo.planner.vehicle_combinations import find_vehicle_combinations
+from pendlo.routing.transit.search import Journey
+
+SORT_KEYS: dict[RouteSort, Callable[[Route], int]] = {
+    RouteSort.SUSTAINABILITY: lambda route: route.co2_grams,
+    RouteSort.DURATION: lambda route: route.duration_min,
+    RouteSort.TRANSFERS: lambda route: route.transfers,
+}
+
+
+@dataclass(frozen=True)
+class RoutePlan:
+    routes: list[Route]
+    best_durations: dict[str, int | None]
+    notices: list[dict[str, str]]
+
+
+def plan_routes(context: PlanningContext, query: RouteQuery) -> RoutePlan:
+    direct_routes = find_direct_routes(context, query)
+    journeys, connections = _find_connections(context, query, direct_routes)
+    if Mode.TRANSIT in query.modes:
+        fresh_context = refresh_live_data(
+            context, _list_live_platforms(context, query, connections)
+        )
+        if fresh_context.live_data.predictions is not context.live_data.predictions:
+            journeys, connections = _find_connections(fresh_context, query, direct_routes)
+        context = fresh_context
+
+    routes = [build_route(context, query, connection) for connection in connections]
+    selected = {mode: route for mode, route in direct_routes.items() if mode in query.modes}
+    routes += [route for mode, route in selected.items() if not is_last_resort(mode, route)]
+
+    best_durations: dict[str, int | None] = dict.fromkeys(Mode.values)
+    best_durations |= {mode: route.duration_min for mode, route in direct_routes.items()}
+    best_durations[Mode.TRANSIT] = min(
+        (count_clock_minutes(journey.departure, journey.arrival) for journey in journeys),
+        default=None,
+    )
+    return RoutePlan(
+        routes=_sort_routes(routes or list(selected.values()), query),
+        best_durations=best_durations,
+        notices=_list_notices(context, query),
+    )
+
+
+def build_route(context: PlanningContext, query: RouteQuery, connection: Connection) -> Route:
+    token = create_refresh_token(context.region, query, connection)
+    return Route(build_connection_legs(context, connection), token)
+
+
+def _find_connections(
+    context: PlanningContext, query: RouteQuery, direct_routes: dict[Mode, Route]
+) -> tuple[list[Journey], list[Connection]]:
+    """Returns the plain transit journeys, and the connections that the query's modes allow."""
+    results = find_transit_results(context, query, direct_routes[Mode.WALK].duration_min * 60)
+    journeys = [result.journey for result in results]
+    if Mode.TRANSIT not in query.modes:
+        return journeys, []
+    connections = [result.connection for result in results]
+    for mode in (Mode.BIKE, Mode.CAR):
+        if mode in query.modes:
+            direct_route = direct_routes.get(mode)
+            connections += find_vehicle_combinations(context, query, mode, journeys, direct_route)
+    return journeys, connections
+
+
+def _list_live_platforms(
+    context: PlanningContext, query: RouteQuery, connections: list[Connection]
+) -> list[int]:
+    segments = (segment for connection in connections for segment in connection.segments)
+    platforms = list_boarding_platforms(context.region.timetable, segments)
+    if is_live_data_relevant(query.time):
+        # A late vehicle at the nearest stop is in no result until its delay is known.
+        walks = find_platform_walks(context.region, query.origin.point, DEFAULT_WALK_SECONDS)
+        platforms.insert(0, int(walks.platform_index[walks.seconds.argmin()]))
+    return platforms
+
+
+def _sort_routes(routes: list[Route], query: RouteQuery) -> list[Route]:
+    return sorted(
+        routes,
+        key=lambda route: (
+            SORT_KEYS[query.sort](route),
+            route.duration_min,
+            query.get_time_distance(route.depart_at, route.arrive_at),
+        ),
+    )
+
+
+def _list_notices(context: PlanningContext, query: RouteQuery) -> list[dict[str, str]]:
+    if Mode.TRANSIT not in query.modes:
+        return []
+    operator_names = context.region.list_uncovered_operators(query.local_time.date())
+    return [{"operator_name": name} for name in operator_names]

@@ -1,0 +1,47 @@
+"""What a user asks the planner, and the data that answers it."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import NamedTuple
+
+from pendlo.accounts.models import User
+from pendlo.common.choices import Mode
+from pendlo.planner.choices import RouteSort
+from pendlo.realtime.live_data import LiveData
+from pendlo.region.active import Region
+from pendlo.routing.geometry import Point
+from pendlo.routing.service_days import TIME_ZONE
+
+ORIGIN_NAME = "Start"
+DESTINATION_NAME = "Destination"
+
+
+class Location(NamedTuple):
+    name: str
+    point: Point
+
+
+@dataclass(frozen=True)
+class RouteQuery:
+    origin: Location
+    destination: Location
+    time: int  # Unix time, so that arithmetic holds across clock changes.
+    is_arrive_by: bool
+    modes: frozenset[Mode]
+    sort: RouteSort = RouteSort.DURATION
+
+    @property
+    def local_time(self) -> datetime:
+        return datetime.fromtimestamp(self.time, TIME_ZONE)
+
+    def get_time_distance(self, departure: int, arrival: int) -> int:
+        """Returns how many seconds a journey lies from the requested time."""
+        return self.time - arrival if self.is_arrive_by else departure - self.time
+
+
+@dataclass(frozen=True)
+class PlanningContext:
+    region: Region
+    live_data: LiveData
+    user: User
+    language: str
