@@ -6,7 +6,7 @@ from config.settings.environment import env
 EFA_BASE_URL = env.str("EFA_BASE_URL", default="")
 EFA_OPERATOR_NAMES = env.list("EFA_OPERATOR_NAMES", default=["Linz Linien GmbH"])
 
-# A JSON list of {"url": ..., "headers": {...}, "operator_names": [...]}; only `url` is required.
+# A JSON list of {"url": ..., "timetables": ..., "headers": {...}}; see docs/realtime.md.
 GTFS_REALTIME_FEEDS = env.json("GTFS_REALTIME_FEEDS", default=[])
 
 REALTIME_BEAT_SCHEDULE = {

@@ -1,19 +1,33 @@
 """The departure board endpoint."""
 
+from django.utils import timezone
+from django.utils.translation import get_language_from_request
 from drf_spectacular.utils import extend_schema
+from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from pendlo.planner.departures.board import build_board
 from pendlo.planner.departures.parameters import DepartureParameters
 from pendlo.planner.departures.serializers import DepartureBoardSerializer
+from pendlo.region.active import get_active_region
 
 
 class DepartureListView(APIView):
+    throttle_scope = "search"
+
     @extend_schema(
         operation_id="listDepartures",
         parameters=DepartureParameters.describe_parameters(),
         responses=DepartureBoardSerializer,
     )
     def get(self, request: Request) -> Response:
-        raise NotImplementedError
+        parameters = DepartureParameters.parse_request(request)
+        region = get_active_region()
+        station_index = region.get_station_index(parameters["stopId"])
+        if station_index is None:
+            raise NotFound("stopId names no station.")
+        board_time = parameters["time"] or timezone.now()
+        board = build_board(region, station_index, board_time, get_language_from_request(request))
+        return Response(DepartureBoardSerializer(board).data)

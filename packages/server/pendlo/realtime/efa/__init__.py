@@ -1,0 +1,1 @@
+"""The client of an EFA departure monitor, such as that of LINZ AG LINIEN."""

@@ -1,0 +1,1 @@
+"""The client of GTFS-Realtime trip updates and alerts."""

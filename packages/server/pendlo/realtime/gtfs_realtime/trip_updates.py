@@ -1,0 +1,114 @@
+"""Reads GTFS-Realtime trip updates."""
+
+from collections.abc import Iterator
+
+from google.transit.gtfs_realtime_pb2 import TripDescriptor, TripUpdate
+
+from pendlo.realtime.gtfs_realtime.identifiers import IdResolver
+from pendlo.realtime.snapshots import (
+    MAX_DELAY_SECONDS,
+    StopObservation,
+    StopState,
+    TripObservation,
+    TripState,
+)
+from pendlo.realtime.timetable_lookup import get_stop_time_range
+from pendlo.routing.service_days import TripRun, get_service_day_start
+
+StopTimeUpdate = TripUpdate.StopTimeUpdate
+
+# The other relationships describe trips that the timetable lacks, and are ignored.
+TRIP_STATES = {
+    TripDescriptor.SCHEDULED: TripState.RUNNING,
+    TripDescriptor.CANCELED: TripState.CANCELLED,
+    TripDescriptor.DELETED: TripState.DELETED,
+}
+
+
+def read_trip_update(
+    update: TripUpdate, resolver: IdResolver, generated_at: float
+) -> tuple[TripRun, TripObservation] | None:
+    """Returns None for an unknown trip, and for an update that says nothing."""
+    state = TRIP_STATES.get(update.trip.schedule_relationship)
+    trip_run = resolver.find_trip_run(update.trip, generated_at)
+    if state is None or trip_run is None:
+        return None
+    if state != TripState.RUNNING:
+        # The update's own timestamp dates a vehicle's position, which a cancelled trip lacks.
+        return trip_run, TripObservation(generated_at, state)
+    stops = tuple(_TripReader(resolver, trip_run).read_stops(update))
+    observed_at = min(update.timestamp or generated_at, generated_at)
+    return (trip_run, TripObservation(observed_at, state, stops)) if stops else None
+
+
+class _TripReader:
+    def __init__(self, resolver: IdResolver, trip_run: TripRun) -> None:
+        timetable = resolver.timetable
+        rows = get_stop_time_range(timetable, trip_run.trip_index)
+        platform_indexes = timetable.stop_times.platform_index[rows]
+        self._resolver = resolver
+        self._day_start = get_service_day_start(trip_run.service_date)
+        self._arrivals: list[int] = timetable.stop_times.arrival[rows].tolist()
+        self._departures: list[int] = timetable.stop_times.departure[rows].tolist()
+        self._stations: list[int] = timetable.platforms.station_index[platform_indexes].tolist()
+        self._positions_by_sequence: dict[int, int] = {
+            sequence: position
+            for position, sequence in enumerate(timetable.stop_times.sequence[rows].tolist())
+        }
+
+    def read_stops(self, update: TripUpdate) -> Iterator[StopObservation]:
+        """Yields the observations; of two for one position, the later one counts."""
+        if update.HasField("delay") and abs(update.delay) <= MAX_DELAY_SECONDS:
+            yield StopObservation(0, StopState.PREDICTED, update.delay, update.delay)
+        previous_position = -1
+        for stop_update in update.stop_time_update:
+            position = self._find_position(stop_update, previous_position)
+            if position is None:
+                continue
+            previous_position = position
+            if observation := self._read_stop(stop_update, position):
+                yield observation
+
+    def _find_position(self, update: StopTimeUpdate, previous_position: int) -> int | None:
+        """Where `stop_id` names another station of the trip than `stop_sequence`, it wins."""
+        sequence_position = None
+        if update.HasField("stop_sequence"):
+            sequence_position = self._positions_by_sequence.get(update.stop_sequence)
+        station_index = self._resolver.get_station_index(update.stop_id)
+        if sequence_position is not None and self._stations[sequence_position] == station_index:
+            return sequence_position
+        positions = [
+            position
+            for position in range(previous_position + 1, len(self._stations))
+            if self._stations[position] == station_index
+        ]
+        if not positions:
+            return sequence_position
+        # On a loop line, the predicted time tells which visit is meant.
+        if time := update.departure.time or update.arrival.time:
+            return min(positions, key=lambda p: abs(self._day_start + self._departures[p] - time))
+        return positions[0]
+
+    def _read_stop(self, update: StopTimeUpdate, position: int) -> StopObservation | None:
+        if update.schedule_relationship == StopTimeUpdate.SKIPPED:
+            return StopObservation(position, StopState.SKIPPED)
+        if update.schedule_relationship == StopTimeUpdate.NO_DATA:
+            return StopObservation(position, StopState.NO_DATA)
+        delays = [
+            delay
+            for delay in (
+                self._read_delay(update.arrival, self._arrivals[position]),
+                self._read_delay(update.departure, self._departures[position]),
+            )
+            if delay is not None
+        ]
+        if not delays:
+            return None
+        if max(map(abs, delays)) > MAX_DELAY_SECONDS:
+            return StopObservation(position, StopState.NO_DATA)
+        return StopObservation(position, StopState.PREDICTED, delays[0], delays[-1])
+
+    def _read_delay(self, event: TripUpdate.StopTimeEvent, scheduled: int) -> int | None:
+        if event.time:
+            return event.time - self._day_start - scheduled
+        return event.delay if event.HasField("delay") else None
