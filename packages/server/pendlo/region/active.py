@@ -6,6 +6,7 @@ import time
 from pendlo.common.errors import ServiceUnavailableError
 from pendlo.region.models import Dataset
 from pendlo.region.region import Region
+from pendlo.routing.streets import OSRM_VERSION
 
 __all__ = ["Region", "clear_region_cache", "get_active_region"]
 
@@ -46,6 +47,12 @@ def clear_region_cache() -> None:
 
 
 def _load_region(dataset: Dataset) -> Region:
+    if dataset.osrm_version != OSRM_VERSION:
+        raise ServiceUnavailableError(
+            "region_unavailable",
+            f"Dataset {dataset.version} was built by OSRM {dataset.osrm_version}, but the server "
+            f"has {OSRM_VERSION}. Import the region again.",
+        )
     try:
         return Region(dataset)
     except FileNotFoundError as error:

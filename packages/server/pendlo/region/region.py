@@ -3,7 +3,6 @@
 import re
 from datetime import date
 from functools import cached_property
-from typing import TYPE_CHECKING
 
 import shapely
 
@@ -12,11 +11,9 @@ from pendlo.region.models import Dataset
 from pendlo.region.station_ids import IFOPT_STATION_PATTERN
 from pendlo.routing.geometry import Point
 from pendlo.routing.storage import load_arrays
+from pendlo.routing.streets import StreetRouter
 from pendlo.routing.timetable import Timetable
-
-if TYPE_CHECKING:
-    from pendlo.routing.streets import StreetRouter
-    from pendlo.routing.transit.index import TransitIndex
+from pendlo.routing.transit.index import TransitIndex
 
 # Entries of a dataset's directory.
 BOUNDARY_FILE_NAME = "boundary.wkb"
@@ -31,20 +28,11 @@ class Region:
         self.version = dataset.version
         self.center = Point(dataset.center_lat, dataset.center_lon)
         self.feeds = list(dataset.feeds.all())
-        self.timetable = load_arrays(Timetable, dataset.directory / TIMETABLE_DIRECTORY_NAME)
-        self.boundary = shapely.from_wkb((dataset.directory / BOUNDARY_FILE_NAME).read_bytes())
-
-    @cached_property
-    def transit_index(self) -> "TransitIndex":
-        from pendlo.routing.transit.index import TransitIndex
-
-        return load_arrays(TransitIndex, self.dataset.directory / TRANSIT_INDEX_DIRECTORY_NAME)
-
-    @cached_property
-    def streets(self) -> "StreetRouter":
-        from pendlo.routing.streets import StreetRouter
-
-        return StreetRouter(self.dataset.directory / STREETS_DIRECTORY_NAME)
+        directory = dataset.directory
+        self.timetable = load_arrays(Timetable, directory / TIMETABLE_DIRECTORY_NAME)
+        self.transit_index = load_arrays(TransitIndex, directory / TRANSIT_INDEX_DIRECTORY_NAME)
+        self.streets = StreetRouter(directory / STREETS_DIRECTORY_NAME)
+        self.boundary = shapely.from_wkb((directory / BOUNDARY_FILE_NAME).read_bytes())
 
     def contains(self, point: Point) -> bool:
         # The boundary stays unprepared: a prepared GEOS geometry is not thread-safe.

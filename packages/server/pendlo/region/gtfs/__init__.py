@@ -1,0 +1,1 @@
+"""Reads GTFS archives and merges them into one timetable."""
