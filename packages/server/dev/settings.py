@@ -1,5 +1,6 @@
 """Development settings: the production settings with local defaults and stand-ins."""
 
+import json
 import os
 from pathlib import Path
 from urllib.parse import urlsplit
@@ -24,6 +25,11 @@ ENVIRONMENT_DEFAULTS = {
     "STORAGE_BUCKET_NAME": "unused",
     "APP_REDIRECT_URIS": f"pendlo://auth/callback,{ports.PREVIEW_URL}/auth/callback",
     "TRUSTED_PROXY_COUNT": "0",
+    "EFA_BASE_URL": f"{ports.FEED_STUB_URL}/efa",
+    "EFA_OPERATOR_NAMES": "LINZ AG LINIEN",
+    "GTFS_REALTIME_FEEDS": json.dumps(
+        [{"url": f"{ports.FEED_STUB_URL}/gtfs-realtime", "timetables": "*"}]
+    ),
 }
 for name, value in ENVIRONMENT_DEFAULTS.items():
     os.environ.setdefault(name, value)
