@@ -28,3 +28,24 @@ export function formatPoint({ lat, lon }: LatLon, fractionDigits = 6): string {
 export function decodePolyline(encodedPolyline: string): LatLon[] {
   return polyline.decode(encodedPolyline).map(([lat, lon]) => ({ lat, lon }));
 }
+
+/** Returns the point halfway along `points`, or undefined for fewer than two. */
+export function getMidpoint(points: LatLon[]): LatLon | undefined {
+  const segments = points.slice(1).map((end, index) => {
+    const start = points[index] ?? end;
+    return { start, end, meters: getDistanceMeters(start, end) };
+  });
+  let remainingMeters =
+    segments.reduce((sum, { meters }) => sum + meters, 0) / 2;
+  for (const { start, end, meters } of segments) {
+    if (remainingMeters < meters) {
+      const ratio = remainingMeters / meters;
+      return {
+        lat: start.lat + (end.lat - start.lat) * ratio,
+        lon: start.lon + (end.lon - start.lon) * ratio,
+      };
+    }
+    remainingMeters -= meters;
+  }
+  return undefined;
+}

@@ -6,15 +6,11 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LatLon } from '../adapters';
+import type { PlannedTrip, RouteSearch } from '../helpers/routeSearch';
 import type { Waypoint } from '../helpers/waypoint';
 
 /** Values that replace those of the current search. */
-export interface PlanPreset {
-  from?: Waypoint;
-  to?: Waypoint;
-  time?: { kind: 'depart' | 'arrive'; at: string };
-  modes?: ('walk' | 'transit' | 'bike' | 'car' | 'ride')[];
-}
+export type PlanPreset = Partial<RouteSearch>;
 
 export interface OfferPrefill {
   origin: Waypoint;
@@ -33,7 +29,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  RouteDetail: { routeId: string };
+  RouteDetail: PlannedTrip;
   Profile: undefined;
   Support: undefined;
   /** `from` and `to` are the passenger's own trip, which decides pickup and drop-off. */

@@ -3,7 +3,9 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { connectionSlice } from './connectionSlice';
 import { locationSlice } from './locationSlice';
+import { planSlice } from './planSlice';
 import { recentPlacesSlice } from './recentPlacesSlice';
+import { routeSearchSlice } from './routeSearchSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
@@ -11,7 +13,9 @@ const combinedReducer = combineSlices(
   api,
   connectionSlice,
   locationSlice,
+  planSlice,
   recentPlacesSlice,
+  routeSearchSlice,
   sessionSlice,
   settingsSlice
 );

@@ -65,6 +65,7 @@ export function Button({
     : enabledColors;
   return (
     <Touchable
+      role="button"
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}

@@ -71,6 +71,7 @@ export function MapSheetLayout({
   const renderHandle = useCallback(
     () => (
       <Touchable
+        role="button"
         aria-label={t(
           isExpanded ? 'common.collapseSheet' : 'common.expandSheet'
         )}
@@ -117,7 +118,7 @@ export function MapSheetLayout({
         onChange={setSheetIndex}
         // An accessible sheet would hide its children from VoiceOver.
         accessible={false}
-        accessibilityRole={null}
+        accessibilityRole="none"
         accessibilityLabel={null}
         animateOnMount={false}
         enableDynamicSizing={false}

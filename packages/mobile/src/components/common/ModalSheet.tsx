@@ -46,6 +46,7 @@ export function ModalSheet({
         style={[styles.backdrop, { paddingTop: insets.top }]}
       >
         <Pressable
+          role="none"
           aria-hidden
           onPress={onClose}
           style={StyleSheet.absoluteFill}

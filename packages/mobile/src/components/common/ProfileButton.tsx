@@ -13,6 +13,7 @@ export function ProfileButton({ floating }: { floating?: boolean }) {
   const user = useCurrentUser();
   return (
     <Touchable
+      role="button"
       aria-label={t('common.profile')}
       onPress={() => navigation.navigate('Profile')}
       style={floating && styles.floating}

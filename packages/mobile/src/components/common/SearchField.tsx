@@ -61,7 +61,7 @@ export function SearchButton({
 }) {
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={styles.field}>
+    <Touchable role="button" onPress={onPress} style={styles.field}>
       <Icon icon={Search} />
       <Text variant="headline" color="secondaryText">
         {label}

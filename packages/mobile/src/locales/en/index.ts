@@ -1,8 +1,12 @@
 // All English texts, by feature.
 import { common } from './common';
 import { placeSearch } from './placeSearch';
+import { plan } from './plan';
+import { routeDetail } from './routeDetail';
 
 export const en = {
   common,
   placeSearch,
+  plan,
+  routeDetail,
 };

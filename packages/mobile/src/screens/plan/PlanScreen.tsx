@@ -1,10 +1,152 @@
-// The Plan tab.
-import { MapSheetLayout, ProfileButton } from '../../components/common';
+// The Plan tab: the overview before a search, and the results of one.
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  MapSheetLayout,
+  ProfileButton,
+  Row,
+  SearchButton,
+} from '../../components/common';
+import { PlaceSearchModal } from '../../components/placeSearch/PlaceSearchModal';
+import type { Endpoint } from '../../components/plan/EndpointDot';
+import { EndpointsCard } from '../../components/plan/EndpointsCard';
+import { ModeFilter } from '../../components/plan/ModeFilter';
+import { PlanOverview } from '../../components/plan/PlanOverview';
+import { RouteList } from '../../components/plan/RouteList';
+import { SearchControls } from '../../components/plan/SearchControls';
+import { SearchTimeSheet } from '../../components/plan/SearchTimeSheet';
+import { useRouteMap } from '../../components/plan/useRouteMap';
+import {
+  ALL_MODES,
+  type PlannedTrip,
+  type RouteSearch,
+} from '../../helpers/routeSearch';
+import { useCommute } from '../../hooks/useCommute';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useRouteResults } from '../../hooks/useRouteResults';
+import { useRouteSearch } from '../../hooks/useRouteSearch';
+import type { TabScreenProps } from '../../navigation/types';
 
-export function PlanScreen() {
+const SHEET_HEIGHT_RATIO = 0.55;
+
+export function PlanScreen({
+  navigation,
+  route: { params: preset },
+}: TabScreenProps<'Plan'>) {
+  const { t } = useTranslation();
+  const { search, isActive, isLocating, position, updateSearch, closeSearch } =
+    useRouteSearch();
+  const results = useRouteResults(search);
+  const commute = useCommute(!isActive);
+  const [editedField, setEditedField] = useState<Endpoint | 'time' | null>(
+    null
+  );
+  const map = useRouteMap(
+    isActive
+      ? { ...search, route: results.routes[0], position }
+      : { ...commute?.search, route: commute?.trip?.route, position }
+  );
+
+  useHardwareBack(isActive ? closeSearch : undefined);
+  useEffect(() => {
+    if (preset) {
+      updateSearch(preset);
+    }
+  }, [preset, updateSearch]);
+
+  const openTrip = (trip: PlannedTrip): void =>
+    navigation.navigate('RouteDetail', trip);
+  const closeEditor = (): void => setEditedField(null);
+  const submitEditor = (changes: Partial<RouteSearch>): void => {
+    updateSearch(changes);
+    closeEditor();
+  };
+
+  const overviewSlots = {
+    overlay: (
+      <Row style={styles.profileRow}>
+        <ProfileButton floating />
+      </Row>
+    ),
+    header: (
+      <SearchButton
+        label={t('plan.whereTo')}
+        onPress={() => setEditedField('to')}
+      />
+    ),
+    children: (
+      <PlanOverview
+        commute={commute}
+        onSearch={updateSearch}
+        onOpenTrip={openTrip}
+      />
+    ),
+  };
+
+  const resultSlots = {
+    overlay: (
+      <EndpointsCard
+        search={search}
+        onEdit={setEditedField}
+        onSwap={() => updateSearch({ from: search.to, to: search.from })}
+        onClose={closeSearch}
+      />
+    ),
+    header: search.from && search.to && (
+      <>
+        <SearchControls
+          time={search.time}
+          sort={results.sort}
+          onEditTime={() => setEditedField('time')}
+          onSortChange={results.setSort}
+        />
+        <ModeFilter
+          modes={search.modes ?? []}
+          bestDurations={results.bestDurations}
+          onChange={modes => updateSearch({ modes })}
+        />
+      </>
+    ),
+    children: (
+      <RouteList
+        search={search}
+        results={results}
+        isLocating={isLocating}
+        onEdit={setEditedField}
+        onWidenFilter={() => updateSearch({ modes: ALL_MODES })}
+        onOpenTrip={openTrip}
+      />
+    ),
+  };
+
   return (
-    <MapSheetLayout map={{}} overlay={<ProfileButton floating />}>
-      {null}
-    </MapSheetLayout>
+    <>
+      <MapSheetLayout
+        map={map}
+        middleHeightRatio={SHEET_HEIGHT_RATIO}
+        {...(isActive ? resultSlots : overviewSlots)}
+      />
+      {editedField === 'time' && (
+        <SearchTimeSheet
+          time={search.time}
+          onSubmit={time => submitEditor({ time })}
+          onClose={closeEditor}
+        />
+      )}
+      {(editedField === 'from' || editedField === 'to') && (
+        <PlaceSearchModal
+          visible
+          title={t(`plan.${editedField}`)}
+          showsCurrentLocation={isActive}
+          onSelect={waypoint => submitEditor({ [editedField]: waypoint })}
+          onClose={closeEditor}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  profileRow: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});

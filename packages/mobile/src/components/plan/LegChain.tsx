@@ -1,0 +1,73 @@
+// A route's legs in order: walks as an icon with minutes, vehicles as coloured badges.
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  getLegKind,
+  getLegMinutes,
+  getVisibleLegs,
+} from '../../helpers/routeLegs';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Leg, Route } from '../../services/generated';
+import { spacing } from '../../theme';
+import { Icon, LineBadge, modeIcons, Row, Text } from '../common';
+
+export function LegBadge({ leg }: { leg: Leg }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const kind = getLegKind(leg);
+  const duration = formatDuration(getLegMinutes(leg));
+  if (kind === 'walk') {
+    return (
+      <Row
+        gap="none"
+        accessible
+        role="img"
+        aria-label={t('routeDetail.walk', { duration })}
+      >
+        <Icon icon={modeIcons.walk} size={16} color="walk" />
+        <Text variant="secondary" tabular style={styles.walkMinutes}>
+          {getLegMinutes(leg)}
+        </Text>
+      </Row>
+    );
+  }
+  const name = leg.lineName ?? leg.ride?.driverName.split(' ')[0] ?? duration;
+  return <LineBadge name={name} kind={kind} color={leg.transit?.color} />;
+}
+
+/** `children` follow the legs and wrap with them. */
+export function LegChain({
+  route,
+  children,
+}: {
+  route: Route;
+  children?: ReactNode;
+}) {
+  const legs = getVisibleLegs(route);
+  return (
+    <Row wrap gap="none" style={styles.chain}>
+      {legs.map((leg, index) => (
+        <Row
+          key={index}
+          gap="none"
+          testID={`leg-${leg.mode}`}
+          style={styles.leg}
+        >
+          <LegBadge leg={leg} />
+          {index < legs.length - 1 && (
+            <Icon icon={ChevronRight} size={12} color="strongBorder" />
+          )}
+        </Row>
+      ))}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chain: { rowGap: spacing.sm, columnGap: 2 },
+  leg: { maxWidth: '100%', minHeight: 26, gap: 2 },
+  walkMinutes: { marginLeft: 2 },
+});

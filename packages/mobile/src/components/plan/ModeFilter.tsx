@@ -1,0 +1,82 @@
+// One toggle per travel mode, each with that mode's best time.
+import { useTranslation } from 'react-i18next';
+import { ALL_MODES, toggleMode } from '../../helpers/routeSearch';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { BestDurations, Mode } from '../../services/generated';
+import { createStyles, radii } from '../../theme';
+import { Icon, modeIcons, Row, Text, Touchable } from '../common';
+
+interface ModeFilterProps {
+  modes: Mode[];
+  bestDurations?: BestDurations;
+  onChange: (modes: Mode[]) => void;
+}
+
+export function ModeFilter({
+  modes,
+  bestDurations,
+  onChange,
+}: ModeFilterProps) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const styles = useStyles();
+  return (
+    <Row gap="none" style={styles.row}>
+      {ALL_MODES.map(mode => {
+        const isSelected = modes.includes(mode);
+        const color = isSelected ? 'primary' : 'secondaryText';
+        const minutes = bestDurations?.[mode];
+        const duration =
+          typeof minutes === 'number' ? formatDuration(minutes) : undefined;
+        const description = bestDurations
+          ? `, ${duration ?? t('plan.noRouteForMode')}`
+          : '';
+        return (
+          <Touchable
+            key={mode}
+            role="checkbox"
+            aria-checked={isSelected}
+            aria-label={t(`common.modes.${mode}`) + description}
+            accessibilityHint={t('plan.modeHint')}
+            onPress={() => onChange(toggleMode(modes, mode))}
+            onLongPress={() => onChange([mode])}
+            style={[styles.tile, isSelected && styles.selected]}
+          >
+            <Icon icon={modeIcons[mode]} color={color} />
+            <Text
+              variant="caption"
+              color={color}
+              tabular
+              centered
+              maxFontSizeMultiplier={1.4}
+              style={styles.duration}
+            >
+              {/* "1 h 35 min" is too wide for a fifth of a small screen. */}
+              {duration?.replace(/(h \d+) min/, '$1') ??
+                (bestDurations ? '–' : '…')}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { alignItems: 'stretch', gap: 6 },
+  tile: {
+    flex: 1,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  selected: {
+    borderColor: colors.primarySurface,
+    backgroundColor: colors.primarySurface,
+  },
+  duration: { fontSize: 12, lineHeight: 16 },
+}));

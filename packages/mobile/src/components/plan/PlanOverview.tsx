@@ -1,0 +1,149 @@
+// The sheet before a search: Home and Work, the commute, upcoming trips and recent destinations.
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { PlannedTrip, RouteSearch } from '../../helpers/routeSearch';
+import type { Waypoint } from '../../helpers/waypoint';
+import type { Commute } from '../../hooks/useCommute';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRecentPlaces } from '../../hooks/useRecentPlaces';
+import { useReminders } from '../../hooks/useReminders';
+import { useSavedPlaces } from '../../hooks/useSavedPlaces';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import {
+  Button,
+  Column,
+  IconCircle,
+  ListRow,
+  OfflineBanner,
+  Row,
+  Section,
+  Text,
+  Touchable,
+} from '../common';
+import { waypointIcons } from '../placeSearch/waypointIcons';
+import { WaypointList } from '../placeSearch/WaypointList';
+import { CommuteCard } from './CommuteCard';
+
+interface PlanOverviewProps {
+  commute?: Commute;
+  onSearch: (search: Partial<RouteSearch>) => void;
+  onOpenTrip: (trip: PlannedTrip) => void;
+}
+
+function PlaceShortcut({
+  kind,
+  onSelect,
+}: {
+  kind: 'home' | 'work';
+  onSelect: (place: Waypoint) => void;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { [kind]: place, isLoading } = useSavedPlaces();
+  return (
+    <Touchable
+      role="button"
+      testID={`shortcut-${kind}`}
+      disabled={isLoading}
+      onPress={() => (place ? onSelect(place) : navigation.navigate('Profile'))}
+      style={styles.shortcut}
+    >
+      <IconCircle icon={waypointIcons[kind]} tone="primary" size={40} />
+      <Column gap="none" fill>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {t(`common.${kind}`)}
+        </Text>
+        <Text variant="secondary" numberOfLines={1}>
+          {isLoading
+            ? t('common.loading')
+            : (place?.address.split(',')[0] ?? t('plan.addPlace'))}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+function UpcomingTrips({ onOpenTrip }: Pick<PlanOverviewProps, 'onOpenTrip'>) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { remindedTrips } = useReminders();
+  if (remindedTrips.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('plan.upcoming')}>
+      {remindedTrips.map(trip => (
+        <ListRow
+          key={trip.route.id}
+          icon={Bell}
+          iconTone="primary"
+          title={trip.to.name}
+          subtitle={t('plan.remindedTrip', {
+            time: formatTime(trip.route.departAt),
+          })}
+          chevron
+          divider={false}
+          onPress={() => onOpenTrip(trip)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function PlanOverview({
+  commute,
+  onSearch,
+  onOpenTrip,
+}: PlanOverviewProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { recentPlaces, clearRecentPlaces } = useRecentPlaces();
+  const searchRouteTo = (to: Waypoint): void => onSearch({ to });
+  return (
+    <>
+      {isOffline && <OfflineBanner updatedAt={commute?.trip?.receivedAt} />}
+      <Row gap="md">
+        <PlaceShortcut kind="home" onSelect={searchRouteTo} />
+        <PlaceShortcut kind="work" onSelect={searchRouteTo} />
+      </Row>
+      {commute && (
+        <CommuteCard
+          commute={commute}
+          onOpenTrip={onOpenTrip}
+          onShowAllRoutes={() => onSearch(commute.search)}
+        />
+      )}
+      <UpcomingTrips onOpenTrip={onOpenTrip} />
+      {recentPlaces.length > 0 && (
+        <Section
+          title={t('placeSearch.recent')}
+          action={
+            <Button
+              compact
+              variant="plain"
+              label={t('common.clear')}
+              onPress={clearRecentPlaces}
+              style={styles.clearButton}
+            />
+          }
+        >
+          <WaypointList waypoints={recentPlaces} onSelect={searchRouteTo} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  clearButton: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+});

@@ -1,0 +1,184 @@
+// The result cards of a search, with its banners and its loading, empty and error states.
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getErrorCode, isApiError } from '../../helpers/apiError';
+import {
+  ALL_MODES,
+  type PlannedTrip,
+  type RouteSearch,
+} from '../../helpers/routeSearch';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import type { RouteResults } from '../../hooks/useRouteResults';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  ErrorState,
+  OfflineBanner,
+  Row,
+  SkeletonGroup,
+} from '../common';
+import type { Endpoint } from './EndpointDot';
+import { RouteSkeleton } from './RouteSkeleton';
+import { RouteSummary } from './RouteSummary';
+
+interface RouteListProps {
+  search: RouteSearch;
+  results: RouteResults;
+  /** The default start is still being determined. */
+  isLocating: boolean;
+  onEdit: (field: Endpoint | 'time') => void;
+  onWidenFilter: () => void;
+  onOpenTrip: (trip: PlannedTrip) => void;
+}
+
+const PAGE_BUTTONS = [
+  { direction: 'earlier', icon: ArrowUp },
+  { direction: 'later', icon: ArrowDown },
+] as const;
+
+function LoadingRoutes() {
+  return (
+    <SkeletonGroup>
+      {[0, 1, 2].map(index => (
+        <Card key={index}>
+          <RouteSkeleton />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+function NoRoutes({ search, onEdit, onWidenFilter }: RouteListProps) {
+  const { t } = useTranslation();
+  const canWiden = search.modes?.length !== ALL_MODES.length;
+  return (
+    <EmptyState
+      icon={RouteOff}
+      title={t('plan.noRoutes')}
+      message={t(canWiden ? 'plan.noRoutesHint' : 'plan.noRoutesAtAllHint')}
+      action={
+        canWiden
+          ? { label: t('plan.widenFilter'), onPress: onWidenFilter }
+          : { label: t('plan.changeTime'), onPress: () => onEdit('time') }
+      }
+    />
+  );
+}
+
+function SearchFailure({ results: { error, retry }, onEdit }: RouteListProps) {
+  const { t } = useTranslation();
+  if (getErrorCode(error) !== 'outside_service_area') {
+    return <ErrorState error={error} onRetry={retry} />;
+  }
+  const endpoint =
+    isApiError(error) && error.fields[0]?.field === 'from' ? 'from' : 'to';
+  return (
+    <EmptyState
+      icon={MapPinOff}
+      title={t('common.errors.outside_service_area')}
+      message={t('plan.outsideHint')}
+      action={{
+        label: t(`plan.change.${endpoint}`),
+        onPress: () => onEdit(endpoint),
+      }}
+    />
+  );
+}
+
+export function RouteList(props: RouteListProps) {
+  const { search, results, isLocating, onEdit, onOpenTrip } = props;
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const getErrorMessage = useErrorMessage();
+  const { from, to } = search;
+  const { plan, routes, error } = results;
+
+  if (!from || !to) {
+    const endpoint = to ? 'from' : 'to';
+    return to && isLocating ? (
+      <LoadingRoutes />
+    ) : (
+      <EmptyState
+        icon={MapPin}
+        title={t(`plan.choose.${endpoint}`)}
+        message={t('plan.chooseHint')}
+        action={{
+          label: t('plan.searchAddress'),
+          onPress: () => onEdit(endpoint),
+        }}
+      />
+    );
+  }
+  if (search.modes?.length === 0) {
+    return <NoRoutes {...props} />;
+  }
+  if (!plan) {
+    return error ? <SearchFailure {...props} /> : <LoadingRoutes />;
+  }
+
+  const { notices, receivedAt } = plan;
+  const operators = notices.map(notice => notice.operatorName).join(', ');
+  return (
+    <Column>
+      {isOffline && <OfflineBanner updatedAt={receivedAt} />}
+      {!isOffline && error && (
+        <Banner tone="error" message={getErrorMessage(error)}>
+          <Button
+            compact
+            variant="plain"
+            label={t('common.retry')}
+            onPress={results.retry}
+          />
+        </Banner>
+      )}
+      {notices.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('plan.coverageNotice', { operators })}
+        />
+      )}
+      {routes.length === 0 && <NoRoutes {...props} />}
+      {routes.map(route => (
+        <Card
+          key={route.id}
+          testID="route-card"
+          onPress={() => onOpenTrip({ route, from, to, receivedAt })}
+        >
+          <RouteSummary
+            route={route}
+            receivedAt={receivedAt}
+            tags={results.tagsByRouteId.get(route.id)}
+          />
+        </Card>
+      ))}
+      {results.canLoadPage && (
+        <Row>
+          {PAGE_BUTTONS.map(({ direction, icon }) => (
+            <Button
+              key={direction}
+              compact
+              variant="secondary"
+              icon={icon}
+              label={t(`plan.${direction}`)}
+              loading={results.loadingPage === direction}
+              disabled={isOffline}
+              onPress={() => results.loadPage(direction)}
+              style={styles.pageButton}
+            />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ pageButton: { flex: 1 } });

@@ -1,0 +1,100 @@
+// A route in three levels: times and duration, legs, then transfers, CO₂ and live status.
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getRouteStatus } from '../../helpers/routeLegs';
+import { isScheduled, type RouteTag } from '../../helpers/routeList';
+import { formatClockTime, getDayOffset } from '../../helpers/time';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLive } from '../../hooks/useIsLive';
+import type { Route } from '../../services/generated';
+import { spacing } from '../../theme';
+import { Badge, Column, Icon, LiveStatus, Row, Text } from '../common';
+import { LegChain } from './LegChain';
+
+interface RouteSummaryProps {
+  route: Route;
+  receivedAt: number;
+  tags?: RouteTag[];
+}
+
+const TAG_TONES = { fastest: 'primary', greenest: 'success' } as const;
+
+export function RouteSummary({
+  route,
+  receivedAt,
+  tags = [],
+}: RouteSummaryProps) {
+  const { t } = useTranslation();
+  const { formatTime, formatDuration, formatMass } = useFormatters();
+  const status = getRouteStatus(route, useIsLive(receivedAt));
+  const isSameDay = getDayOffset(route.arriveAt, route.departAt) === 0;
+  const arrival = isSameDay
+    ? formatClockTime(route.arriveAt)
+    : formatTime(route.arriveAt);
+  const transfers =
+    route.transfers === 0
+      ? t('plan.direct')
+      : t('plan.transfers', { count: route.transfers });
+  const emissions = t('plan.co2', { mass: formatMass(route.co2Grams) });
+  const alert = route.legs.flatMap(leg => leg.alerts)[0];
+
+  return (
+    <Column gap="none" style={styles.summary}>
+      <Row spread>
+        <Text
+          variant="headline"
+          tabular
+          struckThrough={status?.state === 'cancelled'}
+          style={styles.shrinking}
+        >
+          {formatTime(route.departAt)} – {arrival}
+        </Text>
+        <Text variant="title" tabular>
+          {formatDuration(route.durationMin)}
+        </Text>
+      </Row>
+      <LegChain route={route}>
+        {tags.length > 0 && (
+          <Row gap="xs" style={styles.tags}>
+            {tags.map(tag => (
+              <Badge
+                key={tag}
+                label={t(`plan.tags.${tag}`)}
+                tone={TAG_TONES[tag]}
+              />
+            ))}
+          </Row>
+        )}
+      </LegChain>
+      <Row spread wrap gap="xs">
+        <Text variant="secondary">
+          {isScheduled(route) ? `${transfers} · ${emissions}` : emissions}
+        </Text>
+        {status && <LiveStatus {...status} />}
+        {route.legs.some(leg => leg.ride?.isConfirmed) && (
+          <Badge label={t('plan.rideBooked')} tone="success" />
+        )}
+      </Row>
+      {alert && (
+        <Row gap="xs">
+          <Icon icon={TriangleAlert} size={14} color="warning" />
+          <Text
+            variant="secondary"
+            color="warning"
+            numberOfLines={1}
+            style={styles.shrinking}
+          >
+            {alert.title || alert.text}
+          </Text>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 10 },
+  shrinking: { flexShrink: 1 },
+  tags: { marginLeft: 'auto', paddingLeft: spacing.xs },
+});

@@ -1,0 +1,87 @@
+// A ride leg in Route detail: the driver, the free seats and the way to book one.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { LatLon } from '../../adapters';
+import { toEpochMs } from '../../helpers/time';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import type { Leg } from '../../services/generated';
+import { Avatar, Badge, Button, Card, Column, Row, Text } from '../common';
+
+interface RideLegCardProps {
+  leg: Leg;
+  from: LatLon;
+  to: LatLon;
+}
+
+export function RideLegCard({
+  leg: { ride, rideOfferId },
+  from,
+  to,
+}: RideLegCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTime } = useFormatters();
+  const isOffline = useIsOffline();
+  const now = useNow();
+  if (!ride || !rideOfferId) {
+    return null;
+  }
+
+  const openRide = (): void =>
+    navigation.navigate('RideDetail', { offerId: rideOfferId, from, to });
+  const isClosed = now >= toEpochMs(ride.bookingClosesAt);
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={ride.driverName} size={40} />
+        <Column gap="none" fill>
+          <Text variant="bodyStrong">{ride.driverName}</Text>
+          {!!ride.companyName && (
+            <Text variant="secondary">{ride.companyName}</Text>
+          )}
+        </Column>
+      </Row>
+      <Row wrap gap="xs">
+        {ride.isColleague && (
+          <Badge tone="primary" label={t('routeDetail.ride.colleague')} />
+        )}
+        {ride.isDetour && <Badge label={t('routeDetail.ride.alongYourWay')} />}
+        {!ride.isConfirmed && (
+          <Badge
+            label={t('routeDetail.ride.seatsLeft', { count: ride.seatsLeft })}
+          />
+        )}
+      </Row>
+      {ride.isConfirmed ? (
+        <Button
+          compact
+          variant="secondary"
+          label={t('routeDetail.ride.open')}
+          onPress={openRide}
+        />
+      ) : (
+        <Column>
+          <Button
+            compact
+            label={t(
+              isClosed ? 'routeDetail.ride.closed' : 'routeDetail.ride.book'
+            )}
+            disabled={isOffline || isClosed}
+            onPress={openRide}
+          />
+          {!isClosed && (
+            <Text variant="secondary" centered>
+              {isOffline
+                ? t('routeDetail.ride.offline')
+                : t('routeDetail.ride.deadline', {
+                    time: formatTime(ride.bookingClosesAt),
+                  })}
+            </Text>
+          )}
+        </Column>
+      )}
+    </Card>
+  );
+}

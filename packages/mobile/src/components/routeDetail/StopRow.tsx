@@ -1,0 +1,73 @@
+// A stop of the timeline: its time, the scheduled time beside a changed one, name and platform.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getLegColor } from '../../helpers/routeLegs';
+import { formatClockTime, getMinutesBetween } from '../../helpers/time';
+import type { TimelineStop } from '../../helpers/timeline';
+import { useTheme, type ColorName } from '../../theme';
+import { Badge, Column, Row, Text } from '../common';
+import { TimelineRow, type LineStyle } from './TimelineRow';
+
+interface StopRowProps {
+  stop: TimelineStop;
+  lineAbove?: LineStyle;
+  lineBelow?: LineStyle;
+  isLive: boolean;
+}
+
+function StopTime({
+  stop: { time, scheduledTime = time, leg },
+  isLive,
+}: StopRowProps) {
+  const isCancelled = leg?.transit?.isCancelled;
+  const changeMin = getMinutesBetween(scheduledTime, time);
+  const liveColor: ColorName = isLive && changeMin > 0 ? 'warning' : 'text';
+  return (
+    <>
+      <Text
+        variant="bodyStrong"
+        tabular
+        color={isCancelled ? 'error' : liveColor}
+        struckThrough={isCancelled}
+      >
+        {formatClockTime(time)}
+      </Text>
+      {changeMin !== 0 && (
+        <Text variant="secondary" tabular struckThrough>
+          {formatClockTime(scheduledTime)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function StopRow(props: StopRowProps) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { name, detail, platform, leg } = props.stop;
+  const platformKey =
+    leg?.transit?.vehicleKind === 'rail'
+      ? 'routeDetail.track'
+      : 'routeDetail.platform';
+  return (
+    <TimelineRow
+      time={<StopTime {...props} />}
+      lineAbove={props.lineAbove}
+      line={props.lineBelow}
+      dot={{ color: leg ? getLegColor(leg, theme) : theme.colors.text }}
+    >
+      <Row wrap spread gap="xs" style={styles.content}>
+        <Column gap="none" style={styles.name}>
+          <Text variant="bodyStrong">{name}</Text>
+          {!!detail && <Text variant="secondary">{detail}</Text>}
+        </Column>
+        {!!platform && <Badge label={t(platformKey, { platform })} />}
+      </Row>
+    </TimelineRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'flex-start' },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,133 @@
+// A public transport leg: line, direction, live status, alerts and its collapsible stops.
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  getLegColor,
+  getLegMinutes,
+  getLegStatus,
+} from '../../helpers/routeLegs';
+import { splitStationName } from '../../helpers/stationName';
+import { formatClockTime } from '../../helpers/time';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Leg, TransitDetails } from '../../services/generated';
+import { MIN_TOUCH_SIZE, spacing, typography, useTheme } from '../../theme';
+import {
+  Banner,
+  Column,
+  Icon,
+  LiveStatus,
+  Row,
+  Text,
+  Touchable,
+} from '../common';
+import { LegBadge } from '../plan/LegChain';
+import { SegmentNote } from './SegmentNote';
+import { TimelineRow } from './TimelineRow';
+
+interface TransitRowsProps {
+  leg: Leg;
+  transit: TransitDetails;
+  isLive: boolean;
+}
+
+export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const line = { color: getLegColor(leg, useTheme()) };
+  const { intermediateStops } = transit;
+  const stopSummary = (
+    <Text variant="secondary">
+      {t('routeDetail.stops', { count: intermediateStops.length + 1 })} ·{' '}
+      {formatDuration(getLegMinutes(leg))}
+    </Text>
+  );
+
+  return (
+    <>
+      <TimelineRow line={line}>
+        <Column style={styles.details}>
+          <Row>
+            <LegBadge leg={leg} />
+            <Text variant="label" style={styles.headsign}>
+              {splitStationName(transit.headsign).name}
+            </Text>
+          </Row>
+          {transit.isByArrangement && (
+            <SegmentNote
+              icon={Phone}
+              color="warning"
+              text={t('routeDetail.byArrangement')}
+            />
+          )}
+          {leg.alerts.map(({ title, text }, index) => (
+            <Banner
+              key={index}
+              tone="warning"
+              title={text && title !== text ? title : undefined}
+              message={text || title}
+            />
+          ))}
+        </Column>
+        <Row wrap spread gap="none" style={styles.footer}>
+          {intermediateStops.length > 0 ? (
+            <Touchable
+              role="button"
+              aria-expanded={isExpanded}
+              onPress={() => setIsExpanded(!isExpanded)}
+              style={styles.toggle}
+            >
+              {stopSummary}
+              <Icon
+                icon={isExpanded ? ChevronUp : ChevronDown}
+                size={16}
+                color="secondaryText"
+              />
+            </Touchable>
+          ) : (
+            stopSummary
+          )}
+          <LiveStatus {...getLegStatus(leg, isLive)} />
+        </Row>
+      </TimelineRow>
+      {isExpanded &&
+        intermediateStops.map(({ name, time }, index) => (
+          <TimelineRow
+            key={index}
+            lineAbove={line}
+            line={line}
+            dot={{ ...line, isMinor: true }}
+            time={
+              <Text variant="secondary" tabular style={styles.intermediateStop}>
+                {formatClockTime(time)}
+              </Text>
+            }
+          >
+            <Text variant="secondary" style={styles.intermediateStop}>
+              {splitStationName(name).name}
+            </Text>
+          </TimelineRow>
+        ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingTop: spacing.md },
+  headsign: { flex: 1 },
+  footer: { minHeight: MIN_TOUCH_SIZE, marginBottom: spacing.xs },
+  toggle: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  intermediateStop: {
+    lineHeight: typography.bodyStrong.lineHeight,
+    paddingBottom: spacing.sm,
+  },
+});

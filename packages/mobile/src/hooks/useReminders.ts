@@ -1,0 +1,67 @@
+// "Remind me to leave": local notifications shortly before a route departs.
+import { useTranslation } from 'react-i18next';
+import { useDeviceAdapters } from '../adapters';
+import type { PlannedTrip } from '../helpers/routeSearch';
+import { formatClockTime, MINUTE_MS, toEpochMs } from '../helpers/time';
+import { getServerTime } from '../services/serverClock';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { reminderAdded, reminderRemoved } from '../store/planSlice';
+import { useNow } from './useNow';
+
+const REMINDER_LEAD_MIN = 5;
+
+export function getReminderTime({ route }: PlannedTrip): number {
+  return toEpochMs(route.departAt) - REMINDER_LEAD_MIN * MINUTE_MS;
+}
+
+function getNotificationId(routeId: string): string {
+  return `departure:${routeId}`;
+}
+
+export function useReminders() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const { notifications } = useDeviceAdapters();
+  const remindedTrips = useAppSelector(state => state.plan.remindedTrips);
+
+  /** Resolves to false when notifications are not permitted. */
+  const addReminder = async (trip: PlannedTrip): Promise<boolean> => {
+    if (!(await notifications.requestPermission())) {
+      return false;
+    }
+    // The system fires the notification by the device's clock, which may differ from the server's.
+    const displayAt = new Date(
+      getReminderTime(trip) - getServerTime() + Date.now()
+    );
+    await notifications.schedule(
+      {
+        id: getNotificationId(trip.route.id),
+        title: t('routeDetail.reminder.title', { minutes: REMINDER_LEAD_MIN }),
+        body: t('routeDetail.reminder.body', {
+          departure: formatClockTime(trip.route.departAt),
+          arrival: formatClockTime(trip.route.arriveAt),
+          destination: trip.to.name,
+        }),
+        channel: { id: 'departures', name: t('routeDetail.reminder.channel') },
+      },
+      displayAt
+    );
+    dispatch(reminderAdded(trip));
+    return true;
+  };
+
+  const removeReminder = async (routeId: string): Promise<void> => {
+    await notifications.cancel(getNotificationId(routeId));
+    dispatch(reminderRemoved(routeId));
+  };
+
+  return {
+    /** They stay until arrival, so that the trip is one tap away after its notification. */
+    remindedTrips: remindedTrips.filter(
+      ({ route }) => toEpochMs(route.arriveAt) > now
+    ),
+    addReminder,
+    removeReminder,
+  };
+}

@@ -1,0 +1,65 @@
+// The Plan tab's search: its values, their defaults and the actions that change them.
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getDefaultStart, type RouteSearch } from '../helpers/routeSearch';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { searchChanged, searchClosed } from '../store/routeSearchSlice';
+import { useIsOffline } from './useConnection';
+import { useCurrentUser } from './useCurrentUser';
+import { useDeviceLocation } from './useDeviceLocation';
+import { useSavedPlaces } from './useSavedPlaces';
+
+export function useRouteSearch() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const storedSearch = useAppSelector(state => state.routeSearch.search);
+  const lastSearch = useAppSelector(state => state.plan.lastResults?.search);
+  const defaultModes = useCurrentUser()?.defaultModes;
+  const { permission, position } = useDeviceLocation();
+  const { home, work, isLoading: arePlacesLoading } = useSavedPlaces();
+  const isOffline = useIsOffline();
+
+  const search = useMemo(
+    (): RouteSearch => ({
+      ...storedSearch,
+      modes: storedSearch.modes ?? defaultModes ?? null,
+    }),
+    [storedSearch, defaultModes]
+  );
+  const { from, to } = search;
+  const isActive = from !== null || to !== null;
+  const updateSearch = useCallback(
+    (changes: Partial<RouteSearch>) => void dispatch(searchChanged(changes)),
+    [dispatch]
+  );
+  const closeSearch = useCallback(
+    () => void dispatch(searchClosed()),
+    [dispatch]
+  );
+
+  // The start is stored once, so that the results do not reload with every new position.
+  const isLocating = permission === null || arePlacesLoading;
+  useEffect(() => {
+    const start =
+      to &&
+      !from &&
+      !isLocating &&
+      getDefaultStart(to, { position, home, work }, t);
+    if (start) {
+      updateSearch({ from: start });
+    }
+  }, [from, to, isLocating, position, home, work, t, updateSearch]);
+
+  const restoreLastSearch = useEffectEvent(() => {
+    if (!isActive && lastSearch) {
+      updateSearch(lastSearch);
+    }
+  });
+  useEffect(() => {
+    if (isOffline) {
+      restoreLastSearch();
+    }
+  }, [isOffline]);
+
+  return { search, isActive, isLocating, position, updateSearch, closeSearch };
+}
