@@ -3,6 +3,70 @@ info:
   title: Pendlo API
   version: 1.0.0
 paths:
+  /auth/requests:
+    post:
+      operationId: createSignInRequest
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInStartRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PendingSignIn'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/sign-out:
+    post:
+      operationId: endSession
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/token:
+    post:
+      operationId: createSession
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewSession'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /departures:
     get:
       operationId: listDepartures
@@ -28,6 +92,164 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DepartureBoard'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /favorite-stops:
+    get:
+      operationId: listFavoriteStops
+      tags:
+      - favorite-stops
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FavoriteStop'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /favorite-stops/{stop_id}:
+    put:
+      operationId: saveFavoriteStop
+      parameters:
+      - in: path
+        name: stop_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - favorite-stops
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BoardFilterRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FavoriteStop'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteFavoriteStop
+      parameters:
+      - in: path
+        name: stop_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - favorite-stops
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /geocode:
+    get:
+      operationId: searchPlaces
+      parameters:
+      - in: query
+        name: proximity
+        schema:
+          type: string
+        description: 'lat,lon. Default: the region''s centre.'
+      - in: query
+        name: query
+        schema:
+          type: string
+        required: true
+      tags:
+      - geocode
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResultList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /geocode/reverse:
+    get:
+      operationId: describePoint
+      description: Returns the address, street or town at the point, or no result.
+      parameters:
+      - in: query
+        name: point
+        schema:
+          type: string
+        description: lat,lon
+        required: true
+      tags:
+      - geocode
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResultList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /health:
+    get:
+      operationId: getHealth
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
           description: ''
         default:
           description: Error
@@ -195,6 +417,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /pois:
+    get:
+      operationId: listPois
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+        description: south,west,north,east
+        required: true
+      - in: query
+        name: kind
+        schema:
+          type: string
+          enum:
+          - parking
+          - taxi
+        description: 'Default: all kinds.'
+      tags:
+      - pois
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PoiList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /routes:
     get:
       operationId: listRoutes
@@ -282,6 +539,217 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /stops:
+    get:
+      operationId: searchStops
+      parameters:
+      - in: query
+        name: proximity
+        schema:
+          type: string
+        description: 'lat,lon. Default: the region''s centre.'
+      - in: query
+        name: query
+        schema:
+          type: string
+        required: true
+      tags:
+      - stops
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StopList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /stops/{stop_id}:
+    get:
+      operationId: getStop
+      parameters:
+      - in: path
+        name: stop_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - stops
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stop'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /stops/nearby:
+    get:
+      operationId: listNearbyStops
+      parameters:
+      - in: query
+        name: point
+        schema:
+          type: string
+        description: lat,lon
+        required: true
+      tags:
+      - stops
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NearbyStopList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /stops/visible:
+    get:
+      operationId: listVisibleStops
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+        description: south,west,north,east
+        required: true
+      tags:
+      - stops
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StopList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /support:
+    get:
+      operationId: listSupportTickets
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - support
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSupportTicketList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createSupportTicket
+      tags:
+      - support
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewTicketRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportTicket'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /support/{ticket_id}/screenshot:
+    get:
+      operationId: getSupportScreenshot
+      parameters:
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - support
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /support/hours:
+    get:
+      operationId: getSupportHours
+      tags:
+      - support
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportHours'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     Alert:
@@ -320,6 +788,26 @@ components:
       - ride
       - transit
       - walk
+    BoardFilterRequest:
+      type: object
+      properties:
+        vehicleKinds:
+          type: array
+          items:
+            $ref: '#/components/schemas/VehicleKind'
+          description: Empty shows all kinds.
+          maxItems: 3
+        lines:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          description: Empty shows all lines.
+          maxItems: 100
+      required:
+      - lines
+      - vehicleKinds
     BoardStop:
       type: object
       properties:
@@ -493,6 +981,28 @@ components:
       - code
       - fields
       - message
+    FavoriteStop:
+      type: object
+      properties:
+        vehicleKinds:
+          type: array
+          items:
+            $ref: '#/components/schemas/VehicleKind'
+          description: Empty shows all kinds.
+          maxItems: 3
+        lines:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          description: Empty shows all lines.
+          maxItems: 100
+        stop:
+          $ref: '#/components/schemas/Stop'
+      required:
+      - lines
+      - stop
+      - vehicleKinds
     FieldError:
       type: object
       properties:
@@ -506,6 +1016,37 @@ components:
       - code
       - field
       - message
+    Health:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/HealthStatus'
+        checks:
+          type: array
+          items:
+            $ref: '#/components/schemas/HealthCheck'
+      required:
+      - checks
+      - status
+    HealthCheck:
+      type: object
+      properties:
+        name:
+          type: string
+        status:
+          $ref: '#/components/schemas/HealthStatus'
+        detail:
+          type: string
+      required:
+      - detail
+      - name
+      - status
+    HealthStatus:
+      enum:
+      - ok
+      - degraded
+      - unavailable
+      type: string
     IntermediateStop:
       type: object
       properties:
@@ -607,6 +1148,47 @@ components:
       - car
       - ride
       type: string
+    NearbyStop:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        kind:
+          $ref: '#/components/schemas/VehicleKind'
+        walkMeters:
+          type: integer
+          description: Along streets, to the nearest platform.
+        walkMin:
+          type: integer
+        isEstimated:
+          type: boolean
+          description: The street data does not reach the walk.
+      required:
+      - id
+      - isEstimated
+      - kind
+      - lat
+      - lon
+      - name
+      - walkMeters
+      - walkMin
+    NearbyStopList:
+      type: object
+      properties:
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/NearbyStop'
+      required:
+      - stops
     NewPlaceRequest:
       type: object
       properties:
@@ -637,6 +1219,56 @@ components:
       - label
       - lat
       - lon
+    NewSession:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    NewTicketRequest:
+      type: object
+      properties:
+        category:
+          $ref: '#/components/schemas/TicketCategory'
+        text:
+          type: string
+          minLength: 10
+          maxLength: 2000
+        screenshot:
+          type: string
+          format: binary
+          description: JPEG, PNG, WebP or GIF up to 10 MB.
+        idempotencyKey:
+          type: string
+          minLength: 1
+          description: A retry with the same key creates no ticket.
+          maxLength: 64
+      required:
+      - category
+      - text
+    PaginatedSupportTicketList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupportTicket'
     PatchedPlaceRequest:
       type: object
       properties:
@@ -681,6 +1313,19 @@ components:
           type: boolean
         isOnboarded:
           type: boolean
+    PendingSignIn:
+      type: object
+      properties:
+        authorizationUrl:
+          type: string
+          description: Single-use. Ends at the redirect URI with a `code` or an `error`
+            parameter.
+        verifier:
+          type: string
+          description: The secret for POST /auth/token.
+      required:
+      - authorizationUrl
+      - verifier
     Place:
       type: object
       properties:
@@ -720,6 +1365,45 @@ components:
       - home
       - work
       type: string
+    Poi:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PoiKind'
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        isParkAndRide:
+          type: boolean
+      required:
+      - id
+      - isParkAndRide
+      - kind
+      - lat
+      - lon
+      - name
+    PoiKind:
+      enum:
+      - parking
+      - taxi
+      type: string
+    PoiList:
+      type: object
+      properties:
+        pois:
+          type: array
+          items:
+            $ref: '#/components/schemas/Poi'
+      required:
+      - pois
     Point:
       type: object
       properties:
@@ -842,6 +1526,184 @@ components:
           maxLength: 4000
       required:
       - refreshToken
+    SearchResult:
+      type: object
+      properties:
+        name:
+          type: string
+        address:
+          type: string
+          description: The line below the name; it may be empty.
+        kind:
+          $ref: '#/components/schemas/SearchResultKind'
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        stopId:
+          type: string
+          nullable: true
+          description: Set for a station.
+      required:
+      - address
+      - kind
+      - lat
+      - lon
+      - name
+      - stopId
+    SearchResultKind:
+      enum:
+      - address
+      - street
+      - town
+      - place
+      - station
+      type: string
+    SearchResultList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+      required:
+      - results
+    SignInCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 100
+        verifier:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - code
+      - verifier
+    SignInStartRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        redirectUri:
+          type: string
+          minLength: 1
+          description: 'One of APP_REDIRECT_URIS. Default: the first.'
+      required:
+      - email
+    Stop:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        kind:
+          $ref: '#/components/schemas/VehicleKind'
+      required:
+      - id
+      - kind
+      - lat
+      - lon
+      - name
+    StopList:
+      type: object
+      properties:
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stop'
+      required:
+      - stops
+    SupportHours:
+      type: object
+      properties:
+        isOpen:
+          type: boolean
+        opensAt:
+          type: string
+          description: HH:mm in Vienna, on business days.
+        closesAt:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+          nullable: true
+      required:
+      - closesAt
+      - email
+      - isOpen
+      - opensAt
+      - phone
+    SupportTicket:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        reference:
+          type: string
+        category:
+          $ref: '#/components/schemas/TicketCategory'
+        text:
+          type: string
+        attachmentUri:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Needs the bearer token.
+        state:
+          $ref: '#/components/schemas/TicketState'
+        createdAt:
+          type: string
+          format: date-time
+        isOutsideSupportHours:
+          type: boolean
+          readOnly: true
+          description: The reply comes by e-mail by the next business day.
+        replyDueDate:
+          type: string
+          format: date
+          readOnly: true
+      required:
+      - attachmentUri
+      - category
+      - createdAt
+      - id
+      - isOutsideSupportHours
+      - reference
+      - replyDueDate
+      - state
+      - text
+      - userId
+    TicketCategory:
+      enum:
+      - question
+      - suggestion
+      - problem
+      type: string
+    TicketState:
+      enum:
+      - open
+      - answered
+      type: string
     TransitDetails:
       type: object
       properties:

@@ -17,6 +17,7 @@ NO_ROUTE_ERROR_PREFIXES = ("NoRoute", "NoSegment", "NoTable")
 class SnappedPoint(NamedTuple):
     point: Point
     snap_meters: float
+    street_name: str
 
 
 class EngineRoute(NamedTuple):
@@ -48,7 +49,7 @@ class Engine:
         )
         waypoint = self._osrm.Nearest(parameters)["waypoints"][0]
         lon, lat = waypoint["location"]
-        return SnappedPoint(Point(lat, lon), waypoint["distance"])
+        return SnappedPoint(Point(lat, lon), waypoint["distance"], waypoint["name"])
 
     def find_route(self, start: Point, end: Point) -> EngineRoute | None:
         parameters = osrm.RouteParameters(

@@ -45,6 +45,14 @@ class StreetRouter:
         snapped = self._engines[profile].snap_point(point)
         return snapped.point if snapped.snap_meters <= MAX_SNAP_METERS[profile] else None
 
+    def find_street_name(self, point: Point, max_meters: float) -> str | None:
+        """Returns the name of the nearest way or, if that has none, of the nearest road."""
+        for profile in (Profile.FOOT, Profile.CAR):
+            snapped = self._engines[profile].snap_point(point)
+            if snapped.street_name and snapped.snap_meters <= max_meters:
+                return snapped.street_name
+        return None
+
     def find_route(self, profile: Profile, start: Point, end: Point) -> StreetRoute | None:
         """Returns the route along streets, or None if the street data holds none."""
         route = self._engines[profile].find_route(start, end)

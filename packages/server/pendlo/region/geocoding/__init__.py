@@ -1,0 +1,1 @@
+"""Finds addresses, streets, towns, named places and stations by text or position."""
