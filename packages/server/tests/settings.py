@@ -6,3 +6,7 @@ import uuid
 os.environ["REDIS_KEY_PREFIX"] = f"pendlo_test_{uuid.uuid4().hex}"
 
 from dev.settings import *
+
+# Tests start their own feed servers.
+EFA_BASE_URL = ""
+GTFS_REALTIME_FEEDS = []

@@ -54,7 +54,8 @@ class QueryParameters(django_filters.FilterSet):
         form = forms.Form(request.query_params)
         form.fields = fields
         if not form.is_valid():
-            raise translate_validation(form.errors)
+            # The stubs declare the wrong argument and return types for this function.
+            raise translate_validation(form.errors)  # type: ignore[arg-type, misc]
         return dict(form.cleaned_data)
 
     @classmethod

@@ -1,14 +1,20 @@
 """Query parameters of GET /routes."""
 
 import django_filters
+from django import forms
+from django_filters.widgets import CSVWidget
 
 from pendlo.common.choices import Mode, TimeKind
 from pendlo.common.query_parameters import PointFilter, QueryParameters, TimestampFilter
 from pendlo.planner.choices import RouteSort
 
 
-class ChoiceListFilter(django_filters.BaseCSVFilter, django_filters.ChoiceFilter):
-    pass
+class CommaSeparatedChoiceField(forms.MultipleChoiceField):
+    widget = CSVWidget
+
+
+class ChoiceListFilter(django_filters.Filter):
+    field_class = CommaSeparatedChoiceField
 
 
 class RouteParameters(QueryParameters):
@@ -16,7 +22,8 @@ class RouteParameters(QueryParameters):
     time = TimestampFilter(help_text="Default: now.")
     timeKind = django_filters.ChoiceFilter(choices=TimeKind.choices, help_text="Default: depart.")
     modes = ChoiceListFilter(
-        choices=Mode.choices, help_text="Comma-separated. Default: the user's default modes."
+        choices=Mode.choices,
+        help_text="Comma-separated. Default: the user's default modes.",
     )
     sort = django_filters.ChoiceFilter(choices=RouteSort.choices, help_text="Default: duration.")
 

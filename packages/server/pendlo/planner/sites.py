@@ -1,6 +1,5 @@
 """The locations at which a traveller changes between transit and a bike, car or ride."""
 
-from functools import lru_cache
 from typing import NamedTuple
 
 import numpy as np
@@ -8,6 +7,7 @@ import numpy as np
 from pendlo.common.choices import VehicleKind
 from pendlo.planner.query import Location
 from pendlo.region.active import Region
+from pendlo.region.caching import cache_per_region
 from pendlo.region.selectors import list_park_and_ride_sites
 from pendlo.routing.geometry import Point, compute_distance, compute_distances
 from pendlo.routing.timetable import BoolColumn, FloatColumn, TextColumn
@@ -26,7 +26,7 @@ class Sites(NamedTuple):
         return Sites(self.name[rows], self.lat[rows], self.lon[rows])
 
 
-@lru_cache(maxsize=2)
+@cache_per_region
 def list_station_groups(region: Region) -> list[Sites]:
     """Returns railway stations and busy stations apart, so that neither crowds out the other."""
     timetable = region.timetable

@@ -52,9 +52,7 @@ class RouteListView(APIView):
             destination=Location(DESTINATION_NAME, parameters["to"]),
             time=round_time((parameters["time"] or timezone.now()).timestamp()),
             is_arrive_by=is_arrive_by,
-            modes=frozenset(
-                map(Mode, filter(None, parameters["modes"] or context.user.default_modes))
-            ),
+            modes=frozenset(map(Mode, parameters["modes"] or context.user.default_modes)),
             sort=RouteSort(parameters["sort"] or RouteSort.DURATION),
         )
         return Response(RoutePlanSerializer(plan_routes(context, query)).data)

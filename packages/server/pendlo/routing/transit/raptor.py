@@ -132,14 +132,14 @@ def _list_departures(
     patterns = network.patterns
     departures = [(0, 0) for _ in range(0)]
     for node in np.flatnonzero(access_seconds != UNREACHABLE):
-        departures.append((latest_departure + 1, node))
+        departures.append((latest_departure + 1, int(node)))
         for boarding in range(patterns.boarding_offsets[node], patterns.boarding_offsets[node + 1]):
             pattern = patterns.boarding_pattern[boarding]
             for slot in range(patterns.offsets[pattern], patterns.offsets[pattern + 1]):
                 call = patterns.slot_first_call[slot] + patterns.boarding_position[boarding]
                 time = network.runs.departure[call] - access_seconds[node]
                 if earliest_departure <= time <= latest_departure:
-                    departures.append((time, node))
+                    departures.append((time, int(node)))
     departures.sort(reverse=True)
     return departures
 
