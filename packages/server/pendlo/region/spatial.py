@@ -43,16 +43,21 @@ def build_distance_expression(point: Point) -> Expression:
 
 
 class PointIndex:
-    """Finds the rows of a (lat, lon) array by their distance from other points."""
+    """Finds the rows of a (lat, lon) array by their distance from other points.
 
-    def __init__(self, points: ArrayLike) -> None:
-        self._tree = KDTree(_to_cartesian(points))
+    With integer `groups`, a point matches only the rows of its own group.
+    """
+
+    def __init__(self, points: ArrayLike, groups: ArrayLike = 0) -> None:
+        self._tree = KDTree(_to_cartesian(points, groups))
 
     def find_nearest(
-        self, points: ArrayLike, max_meters: float = math.inf
+        self, points: ArrayLike, max_meters: float, groups: ArrayLike = 0
     ) -> tuple[NDArray[np.float64], NDArray[np.intp]]:
         """Returns the distance to and index of each point's nearest row; inf marks no match."""
-        meters, indexes = self._tree.query(_to_cartesian(points), distance_upper_bound=max_meters)
+        meters, indexes = self._tree.query(
+            _to_cartesian(points, groups), distance_upper_bound=max_meters
+        )
         return np.asarray(meters), np.asarray(indexes)
 
     def list_nearest(self, point: Point, limit: int, max_meters: float) -> list[int]:
@@ -63,7 +68,8 @@ class PointIndex:
         return [int(index) for index in np.ravel(indexes)[np.isfinite(np.ravel(meters))]]
 
 
-def _to_cartesian(points: ArrayLike) -> NDArray[np.float64]:
+def _to_cartesian(points: ArrayLike, groups: ArrayLike = 0) -> NDArray[np.float64]:
+    """Returns coordinates in metres, with a fourth axis that keeps the groups far apart."""
     lat, lon = np.radians(np.asarray(points, dtype=np.float64).reshape(-1, 2)).T
-    unit_vectors = [np.cos(lat) * np.cos(lon), np.cos(lat) * np.sin(lon), np.sin(lat)]
-    return np.column_stack(unit_vectors) * EARTH_RADIUS_METERS
+    axes = [np.cos(lat) * np.cos(lon), np.cos(lat) * np.sin(lon), np.sin(lat)]
+    return np.column_stack([*axes, np.broadcast_to(groups, lat.shape)]) * EARTH_RADIUS_METERS

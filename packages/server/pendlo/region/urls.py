@@ -2,9 +2,10 @@
 
 from django.urls import path
 
-from pendlo.region.views import geocoding, pois, stops
+from pendlo.region.views import geocoding, pois, region, stops
 
 urlpatterns = [
+    path("region", region.RegionView.as_view()),
     path("geocode", geocoding.GeocodeView.as_view()),
     path("geocode/reverse", geocoding.ReverseGeocodeView.as_view()),
     path("stops", stops.StopSearchView.as_view()),

@@ -1,0 +1,1 @@
+"""The OpenStreetMap part of a region import."""

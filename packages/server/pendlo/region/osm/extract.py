@@ -1,0 +1,131 @@
+"""Cuts OSM files to a boundary, in one streaming pass per file."""
+
+import math
+from collections.abc import Sequence
+from pathlib import Path
+from typing import NamedTuple
+
+import osmium
+import polars as pl
+import shapely
+from osmium.filter import KeyFilter, TagFilter
+from osmium.osm import AREA, NODE, RELATION, WAY, Area, Location, Node, Relation, Way
+from shapely.geometry.base import BaseGeometry
+
+from pendlo.region.osm.errors import OsmError
+from pendlo.region.osm.features import (
+    Feature,
+    build_feature_table,
+    build_street_feature,
+    list_features,
+)
+from pendlo.region.osm.street_writer import StreetWriter
+from pendlo.region.spatial import METERS_PER_DEGREE
+from pendlo.routing.geometry import Point
+
+# Over 7 km in Austria: the best route between two points inside may cross the boundary.
+MARGIN_DEGREES = 0.1
+FEATURE_KEYS = ("name", "addr:housenumber", "amenity")
+# The street router reads barriers, signals and crossings from nodes with these keys.
+STREET_NODE_KEYS = ("barrier", "highway")
+# Ferries are left out: the street router would let them run at any time of day.
+STREET_KEYS = ("highway", "public_transport")
+
+
+class OsmExtract(NamedTuple):
+    streets_path: Path
+    features: pl.DataFrame  # Rows of Feature, including those in the margin.
+
+
+def extract_osm(
+    osm_paths: Sequence[Path], boundary: BaseGeometry, work_directory: Path
+) -> OsmExtract:
+    """Reads .osm.pbf and .osm files. `boundary` is in (lon, lat); `work_directory` is scratch."""
+    work_directory.mkdir(parents=True, exist_ok=True)
+    streets_path = work_directory / "streets.osm.pbf"
+    with StreetWriter(work_directory) as streets:
+        reader = _OsmReader(boundary.buffer(MARGIN_DEGREES), streets)
+        for index, path in enumerate(osm_paths):
+            try:
+                reader.read_file(path, work_directory / f"locations_{index}.bin")
+            except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
+                raise OsmError(f"{path.name}: not a readable OSM file: {error}") from error
+        if not streets.has_streets:
+            raise OsmError(
+                f"{', '.join(path.name for path in osm_paths)}: no street lies inside the "
+                "boundary. Nodes must have positive ids and precede the ways."
+            )
+        streets.write(streets_path)
+    return OsmExtract(streets_path, build_feature_table(reader.features))
+
+
+class _OsmReader:
+    def __init__(self, area: BaseGeometry, streets: StreetWriter) -> None:
+        shapely.prepare(area)
+        self._area = area
+        self._west, self._south, self._east, self._north = area.bounds
+        self._streets = streets
+        self._wkb_factory = osmium.geom.WKBFactory()
+        # Ordered, and without the duplicates of overlapping files.
+        self.features: dict[Feature, None] = {}
+
+    def read_file(self, path: Path, locations_path: Path) -> None:
+        # The positions of all the file's nodes go to disk; the filters run in C++.
+        locations = osmium.index.create_map(f"sparse_file_array,{locations_path}")
+        objects = (
+            osmium.FileProcessor(path)
+            .with_locations(locations)
+            .with_areas(KeyFilter(*FEATURE_KEYS), TagFilter(("type", "multipolygon")))
+            .with_filter(KeyFilter(*FEATURE_KEYS, *STREET_NODE_KEYS).enable_for(NODE))
+            .with_filter(KeyFilter(*STREET_KEYS).enable_for(WAY))
+            .with_filter(KeyFilter(*FEATURE_KEYS).enable_for(AREA))
+            .with_filter(TagFilter(("type", "restriction")).enable_for(RELATION))
+        )
+        for osm_object in objects:
+            match osm_object:
+                case Node():
+                    self._read_node(osm_object)
+                case Way():
+                    self._read_street(osm_object)
+                case Area():
+                    self._read_area(osm_object)
+                case Relation():
+                    self._streets.add_restriction(osm_object)
+        self._streets.resolve_nodes(path, locations)
+
+    def _read_node(self, node: Node) -> None:
+        if point := self._locate(node.location):
+            tags = dict(node.tags)
+            if not tags.keys().isdisjoint(STREET_NODE_KEYS):
+                self._streets.add_node_tags(node.id, tags)
+            self.features.update(dict.fromkeys(list_features(tags, point)))
+
+    def _read_street(self, way: Way) -> None:
+        nodes = way.nodes
+        if len(nodes) < 2:
+            return
+        points = (self._locate(nodes[index].location) for index in (len(nodes) // 2, 0, -1))
+        if point := next(filter(None, points), None):
+            self._streets.add_way(way)
+            if "name" in way.tags and (feature := build_street_feature(dict(way.tags), point)):
+                self.features[feature] = None
+
+    def _read_area(self, area: Area) -> None:
+        ring = next(iter(area.outer_rings()), None)
+        if ring is None or not self._locate(ring[0].location):
+            return
+        polygon = shapely.from_wkb(self._wkb_factory.create_multipolygon(area))
+        lon, lat = shapely.get_coordinates(shapely.point_on_surface(polygon))[0].tolist()
+        square_meters = polygon.area * METERS_PER_DEGREE**2 * math.cos(math.radians(lat))
+        features = list_features(dict(area.tags), Point(lat, lon), square_meters)
+        self.features.update(dict.fromkeys(features))
+
+    def _locate(self, location: Location) -> Point | None:
+        """Returns `location` if it lies inside the boundary or its margin."""
+        if not location.valid():
+            return None
+        lat, lon = location.lat, location.lon
+        is_in_bounds = self._south <= lat <= self._north and self._west <= lon <= self._east
+        return (
+            Point(lat, lon) if is_in_bounds and shapely.contains_xy(self._area, lon, lat) else None
+        )
