@@ -67,6 +67,352 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /bookings:
+    get:
+      operationId: listBookings
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: role
+        schema:
+          type: string
+          enum:
+          - driver
+          - passenger
+        description: 'Default: passenger.'
+      - in: query
+        name: scope
+        schema:
+          type: string
+          enum:
+          - past
+          - upcoming
+        description: 'Default: upcoming.'
+      tags:
+      - bookings
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBookingDetailList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bookings/{booking_id}:
+    get:
+      operationId: getBooking
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bookings/{booking_id}/cancel:
+    post:
+      operationId: cancelBooking
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bookings/{booking_id}/confirm:
+    post:
+      operationId: confirmBooking
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bookings/{booking_id}/decline:
+    post:
+      operationId: declineBooking
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bookings/{booking_id}/follow-ups:
+    get:
+      operationId: listFollowUps
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FollowUp'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: requestFollowUp
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FollowUpInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bookings/{booking_id}/location:
+    get:
+      operationId: getDriverLocation
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverLocationResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bookings/{booking_id}/messages:
+    get:
+      operationId: listMessages
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - bookings
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChatMessageList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: sendMessage
+      description: The same as the socket's `chat.send`, for when no socket is open.
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewChatMessageRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatMessage'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatMessage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bookings/{booking_id}/messages/read:
+    post:
+      operationId: markMessagesRead
+      parameters:
+      - in: path
+        name: booking_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkerRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /departures:
     get:
       operationId: listDepartures
@@ -316,6 +662,624 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /meeting-points:
+    get:
+      operationId: listMeetingPoints
+      description: Stations and car parks within 2 km, nearest first.
+      parameters:
+      - in: query
+        name: point
+        schema:
+          type: string
+        description: lat,lon
+        required: true
+      tags:
+      - meeting-points
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/NamedPoint'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offer-series:
+    get:
+      operationId: listOfferSeries
+      tags:
+      - offer-series
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/OfferSeries'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createOfferSeries
+      tags:
+      - offer-series
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSeriesRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferSeries'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offer-series/{series_id}:
+    get:
+      operationId: getOfferSeries
+      parameters:
+      - in: path
+        name: series_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offer-series
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferSeries'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateOfferSeries
+      parameters:
+      - in: path
+        name: series_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offer-series
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSeriesUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferSeries'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: cancelOfferSeries
+      parameters:
+      - in: path
+        name: series_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offer-series
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offer-subscriptions:
+    get:
+      operationId: listOfferSubscriptions
+      tags:
+      - offer-subscriptions
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/OfferSubscription'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createOfferSubscription
+      tags:
+      - offer-subscriptions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSubscriptionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferSubscription'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offer-subscriptions/{subscription_id}:
+    delete:
+      operationId: deleteOfferSubscription
+      parameters:
+      - in: path
+        name: subscription_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offer-subscriptions
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offers:
+    get:
+      operationId: listOffers
+      description: The user's own offers.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: scope
+        schema:
+          type: string
+          enum:
+          - past
+          - upcoming
+        description: 'Default: upcoming.'
+      tags:
+      - offers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOfferDetailList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createOffer
+      tags:
+      - offers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewOfferRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offers/{offer_id}:
+    get:
+      operationId: getOffer
+      parameters:
+      - in: path
+        name: offer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateOffer
+      parameters:
+      - in: path
+        name: offer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOfferUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offers/{offer_id}/bookings:
+    get:
+      operationId: listOfferBookings
+      parameters:
+      - in: path
+        name: offer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: requestBooking
+      parameters:
+      - in: path
+        name: offer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBookingRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offers/{offer_id}/cancel:
+    post:
+      operationId: cancelOffer
+      parameters:
+      - in: path
+        name: offer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offers/{offer_id}/complete:
+    post:
+      operationId: completeOffer
+      parameters:
+      - in: path
+        name: offer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offers/{offer_id}/start:
+    post:
+      operationId: startOffer
+      parameters:
+      - in: path
+        name: offer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offers/{offer_id}/times:
+    get:
+      operationId: getRideTimes
+      description: The times and the detour that a booking with these stops would
+        get.
+      parameters:
+      - in: query
+        name: dropoff
+        schema:
+          type: string
+        description: 'lat,lon. Default: the offer''s destination.'
+      - in: path
+        name: offer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: pickup
+        schema:
+          type: string
+        description: 'lat,lon. Default: the meeting point.'
+      tags:
+      - offers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RideTimes'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offers/defaults:
+    get:
+      operationId: getOfferDefaults
+      parameters:
+      - in: query
+        name: direction
+        schema:
+          type: string
+          enum:
+          - toHome
+          - toWork
+        description: 'Default: that of the next commute.'
+      - in: query
+        name: from
+        schema:
+          type: string
+        description: lat,lon. Replaces the commute's start.
+      - in: query
+        name: to
+        schema:
+          type: string
+        description: lat,lon. Replaces the commute's destination.
+      tags:
+      - offers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDefaults'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /offers/matches:
+    get:
+      operationId: listMatches
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+        description: lat,lon
+        required: true
+      - in: query
+        name: time
+        schema:
+          type: string
+          format: date-time
+        description: 'Default: now.'
+      - in: query
+        name: timeKind
+        schema:
+          type: string
+          enum:
+          - arrive
+          - depart
+        description: 'Default: depart.'
+      - in: query
+        name: to
+        schema:
+          type: string
+        description: lat,lon
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RideMatchList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /places:
     get:
       operationId: listPlaces
@@ -445,6 +1409,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PoiList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /region:
+    get:
+      operationId: getRegion
+      tags:
+      - region
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Region'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /rides/summary:
+    get:
+      operationId: getRideSummary
+      tags:
+      - rides
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RideSummary'
           description: ''
         default:
           description: Error
@@ -762,6 +1766,16 @@ components:
       required:
       - text
       - title
+    Availability:
+      enum:
+      - bookable
+      - own
+      - requested
+      - confirmed
+      - full
+      - closed
+      - cancelled
+      type: string
     BestDurations:
       type: object
       description: Each mode's shortest duration in minutes, selected or not; null
@@ -826,6 +1840,223 @@ components:
       - lat
       - lon
       - name
+    Booking:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        offerId:
+          type: string
+          format: uuid
+        passengerId:
+          type: string
+          format: uuid
+        passenger:
+          $ref: '#/components/schemas/RideUser'
+        role:
+          allOf:
+          - $ref: '#/components/schemas/RideRole'
+          readOnly: true
+          description: The requesting user's role.
+        state:
+          $ref: '#/components/schemas/BookingState'
+        endReason:
+          allOf:
+          - $ref: '#/components/schemas/BookingEndReason'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        pickup:
+          $ref: '#/components/schemas/NamedPoint'
+        pickupAt:
+          type: string
+          format: date-time
+        dropoff:
+          $ref: '#/components/schemas/NamedPoint'
+        dropoffAt:
+          type: string
+          format: date-time
+        isDetour:
+          type: boolean
+        detourMin:
+          type: integer
+          description: The driver's extra minutes.
+        isDroppedOff:
+          type: boolean
+        chatThread:
+          $ref: '#/components/schemas/ChatThread'
+        trip:
+          allOf:
+          - $ref: '#/components/schemas/PassengerTrip'
+          nullable: true
+          readOnly: true
+          description: Null for the driver.
+      required:
+      - chatThread
+      - createdAt
+      - detourMin
+      - dropoff
+      - dropoffAt
+      - endReason
+      - id
+      - isDetour
+      - isDroppedOff
+      - offerId
+      - passenger
+      - passengerId
+      - pickup
+      - pickupAt
+      - role
+      - state
+      - trip
+    BookingDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        offerId:
+          type: string
+          format: uuid
+        passengerId:
+          type: string
+          format: uuid
+        passenger:
+          $ref: '#/components/schemas/RideUser'
+        role:
+          allOf:
+          - $ref: '#/components/schemas/RideRole'
+          readOnly: true
+          description: The requesting user's role.
+        state:
+          $ref: '#/components/schemas/BookingState'
+        endReason:
+          allOf:
+          - $ref: '#/components/schemas/BookingEndReason'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        pickup:
+          $ref: '#/components/schemas/NamedPoint'
+        pickupAt:
+          type: string
+          format: date-time
+        dropoff:
+          $ref: '#/components/schemas/NamedPoint'
+        dropoffAt:
+          type: string
+          format: date-time
+        isDetour:
+          type: boolean
+        detourMin:
+          type: integer
+          description: The driver's extra minutes.
+        isDroppedOff:
+          type: boolean
+        chatThread:
+          $ref: '#/components/schemas/ChatThread'
+        trip:
+          allOf:
+          - $ref: '#/components/schemas/PassengerTrip'
+          nullable: true
+          readOnly: true
+          description: Null for the driver.
+        offer:
+          $ref: '#/components/schemas/RideOffer'
+      required:
+      - chatThread
+      - createdAt
+      - detourMin
+      - dropoff
+      - dropoffAt
+      - endReason
+      - id
+      - isDetour
+      - isDroppedOff
+      - offer
+      - offerId
+      - passenger
+      - passengerId
+      - pickup
+      - pickupAt
+      - role
+      - state
+      - trip
+    BookingEndReason:
+      enum:
+      - declinedByDriver
+      - unanswered
+      - cancelledByPassenger
+      - cancelledByDriver
+      - offerCancelled
+      type: string
+    BookingState:
+      enum:
+      - requested
+      - confirmed
+      - declined
+      - cancelled
+      - completed
+      type: string
+    ChatMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        bookingId:
+          type: string
+          format: uuid
+        senderId:
+          type: string
+          format: uuid
+        senderName:
+          type: string
+        clientMessageId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - bookingId
+      - clientMessageId
+      - createdAt
+      - id
+      - senderId
+      - senderName
+      - text
+    ChatThread:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        bookingId:
+          type: string
+          format: uuid
+        externalConversationId:
+          type: string
+        unreadCount:
+          type: integer
+        canSendMessages:
+          type: boolean
+      required:
+      - bookingId
+      - canSendMessages
+      - externalConversationId
+      - id
+      - unreadCount
+    CommuteDirection:
+      enum:
+      - toWork
+      - toHome
+      type: string
     Company:
       type: object
       properties:
@@ -966,6 +2197,51 @@ components:
       - delayed
       - cancelled
       type: string
+    DriverLocation:
+      type: object
+      properties:
+        offerId:
+          type: string
+          format: uuid
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        heading:
+          type: number
+          format: double
+          nullable: true
+        at:
+          type: string
+          format: date-time
+        phase:
+          $ref: '#/components/schemas/TripPhase'
+        etaAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: At the passenger's pickup, or drop-off once on board. Null
+            without a route.
+      required:
+      - at
+      - etaAt
+      - heading
+      - lat
+      - lon
+      - offerId
+      - phase
+    DriverLocationResult:
+      type: object
+      properties:
+        location:
+          allOf:
+          - $ref: '#/components/schemas/DriverLocation'
+          nullable: true
+          description: Null unless this passenger currently receives positions.
+      required:
+      - location
     ErrorResponse:
       type: object
       properties:
@@ -1003,6 +2279,26 @@ components:
       - lines
       - stop
       - vehicleKinds
+    Feed:
+      type: object
+      properties:
+        name:
+          type: string
+        operatorNames:
+          type: array
+          items:
+            type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - name
+      - operatorNames
+      - startDate
     FieldError:
       type: object
       properties:
@@ -1016,6 +2312,36 @@ components:
       - code
       - field
       - message
+    FollowUp:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/FollowUpKind'
+        offerId:
+          type: string
+          format: uuid
+        pickupAt:
+          type: string
+          format: date-time
+        availability:
+          $ref: '#/components/schemas/Availability'
+      required:
+      - availability
+      - kind
+      - offerId
+      - pickupAt
+    FollowUpInputRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/FollowUpKind'
+      required:
+      - kind
+    FollowUpKind:
+      enum:
+      - returnTrip
+      - nextRide
+      type: string
     Health:
       type: object
       properties:
@@ -1148,6 +2474,47 @@ components:
       - car
       - ride
       type: string
+    NamedPoint:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        name:
+          type: string
+          maxLength: 120
+      required:
+      - lat
+      - lon
+      - name
+    NamedPointRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - lat
+      - lon
+      - name
     NearbyStop:
       type: object
       properties:
@@ -1189,6 +2556,106 @@ components:
             $ref: '#/components/schemas/NearbyStop'
       required:
       - stops
+    NewBookingRequest:
+      type: object
+      properties:
+        pickup:
+          allOf:
+          - $ref: '#/components/schemas/NamedPointRequest'
+          description: 'Default: the meeting point.'
+        dropoff:
+          allOf:
+          - $ref: '#/components/schemas/NamedPointRequest'
+          description: 'Default: the offer''s destination.'
+        trip:
+          allOf:
+          - $ref: '#/components/schemas/PassengerTripInputRequest'
+          description: 'Default: pickup to drop-off.'
+        requestId:
+          type: string
+          format: uuid
+          description: Idempotency key.
+    NewChatMessageRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        clientMessageId:
+          type: string
+          format: uuid
+          description: Idempotency key.
+      required:
+      - text
+    NewOfferRequest:
+      type: object
+      properties:
+        originLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        originLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        destLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        destLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        meetingPointName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        destinationName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        seatsTotal:
+          type: integer
+          maximum: 4
+          minimum: 1
+        flexMin:
+          type: integer
+          maximum: 15
+          minimum: 0
+        maxDetourMin:
+          type: integer
+          maximum: 15
+          minimum: 0
+          description: 'Default: 5.'
+        carText:
+          type: string
+          maxLength: 80
+        note:
+          type: string
+          maxLength: 200
+        companyOnly:
+          type: boolean
+        departAt:
+          type: string
+          format: date-time
+        requestId:
+          type: string
+          format: uuid
+          description: Idempotency key.
+      required:
+      - departAt
+      - destLat
+      - destLon
+      - destinationName
+      - meetingPointName
+      - originLat
+      - originLon
+      - seatsTotal
     NewPlaceRequest:
       type: object
       properties:
@@ -1219,6 +2686,96 @@ components:
       - label
       - lat
       - lon
+    NewSeriesRequest:
+      type: object
+      properties:
+        originLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        originLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        destLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        destLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        meetingPointName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        destinationName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        seatsTotal:
+          type: integer
+          maximum: 4
+          minimum: 1
+        flexMin:
+          type: integer
+          maximum: 15
+          minimum: 0
+        maxDetourMin:
+          type: integer
+          maximum: 15
+          minimum: 0
+          description: 'Default: 5.'
+        carText:
+          type: string
+          maxLength: 80
+        note:
+          type: string
+          maxLength: 200
+        companyOnly:
+          type: boolean
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 1 is Monday.
+          maxItems: 7
+          minItems: 1
+        departTime:
+          type: string
+          pattern: ^[0-9]{1,2}:[0-9]{2}$
+        returnTime:
+          type: string
+          pattern: ^[0-9]{1,2}:[0-9]{2}$
+          nullable: true
+          description: On the next day if before departTime.
+        skipsHolidays:
+          type: boolean
+          description: 'Default: true.'
+        startsOn:
+          type: string
+          format: date
+          description: 'Default: today.'
+        requestId:
+          type: string
+          format: uuid
+          description: Idempotency key.
+      required:
+      - departTime
+      - destLat
+      - destLon
+      - destinationName
+      - meetingPointName
+      - originLat
+      - originLon
+      - seatsTotal
+      - weekdays
     NewSession:
       type: object
       properties:
@@ -1229,6 +2786,24 @@ components:
       required:
       - token
       - user
+    NewSubscriptionRequest:
+      type: object
+      properties:
+        start:
+          $ref: '#/components/schemas/NamedPointRequest'
+        end:
+          $ref: '#/components/schemas/NamedPointRequest'
+        time:
+          type: string
+          format: date-time
+        timeKind:
+          allOf:
+          - $ref: '#/components/schemas/TimeKind'
+          default: depart
+      required:
+      - end
+      - start
+      - time
     NewTicketRequest:
       type: object
       properties:
@@ -1250,6 +2825,330 @@ components:
       required:
       - category
       - text
+    NextCommute:
+      type: object
+      description: The next departure times for which a ride can still be booked.
+      properties:
+        direction:
+          allOf:
+          - $ref: '#/components/schemas/CommuteDirection'
+          description: The earlier one.
+        toWorkAt:
+          type: string
+          format: date-time
+        toHomeAt:
+          type: string
+          format: date-time
+      required:
+      - direction
+      - toHomeAt
+      - toWorkAt
+    OfferDefaults:
+      type: object
+      properties:
+        origin:
+          allOf:
+          - $ref: '#/components/schemas/NamedPoint'
+          nullable: true
+          description: Never the home itself.
+        destination:
+          allOf:
+          - $ref: '#/components/schemas/NamedPoint'
+          nullable: true
+          description: Never the home itself.
+        departAt:
+          type: string
+          format: date-time
+        seatsTotal:
+          type: integer
+        flexMin:
+          type: integer
+        maxDetourMin:
+          type: integer
+        carText:
+          type: string
+        note:
+          type: string
+        companyOnly:
+          type: boolean
+      required:
+      - carText
+      - companyOnly
+      - departAt
+      - destination
+      - flexMin
+      - maxDetourMin
+      - note
+      - origin
+      - seatsTotal
+    OfferDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        originLat:
+          type: number
+          format: double
+        originLon:
+          type: number
+          format: double
+        destLat:
+          type: number
+          format: double
+        destLon:
+          type: number
+          format: double
+        meetingPointName:
+          type: string
+        destinationName:
+          type: string
+        seatsTotal:
+          type: integer
+        flexMin:
+          type: integer
+        maxDetourMin:
+          type: integer
+        carText:
+          type: string
+        note:
+          type: string
+        companyOnly:
+          type: boolean
+        driverId:
+          type: string
+          format: uuid
+        driver:
+          $ref: '#/components/schemas/RideUser'
+        state:
+          $ref: '#/components/schemas/OfferState'
+        seatsLeft:
+          type: integer
+        detourMinLeft:
+          type: integer
+        departAt:
+          type: string
+          format: date-time
+        arriveAt:
+          type: string
+          format: date-time
+          description: Confirmed detours included.
+        bookingClosesAt:
+          type: string
+          format: date-time
+        sharingStartsAt:
+          type: string
+          format: date-time
+        completesAt:
+          type: string
+          format: date-time
+        distanceMeters:
+          type: integer
+        polyline:
+          type: string
+          description: The direct route, encoded with precision 5.
+        seriesId:
+          type: string
+          format: uuid
+          nullable: true
+        isReturn:
+          type: boolean
+          description: The return trip of a series.
+        availability:
+          allOf:
+          - $ref: '#/components/schemas/Availability'
+          readOnly: true
+        bookings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Booking'
+          description: Newest first. The driver sees all, anybody else only their
+            own.
+      required:
+      - arriveAt
+      - availability
+      - bookingClosesAt
+      - bookings
+      - carText
+      - companyOnly
+      - completesAt
+      - departAt
+      - destLat
+      - destLon
+      - destinationName
+      - detourMinLeft
+      - distanceMeters
+      - driver
+      - driverId
+      - flexMin
+      - id
+      - isReturn
+      - maxDetourMin
+      - meetingPointName
+      - note
+      - originLat
+      - originLon
+      - polyline
+      - seatsLeft
+      - seatsTotal
+      - seriesId
+      - sharingStartsAt
+      - state
+    OfferSeries:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        originLat:
+          type: number
+          format: double
+        originLon:
+          type: number
+          format: double
+        destLat:
+          type: number
+          format: double
+        destLon:
+          type: number
+          format: double
+        meetingPointName:
+          type: string
+        destinationName:
+          type: string
+        seatsTotal:
+          type: integer
+        flexMin:
+          type: integer
+        maxDetourMin:
+          type: integer
+        carText:
+          type: string
+        note:
+          type: string
+        companyOnly:
+          type: boolean
+        weekdays:
+          type: array
+          items:
+            type: integer
+        departTime:
+          type: string
+          pattern: ^[0-9]{1,2}:[0-9]{2}$
+        returnTime:
+          type: string
+          pattern: ^[0-9]{1,2}:[0-9]{2}$
+          nullable: true
+        skipsHolidays:
+          type: boolean
+        startsOn:
+          type: string
+          format: date
+      required:
+      - carText
+      - companyOnly
+      - departTime
+      - destLat
+      - destLon
+      - destinationName
+      - flexMin
+      - id
+      - maxDetourMin
+      - meetingPointName
+      - note
+      - originLat
+      - originLon
+      - returnTime
+      - seatsTotal
+      - skipsHolidays
+      - startsOn
+      - weekdays
+    OfferState:
+      enum:
+      - open
+      - full
+      - started
+      - completed
+      - cancelled
+      type: string
+    OfferSubscription:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        start:
+          $ref: '#/components/schemas/NamedPoint'
+        end:
+          $ref: '#/components/schemas/NamedPoint'
+        time:
+          type: string
+          format: date-time
+        timeKind:
+          $ref: '#/components/schemas/TimeKind'
+      required:
+      - end
+      - id
+      - start
+      - time
+      - timeKind
+    PaginatedBookingDetailList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingDetail'
+    PaginatedChatMessageList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+    PaginatedOfferDetailList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OfferDetail'
     PaginatedSupportTicketList:
       type: object
       required:
@@ -1269,6 +3168,91 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SupportTicket'
+    PassengerTrip:
+      type: object
+      description: The parameters of the `GET /routes` request for the public transport
+        fallback.
+      properties:
+        start:
+          $ref: '#/components/schemas/Point'
+        end:
+          $ref: '#/components/schemas/Point'
+        arriveBy:
+          type: string
+          format: date-time
+      required:
+      - arriveBy
+      - end
+      - start
+    PassengerTripInputRequest:
+      type: object
+      properties:
+        start:
+          $ref: '#/components/schemas/PointRequest'
+        end:
+          $ref: '#/components/schemas/PointRequest'
+        arriveBy:
+          type: string
+          format: date-time
+          description: 'Default: the arrival by this ride.'
+      required:
+      - end
+      - start
+    PatchedOfferUpdateRequest:
+      type: object
+      properties:
+        originLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        originLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        destLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        destLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        meetingPointName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        destinationName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        seatsTotal:
+          type: integer
+          maximum: 4
+          minimum: 1
+        flexMin:
+          type: integer
+          maximum: 15
+          minimum: 0
+        maxDetourMin:
+          type: integer
+          maximum: 15
+          minimum: 0
+          description: 'Default: 5.'
+        carText:
+          type: string
+          maxLength: 80
+        note:
+          type: string
+          maxLength: 200
+        companyOnly:
+          type: boolean
+        departAt:
+          type: string
+          format: date-time
     PatchedPlaceRequest:
       type: object
       properties:
@@ -1290,6 +3274,78 @@ components:
           format: double
           maximum: 180
           minimum: -180
+    PatchedSeriesUpdateRequest:
+      type: object
+      properties:
+        originLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        originLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        destLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        destLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        meetingPointName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        destinationName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        seatsTotal:
+          type: integer
+          maximum: 4
+          minimum: 1
+        flexMin:
+          type: integer
+          maximum: 15
+          minimum: 0
+        maxDetourMin:
+          type: integer
+          maximum: 15
+          minimum: 0
+          description: 'Default: 5.'
+        carText:
+          type: string
+          maxLength: 80
+        note:
+          type: string
+          maxLength: 200
+        companyOnly:
+          type: boolean
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 1 is Monday.
+          maxItems: 7
+          minItems: 1
+        departTime:
+          type: string
+          pattern: ^[0-9]{1,2}:[0-9]{2}$
+        returnTime:
+          type: string
+          pattern: ^[0-9]{1,2}:[0-9]{2}$
+          nullable: true
+          description: On the next day if before departTime.
+        skipsHolidays:
+          type: boolean
+          description: 'Default: true.'
     PatchedUserUpdateRequest:
       type: object
       properties:
@@ -1420,6 +3476,51 @@ components:
       required:
       - lat
       - lon
+    PointRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lon
+    ReadMarkerRequest:
+      type: object
+      properties:
+        lastMessageId:
+          type: string
+          format: uuid
+          description: The newest message that the user has seen.
+      required:
+      - lastMessageId
+    Region:
+      type: object
+      properties:
+        version:
+          type: string
+        center:
+          $ref: '#/components/schemas/Point'
+        credits:
+          type: array
+          items:
+            type: string
+        feeds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Feed'
+      required:
+      - center
+      - credits
+      - feeds
+      - version
     RideDetails:
       type: object
       properties:
@@ -1449,6 +3550,223 @@ components:
       - isConfirmed
       - isDetour
       - seatsLeft
+    RideMatch:
+      type: object
+      properties:
+        offer:
+          $ref: '#/components/schemas/OfferDetail'
+        plan:
+          $ref: '#/components/schemas/RidePlan'
+        walkToPickupMin:
+          type: integer
+        walkFromDropoffMin:
+          type: integer
+      required:
+      - offer
+      - plan
+      - walkFromDropoffMin
+      - walkToPickupMin
+    RideMatchList:
+      type: object
+      properties:
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/RideMatch'
+      required:
+      - matches
+    RideOffer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        originLat:
+          type: number
+          format: double
+        originLon:
+          type: number
+          format: double
+        destLat:
+          type: number
+          format: double
+        destLon:
+          type: number
+          format: double
+        meetingPointName:
+          type: string
+        destinationName:
+          type: string
+        seatsTotal:
+          type: integer
+        flexMin:
+          type: integer
+        maxDetourMin:
+          type: integer
+        carText:
+          type: string
+        note:
+          type: string
+        companyOnly:
+          type: boolean
+        driverId:
+          type: string
+          format: uuid
+        driver:
+          $ref: '#/components/schemas/RideUser'
+        state:
+          $ref: '#/components/schemas/OfferState'
+        seatsLeft:
+          type: integer
+        detourMinLeft:
+          type: integer
+        departAt:
+          type: string
+          format: date-time
+        arriveAt:
+          type: string
+          format: date-time
+          description: Confirmed detours included.
+        bookingClosesAt:
+          type: string
+          format: date-time
+        sharingStartsAt:
+          type: string
+          format: date-time
+        completesAt:
+          type: string
+          format: date-time
+        distanceMeters:
+          type: integer
+        polyline:
+          type: string
+          description: The direct route, encoded with precision 5.
+        seriesId:
+          type: string
+          format: uuid
+          nullable: true
+        isReturn:
+          type: boolean
+          description: The return trip of a series.
+      required:
+      - arriveAt
+      - bookingClosesAt
+      - carText
+      - companyOnly
+      - completesAt
+      - departAt
+      - destLat
+      - destLon
+      - destinationName
+      - detourMinLeft
+      - distanceMeters
+      - driver
+      - driverId
+      - flexMin
+      - id
+      - isReturn
+      - maxDetourMin
+      - meetingPointName
+      - note
+      - originLat
+      - originLon
+      - polyline
+      - seatsLeft
+      - seatsTotal
+      - seriesId
+      - sharingStartsAt
+      - state
+    RidePlan:
+      type: object
+      description: Where and when one passenger would get in and out.
+      properties:
+        pickupAt:
+          type: string
+          format: date-time
+        dropoffAt:
+          type: string
+          format: date-time
+        isDetour:
+          type: boolean
+        detourMin:
+          type: integer
+          description: The driver's extra minutes.
+        pickup:
+          $ref: '#/components/schemas/NamedPoint'
+        dropoff:
+          $ref: '#/components/schemas/NamedPoint'
+      required:
+      - detourMin
+      - dropoff
+      - dropoffAt
+      - isDetour
+      - pickup
+      - pickupAt
+    RideRole:
+      enum:
+      - driver
+      - passenger
+      type: string
+    RideSummary:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+          description: Chat messages, in both roles.
+        openRequestCount:
+          type: integer
+          description: Requests that the user must answer.
+        nextBooking:
+          allOf:
+          - $ref: '#/components/schemas/BookingDetail'
+          nullable: true
+          description: The user's next confirmed ride, in either role.
+        nextCommute:
+          $ref: '#/components/schemas/NextCommute'
+      required:
+      - nextBooking
+      - nextCommute
+      - openRequestCount
+      - unreadCount
+    RideTimes:
+      type: object
+      properties:
+        pickupAt:
+          type: string
+          format: date-time
+        dropoffAt:
+          type: string
+          format: date-time
+        isDetour:
+          type: boolean
+        detourMin:
+          type: integer
+          description: The driver's extra minutes.
+      required:
+      - detourMin
+      - dropoffAt
+      - isDetour
+      - pickupAt
+    RideUser:
+      type: object
+      description: All that users see of each other.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        companyName:
+          type: string
+          nullable: true
+        isColleague:
+          type: boolean
+          readOnly: true
+      required:
+      - companyName
+      - displayName
+      - id
+      - isColleague
     Route:
       type: object
       properties:
@@ -1704,6 +4022,11 @@ components:
       - open
       - answered
       type: string
+    TimeKind:
+      enum:
+      - depart
+      - arrive
+      type: string
     TransitDetails:
       type: object
       properties:
@@ -1764,6 +4087,12 @@ components:
       - toPlatform
       - toStopId
       - vehicleKind
+    TripPhase:
+      enum:
+      - approaching
+      - atPickup
+      - onBoard
+      type: string
     User:
       type: object
       properties:

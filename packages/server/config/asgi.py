@@ -3,7 +3,10 @@
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
+
+from config.load_shedding import ConcurrencyLimit
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
@@ -13,5 +16,8 @@ http_application = get_asgi_application()
 from pendlo.rides.websocket.routing import websocket_urlpatterns  # noqa: E402
 
 application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
+    {
+        "http": ConcurrencyLimit(http_application, settings.MAX_CONCURRENT_REQUESTS),
+        "websocket": URLRouter(websocket_urlpatterns),
+    }
 )

@@ -2,6 +2,10 @@
 
 from django.contrib import admin
 from django.urls import include, path
+from django.views.generic import RedirectView
+
+from config.back_office import log_in_to_back_office
+from pendlo.health.views import HealthView
 
 urlpatterns = [
     path("", include("pendlo.accounts.urls")),
@@ -9,6 +13,10 @@ urlpatterns = [
     path("", include("pendlo.planner.departures.urls")),
     path("", include("pendlo.region.urls")),
     path("", include("pendlo.rides.urls")),
+    path("", include("pendlo.support.urls")),
+    path("health", HealthView.as_view()),
+    path("admin", RedirectView.as_view(url="/admin/")),
+    path("admin/login/", log_in_to_back_office),
     path("admin/", admin.site.urls),
 ]
 

@@ -12,7 +12,7 @@ REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["pendlo.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["config.parsers.BoundedJSONParser"],
     "DEFAULT_PAGINATION_CLASS": "pendlo.common.pagination.NewestFirstPagination",
     "DEFAULT_SCHEMA_CLASS": "pendlo.common.schema.ApiSchema",
     "EXCEPTION_HANDLER": "pendlo.common.error_responses.handle_api_exception",
@@ -20,9 +20,10 @@ REST_FRAMEWORK = {
         "rest_framework.throttling.ScopedRateThrottle",
         "config.throttling.ScopedWriteThrottle",
     ],
-    # `sign_in` counts per address, which a whole company may share. The others count per user.
+    # The two logins count per address, which a whole company may share; the others per user.
     "DEFAULT_THROTTLE_RATES": {
         "sign_in": env.str("SIGN_IN_RATE_LIMIT", default="1200/min"),
+        "back_office_login": "10/min",
         "search": env.str("SEARCH_RATE_LIMIT", default="240/min"),
         "ride_write": env.str("RIDE_WRITE_RATE_LIMIT", default="60/min"),
         "support": env.str("SUPPORT_RATE_LIMIT", default="20/hour"),
@@ -42,6 +43,9 @@ SPECTACULAR_SETTINGS = {
         "Mode": "pendlo.common.choices.Mode",
         "VehicleKind": "pendlo.common.choices.VehicleKind",
         "PlaceRole": "pendlo.accounts.services.PlaceRole",
+        "TicketCategory": "pendlo.support.models.TicketCategory",
+        "TicketState": "pendlo.support.models.TicketState",
+        "HealthStatus": "pendlo.health.checks.HealthStatus",
         **PLANNING_ENUM_NAMES,
         **REALTIME_ENUM_NAMES,
         **RIDES_ENUM_NAMES,

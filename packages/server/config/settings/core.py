@@ -1,6 +1,11 @@
 """Django's own settings."""
 
+import django_stubs_ext
+
 from config.settings.environment import REDIS_KEY_PREFIX, REDIS_URL, SERVER_DIRECTORY, env
+
+# Makes the classes that are generic in django-stubs, such as ModelAdmin, subscriptable at run time.
+django_stubs_ext.monkeypatch()
 
 INSTALLED_APPS = [
     "django.contrib.admin",
@@ -18,6 +23,7 @@ INSTALLED_APPS = [
     "pendlo.region",
     "pendlo.realtime",
     "pendlo.rides",
+    "pendlo.support",
 ]
 # The innermost middleware is synchronous, so Django runs the whole chain in one thread instead of
 # switching threads twice per middleware.
@@ -36,6 +42,9 @@ ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 AUTH_USER_MODEL = "accounts.User"
 
+# Per server process. Further requests get 503 with Retry-After.
+MAX_CONCURRENT_REQUESTS = env.int("MAX_CONCURRENT_REQUESTS", default=50)
+
 DATABASES = {
     "default": {
         **env.db_url("DATABASE_URL"),
@@ -46,7 +55,7 @@ DATABASES = {
             "pool": {
                 "min_size": 1,
                 "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-                "timeout": 10,
+                "timeout": 5,
             }
         },
     }

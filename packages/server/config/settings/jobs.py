@@ -28,6 +28,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "pendlo.accounts.tasks.delete_expired_sessions",
         "schedule": 3600,
     },
+    "delete-anonymized-screenshots": {
+        "task": "pendlo.support.tasks.delete_anonymized_screenshots",
+        "schedule": 3600,
+    },
     **REALTIME_BEAT_SCHEDULE,
     **RIDES_BEAT_SCHEDULE,
 }

@@ -92,7 +92,7 @@ class User(AbstractBaseUser, PermissionsMixin):
     is_onboarded = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
-    username = models.CharField(max_length=150, unique=True, null=True)
+    username = models.CharField(max_length=150, unique=True, null=True)  # noqa: DJ001
     is_staff = models.BooleanField(default=False)
     is_active = models.BooleanField(default=True, help_text="Deactivating signs the user out.")
 
@@ -111,6 +111,14 @@ class User(AbstractBaseUser, PermissionsMixin):
 
     def __str__(self) -> str:
         return self.username or self.email
+
+
+class BackOfficeAccount(User):
+    """Lists operators and support agents apart from commuters in the back office."""
+
+    class Meta:
+        proxy = True
+        verbose_name = "back-office account"
 
 
 class Place(models.Model):
@@ -148,7 +156,7 @@ class SignInRequest(models.Model):
     is_started = models.BooleanField(default=False)
     # Set once the provider has confirmed the identity.
     user = models.ForeignKey(User, models.CASCADE, null=True, related_name="+")
-    code_hash = models.CharField(max_length=64, unique=True, null=True)
+    code_hash = models.CharField(max_length=64, unique=True, null=True)  # noqa: DJ001
     expires_at = models.DateTimeField(db_index=True)
 
     def __str__(self) -> str:

@@ -1,5 +1,6 @@
 """Rules for saved places and account deletion."""
 
+from django.contrib.admin.models import LogEntry
 from django.db import models, transaction
 
 from pendlo.accounts.models import Place, User
@@ -50,4 +51,6 @@ def delete_account(user: User) -> None:
     account_deleting.send(sender=User, user=user)
     discard_queued_emails(user.email)
     end_sessions(user.sessions.all())
+    # The back office's history names the user by e-mail address.
+    LogEntry.objects.filter(object_id=str(user.id)).delete()
     user.delete()

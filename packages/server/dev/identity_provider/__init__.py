@@ -1,0 +1,1 @@
+"""A local OpenID Connect provider with one-tap test logins."""

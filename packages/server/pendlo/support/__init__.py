@@ -1,0 +1,1 @@
+"""Support tickets and their back office."""

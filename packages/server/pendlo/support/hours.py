@@ -1,0 +1,35 @@
+"""Support hours: business days from 07:00 to 18:00, Vienna time."""
+
+from datetime import date, datetime, time, timedelta
+from functools import cache
+
+import holidays
+from django.utils import timezone
+
+OPENS_AT = time(7)
+CLOSES_AT = time(18)
+
+
+def is_business_day(day: date) -> bool:
+    return day.isoweekday() <= 5 and day not in _get_public_holidays(day.year)
+
+
+def is_within_support_hours(moment: datetime) -> bool:
+    local_moment = timezone.localtime(moment)
+    return is_business_day(local_moment.date()) and OPENS_AT <= local_moment.time() < CLOSES_AT
+
+
+def get_reply_due_date(created_at: datetime) -> date:
+    """Returns the date of `created_at` within support hours, otherwise the next business day."""
+    day = timezone.localdate(created_at)
+    if is_within_support_hours(created_at):
+        return day
+    day += timedelta(days=1)
+    while not is_business_day(day):
+        day += timedelta(days=1)
+    return day
+
+
+@cache
+def _get_public_holidays(year: int) -> frozenset[date]:
+    return frozenset(holidays.country_holidays("AT", years=year))

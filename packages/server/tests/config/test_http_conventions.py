@@ -1,0 +1,89 @@
+"""Headers, error shapes and limits that apply to every endpoint."""
+
+import asyncio
+
+import pytest
+import time_machine
+from channels.testing import HttpCommunicator
+from django.test import Client
+from rest_framework.throttling import ScopedRateThrottle
+
+from config.load_shedding import ConcurrencyLimit
+from config.parsers import MAX_JSON_BYTES
+from tests.accounts.sign_in_flow import request_sign_in
+
+
+@time_machine.travel("2026-10-13T05:00Z", tick=False)
+def test_date_header_carries_the_server_clock(client):
+    assert client.get("/me")["Date"] == "Tue, 13 Oct 2026 05:00:00 GMT"
+
+
+def test_responses_are_not_cacheable(client):
+    assert client.get("/me")["Cache-Control"] == "no-store"
+
+
+def test_unknown_path_has_the_error_shape(client):
+    response = client.get("/places/not-a-uuid")
+
+    assert response.status_code == 404
+    assert response.json() == {"code": "not_found", "message": "Not found.", "fields": []}
+
+
+def test_unexpected_exception_has_the_error_shape(monkeypatch):
+    monkeypatch.setattr("pendlo.health.views.run_checks", lambda: 1 / 0)
+
+    response = Client(raise_request_exception=False).get("/health")
+
+    assert (response.status_code, response.json()["code"]) == (500, "server_error")
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_status"),
+    [
+        (b"{", 400),
+        (b"\xff", 400),
+        (b"[]", 400),
+        (b"null", 400),
+        (b'{"email": "\\ud800@stahl.example"}', 400),
+        (b"[" * 5000 + b"]" * 5000, 400),
+        (b" " * (MAX_JSON_BYTES + 1), 413),
+    ],
+    ids=["truncated", "not_utf_8", "array", "null", "surrogate", "deeply_nested", "oversized"],
+)
+def test_malformed_json_is_refused(client, body, expected_status):
+    response = client.post("/auth/requests", body, content_type="application/json")
+
+    assert response.status_code == expected_status
+
+
+def test_sign_in_is_rate_limited(monkeypatch):
+    monkeypatch.setitem(ScopedRateThrottle.THROTTLE_RATES, "sign_in", "1/min")
+    request_sign_in("")
+
+    response = request_sign_in("")
+
+    assert (response.status_code, response["Retry-After"]) == (429, "60")
+
+
+async def test_request_over_the_concurrency_limit_gets_503_until_one_finishes():
+    has_started, may_finish = asyncio.Event(), asyncio.Event()
+
+    async def respond_when_released(scope, receive, send):
+        has_started.set()
+        await may_finish.wait()
+        await send({"type": "http.response.start", "status": 200})
+        await send({"type": "http.response.body", "body": b""})
+
+    application = ConcurrencyLimit(respond_when_released, max_request_count=1)
+
+    def send_request():
+        return HttpCommunicator(application, "GET", "/routes").get_response(timeout=10)
+
+    first_request = asyncio.create_task(send_request())
+    await has_started.wait()
+    refusal = await send_request()
+    may_finish.set()
+    await first_request
+
+    assert (refusal["status"], dict(refusal["headers"])[b"Retry-After"]) == (503, b"5")
+    assert (await send_request())["status"] == 200

@@ -1,0 +1,22 @@
+"""A signed-in user and a temporary file storage."""
+
+import pytest
+
+from tests.factories import UserFactory, create_api_client
+
+
+@pytest.fixture(autouse=True)
+def storage_directory(settings, tmp_path):
+    default = {**settings.STORAGES["default"], "OPTIONS": {"location": tmp_path}}
+    settings.STORAGES = {**settings.STORAGES, "default": default}
+    return tmp_path
+
+
+@pytest.fixture
+def user(db):
+    return UserFactory(display_name="Anna Gruber")
+
+
+@pytest.fixture
+def api_client(user):
+    return create_api_client(user)
