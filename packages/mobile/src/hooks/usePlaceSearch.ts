@@ -6,7 +6,6 @@ import type { Waypoint } from '../helpers/waypoint';
 import type { SearchPlacesResponse } from '../services/generated';
 import { geocodeApi } from '../services/geocodeApi';
 import { useAppSelector } from '../store/hooks';
-import { useDebouncedValue } from './useDebouncedValue';
 
 export const MIN_QUERY_LENGTH = 2;
 // About 1 km: enough for ranking, and stable while the user moves.
@@ -32,8 +31,7 @@ function toWaypoint({
   };
 }
 
-export function usePlaceSearch(text: string) {
-  const query = useDebouncedValue(text);
+export function usePlaceSearch(query: string) {
   const position = useAppSelector(state => state.location.position);
   const proximity = position
     ? formatPoint(position, PROXIMITY_FRACTION_DIGITS)
@@ -44,7 +42,7 @@ export function usePlaceSearch(text: string) {
   return {
     /** The previous query's results stay while the next ones load. */
     results: data?.results.map(toWaypoint) ?? [],
-    isSearching: isFetching || query !== text,
+    isFetching,
     error,
     retry: refetch,
   };

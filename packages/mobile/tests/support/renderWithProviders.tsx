@@ -11,6 +11,12 @@ import { client } from '../../src/services/generated/client.gen';
 import { createTestAdapters } from './createTestAdapters';
 import { HOME_PLACE, TEST_USER, WORK_PLACE } from './userFixtures';
 
+// The real sheet needs native view handles, which the test renderer lacks.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
 type AdapterOptions = Parameters<typeof createTestAdapters>[0];
 
 export const API_URL = 'http://api.test';

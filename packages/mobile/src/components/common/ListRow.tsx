@@ -16,7 +16,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   iconTone?: Tone;
   /** Replaces `icon`, for example with an avatar or a line badge. */
   leading?: ReactNode;
-  value?: string;
+  /** Text, or an element inside the tappable area. */
+  value?: ReactNode;
   /** Rendered beside the tappable area, so it may be a control of its own. */
   trailing?: ReactNode;
   chevron?: boolean;
@@ -48,10 +49,12 @@ export function ListRow({
         </Text>
         {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
       </Column>
-      {!!value && (
+      {typeof value === 'string' ? (
         <Text color="secondaryText" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
+      ) : (
+        value
       )}
       {chevron && <Icon icon={ChevronRight} size={18} color="secondaryText" />}
     </>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Waypoint } from '../../helpers/waypoint';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { MIN_QUERY_LENGTH, usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { useRecentPlaces } from '../../hooks/useRecentPlaces';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces';
@@ -60,12 +61,16 @@ function Suggestions({
   );
 }
 
-function SearchResults({
-  query,
-  onSelect,
-}: { query: string } & Pick<PlaceSearchProps, 'onSelect'>) {
+interface SearchResultsProps extends Pick<PlaceSearchProps, 'onSelect'> {
+  query: string;
+  /** The field's text is ahead of the debounced `query`. */
+  isTyping: boolean;
+}
+
+function SearchResults({ query, isTyping, onSelect }: SearchResultsProps) {
   const { t } = useTranslation();
-  const { results, isSearching, error, retry } = usePlaceSearch(query);
+  const { results, isFetching, error, retry } = usePlaceSearch(query);
+  const isSearching = isTyping || isFetching;
   if (error && !isSearching) {
     return <ErrorState error={error} onRetry={retry} />;
   }
@@ -93,6 +98,7 @@ export function PlaceSearch({
   const { addRecentPlace } = useRecentPlaces();
   const [text, setText] = useState('');
   const query = text.trim();
+  const debouncedQuery = useDebouncedValue(query);
 
   const selectWaypoint = (waypoint: Waypoint): void => {
     if (
@@ -119,7 +125,11 @@ export function PlaceSearch({
         contentContainerStyle={styles.list}
       >
         {query.length >= MIN_QUERY_LENGTH ? (
-          <SearchResults query={query} onSelect={selectWaypoint} />
+          <SearchResults
+            query={debouncedQuery}
+            isTyping={query !== debouncedQuery}
+            onSelect={selectWaypoint}
+          />
         ) : (
           <Suggestions
             onSelect={selectWaypoint}
