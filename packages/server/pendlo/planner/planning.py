@@ -15,10 +15,11 @@ from pendlo.planner.live_updates import (
 )
 from pendlo.planner.query import PlanningContext, RouteQuery
 from pendlo.planner.refresh_tokens import create_refresh_token
+from pendlo.planner.ride_combinations import find_ride_combinations
+from pendlo.planner.ride_routes import find_ride_routes
 from pendlo.planner.routes import Route, count_clock_minutes
-from pendlo.planner.transit_search import find_transit_results
+from pendlo.planner.transit_search import TransitResult, find_transit_results
 from pendlo.planner.vehicle_combinations import find_vehicle_combinations
-from pendlo.routing.transit.search import Journey
 
 SORT_KEYS: dict[RouteSort, Callable[[Route], int]] = {
     RouteSort.SUSTAINABILITY: lambda route: route.co2_grams,
@@ -36,28 +37,27 @@ class RoutePlan:
 
 def plan_routes(context: PlanningContext, query: RouteQuery) -> RoutePlan:
     direct_routes = find_direct_routes(context, query)
-    journeys, connections = _find_connections(context, query, direct_routes)
-    if Mode.TRANSIT in query.modes:
-        fresh_context = refresh_live_data(
-            context, _list_live_platforms(context, query, connections)
-        )
-        if fresh_context.live_data.predictions is not context.live_data.predictions:
-            journeys, connections = _find_connections(fresh_context, query, direct_routes)
-        context = fresh_context
+    ride_routes = find_ride_routes(context, query)
+    walk_seconds = direct_routes[Mode.WALK].duration_min * 60
+    results = find_transit_results(context, query, walk_seconds)
 
-    routes = [build_route(context, query, connection) for connection in connections]
+    routes = list(ride_routes) if Mode.RIDE in query.modes else []
+    if Mode.TRANSIT in query.modes:
+        connections = [result.connection for result in results]
+        searched_predictions = context.live_data.predictions
+        context = refresh_live_data(context, _list_live_platforms(context, query, connections))
+        if context.live_data.predictions is not searched_predictions:
+            results = find_transit_results(context, query, walk_seconds)
+        routes += [
+            build_route(context, query, connection)
+            for connection in _add_combinations(context, query, results, direct_routes, ride_routes)
+        ]
     selected = {mode: route for mode, route in direct_routes.items() if mode in query.modes}
     routes += [route for mode, route in selected.items() if not is_last_resort(mode, route)]
 
-    best_durations: dict[str, int | None] = dict.fromkeys(Mode.values)
-    best_durations |= {mode: route.duration_min for mode, route in direct_routes.items()}
-    best_durations[Mode.TRANSIT] = min(
-        (count_clock_minutes(journey.departure, journey.arrival) for journey in journeys),
-        default=None,
-    )
     return RoutePlan(
         routes=_sort_routes(routes or list(selected.values()), query),
-        best_durations=best_durations,
+        best_durations=_get_best_durations(results, direct_routes, ride_routes),
         notices=_list_notices(context, query),
     )
 
@@ -67,20 +67,35 @@ def build_route(context: PlanningContext, query: RouteQuery, connection: Connect
     return Route(build_connection_legs(context, connection), token)
 
 
-def _find_connections(
-    context: PlanningContext, query: RouteQuery, direct_routes: dict[Mode, Route]
-) -> tuple[list[Journey], list[Connection]]:
-    """Returns the plain transit journeys, and the connections that the query's modes allow."""
-    results = find_transit_results(context, query, direct_routes[Mode.WALK].duration_min * 60)
+def _add_combinations(
+    context: PlanningContext,
+    query: RouteQuery,
+    results: list[TransitResult],
+    direct_routes: dict[Mode, Route],
+    ride_routes: list[Route],
+) -> list[Connection]:
+    """Returns the plain transit connections and those combined with another selected mode."""
     journeys = [result.journey for result in results]
-    if Mode.TRANSIT not in query.modes:
-        return journeys, []
     connections = [result.connection for result in results]
     for mode in (Mode.BIKE, Mode.CAR):
         if mode in query.modes:
             direct_route = direct_routes.get(mode)
             connections += find_vehicle_combinations(context, query, mode, journeys, direct_route)
-    return journeys, connections
+    if Mode.RIDE in query.modes:
+        offer_ids = {leg.ride_offer_id for route in ride_routes for leg in route.legs}
+        connections += find_ride_combinations(context, query, journeys, offer_ids)
+    return connections
+
+
+def _get_best_durations(
+    results: list[TransitResult], direct_routes: dict[Mode, Route], ride_routes: list[Route]
+) -> dict[str, int | None]:
+    minutes = {mode: [route.duration_min] for mode, route in direct_routes.items()}
+    minutes[Mode.RIDE] = [route.duration_min for route in ride_routes]
+    minutes[Mode.TRANSIT] = [
+        count_clock_minutes(result.journey.departure, result.journey.arrival) for result in results
+    ]
+    return {mode.value: min(minutes.get(mode, []), default=None) for mode in Mode}
 
 
 def _list_live_platforms(
@@ -101,7 +116,7 @@ def _sort_routes(routes: list[Route], query: RouteQuery) -> list[Route]:
         key=lambda route: (
             SORT_KEYS[query.sort](route),
             route.duration_min,
-            query.get_time_distance(route.depart_at, route.arrive_at),
+            abs(query.get_time_distance(route.depart_at, route.arrive_at)),
         ),
     )
 

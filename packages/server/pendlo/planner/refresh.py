@@ -12,6 +12,7 @@ from pendlo.planner.live_updates import list_boarding_platforms, refresh_live_da
 from pendlo.planner.planning import build_route, plan_routes
 from pendlo.planner.query import PlanningContext, RouteQuery
 from pendlo.planner.refresh_tokens import StoredEnd, read_refresh_token
+from pendlo.planner.ride_combinations import find_ride_feeder
 from pendlo.planner.routes import Leg, Route
 from pendlo.planner.transit_legs import get_stop_time_range
 from pendlo.planner.vehicle_combinations import build_vehicle_feeder
@@ -38,6 +39,10 @@ def refresh_route(context: PlanningContext, refresh_token: str) -> RouteRefresh:
     )
     route = build_route(context, query, connection)
     status, failed_index = _check_connection(context, segments, route.legs)
+    if access.feeder and not connection.access.feeder:
+        status, failed_index = ConnectionStatus.TRIP_CANCELLED, 0
+    elif egress.feeder and not connection.egress.feeder:
+        status, failed_index = ConnectionStatus.TRIP_CANCELLED, len(route.legs)
     if status == ConnectionStatus.FEASIBLE:
         return RouteRefresh(route, status, alternative=None)
     return RouteRefresh(route, status, _find_alternative(context, query, route, failed_index))
@@ -46,11 +51,15 @@ def refresh_route(context: PlanningContext, refresh_token: str) -> RouteRefresh:
 def _restore_end(
     context: PlanningContext, query: RouteQuery, end: StoredEnd, is_access: bool
 ) -> ConnectionEnd:
-    feeder = None
-    if end.feeder is not None:
-        mode, option, _ = end.feeder
+    if end.feeder is None:
+        return ConnectionEnd(end.location, end.walk_seconds)
+    mode, option, offer_id = end.feeder
+    if offer_id is None:
         feeder = build_vehicle_feeder(context, query, mode, end.location, option, is_access)
-    return ConnectionEnd(end.location, end.walk_seconds, feeder)
+    else:
+        feeder = find_ride_feeder(context, query, option.site, offer_id, is_access)
+    # Without its ride, what is left of the route begins or ends at the station.
+    return ConnectionEnd(end.location if feeder else option.site, end.walk_seconds, feeder)
 
 
 def _check_connection(
@@ -62,6 +71,11 @@ def _check_connection(
         (ConnectionStatus.TRIP_CANCELLED, index)
         for index, leg in enumerate(legs)
         if leg.transit and leg.transit.is_cancelled
+    ]
+    failures += [
+        (ConnectionStatus.TRANSFER_MISSED, index)
+        for index, (previous_leg, leg) in enumerate(pairwise(legs), start=1)
+        if leg.is_boarded and previous_leg.end > leg.start
     ]
     for (previous, segment), (previous_index, index) in zip(
         pairwise(segments), pairwise(transit_indices), strict=True

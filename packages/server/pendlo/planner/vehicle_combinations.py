@@ -63,11 +63,7 @@ def find_vehicle_combinations(
         if result.journey.arrival - result.journey.departure <= max_seconds
         and saves_time(result.journey.departure, result.journey.arrival, plain_journeys)
     ]
-    results.sort(
-        key=lambda result: (
-            -result.journey.departure if query.is_arrive_by else result.journey.arrival
-        )
-    )
+    results.sort(key=lambda result: query.rank_journey(result.journey))
 
     near_end, _ = get_trip_ends(query, is_access)
     connections = []

@@ -1,0 +1,153 @@
+"""Transit combined with a shared ride to or from a station."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from dataclasses import replace
+from datetime import UTC, datetime
+
+from pendlo.common.choices import TimeKind
+from pendlo.planner.connections import Connection
+from pendlo.planner.feeder_search import (
+    FeederOption,
+    get_trip_ends,
+    saves_time,
+    search_with_feeders,
+)
+from pendlo.planner.query import Location, PlanningContext, RouteQuery
+from pendlo.planner.ride_routes import build_ride_leg, get_ride_times
+from pendlo.planner.routes import Leg
+from pendlo.planner.sites import list_station_groups, select_sites
+from pendlo.planner.street_legs import measure_connecting_walk
+from pendlo.rides.locations import NamedPoint
+from pendlo.rides.matching.criteria import TimeWindow
+from pendlo.rides.matching.matcher import RideMatch
+from pendlo.rides.matching.search import find_rides_from_stations, find_rides_to_stations
+from pendlo.routing.geometry import compute_distance
+from pendlo.routing.service_days import HOUR_SECONDS
+from pendlo.routing.transit.search import Journey
+
+# Straight distances that the ride and the transit part each cover at least.
+MIN_RIDE_METERS = 1_500
+MIN_TRANSIT_METERS = 1_000
+# Time between the car and the platform, beyond the walk: neither waits for the other.
+CHANGE_BUFFER_SECONDS = 4 * 60
+MAX_WAIT_SECONDS = 30 * 60
+# How far from the requested time the ride may lie when transit comes between the two.
+RIDE_WINDOW_SECONDS = 2 * HOUR_SECONDS
+# Per direction; each offer costs one transit search.
+MAX_OFFER_COUNT = 4
+
+
+def find_ride_combinations(
+    context: PlanningContext,
+    query: RouteQuery,
+    plain_journeys: list[Journey],
+    direct_offer_ids: Collection[str | None],
+) -> list[Connection]:
+    """Returns at most one connection per offer, leaving out the offers that go all the way."""
+    connections = []
+    for is_access in (True, False):
+        sites = _list_stations(context, query, is_access)
+        matches_by_offer: dict[str, list[RideMatch]] = defaultdict(list)
+        for match in sorted(_match_rides(context, query, sites, is_access), key=_rank_match):
+            if str(match.offer.id) not in direct_offer_ids:
+                matches_by_offer[str(match.offer.id)].append(match)
+        for matches in list(matches_by_offer.values())[:MAX_OFFER_COUNT]:
+            connections += _connect_offer(context, query, matches, is_access, plain_journeys)
+    return connections
+
+
+def find_ride_feeder(
+    context: PlanningContext, query: RouteQuery, site: Location, offer_id: str, is_access: bool
+) -> Leg | None:
+    """Returns the offer's current leg to or from `site`, or None if the user cannot take it."""
+    for match in _match_rides(context, query, [site], is_access):
+        if str(match.offer.id) == offer_id:
+            return build_ride_leg(context, match)
+    return None
+
+
+def _list_stations(context: PlanningContext, query: RouteQuery, is_access: bool) -> list[Location]:
+    """Returns stations for a short ride to the train, and for a long one to the last tram."""
+    ride_end, transit_end = (location.point for location in get_trip_ends(query, is_access))
+    half_meters = compute_distance(ride_end, transit_end) / 2
+    groups = list_station_groups(context.region)
+    sites = select_sites(groups, ride_end, transit_end, MIN_RIDE_METERS, half_meters)
+    sites += select_sites(groups, transit_end, ride_end, MIN_TRANSIT_METERS, half_meters)
+    return [
+        site
+        for site in dict.fromkeys(sites)
+        if compute_distance(ride_end, site.point) >= MIN_RIDE_METERS
+    ]
+
+
+def _match_rides(
+    context: PlanningContext, query: RouteQuery, sites: list[Location], is_access: bool
+) -> list[RideMatch]:
+    region, user, window = context.region, context.user, _get_ride_window(query, is_access)
+    stations = [NamedPoint(*site.point, site.name) for site in sites]
+    if is_access:
+        return find_rides_to_stations(region, user, query.origin.point, stations, window)
+    return find_rides_from_stations(region, user, stations, query.destination.point, window)
+
+
+def _is_ride_at_requested_time(query: RouteQuery, is_access: bool) -> bool:
+    return is_access != query.is_arrive_by
+
+
+def _get_ride_window(query: RouteQuery, is_access: bool) -> TimeWindow:
+    if _is_ride_at_requested_time(query, is_access):
+        return TimeWindow.from_time(query.local_time, query.time_kind)
+    start = query.time - RIDE_WINDOW_SECONDS if query.is_arrive_by else query.time
+    return TimeWindow(
+        datetime.fromtimestamp(start, UTC),
+        datetime.fromtimestamp(start + RIDE_WINDOW_SECONDS, UTC),
+        TimeKind.ARRIVE if is_access else TimeKind.DEPART,
+    )
+
+
+def _rank_match(match: RideMatch) -> tuple[bool, int, datetime]:
+    return not match.is_colleague, match.plan.detour_min, match.plan.pickup_at
+
+
+def _connect_offer(
+    context: PlanningContext,
+    query: RouteQuery,
+    matches: list[RideMatch],
+    is_access: bool,
+    plain_journeys: list[Journey],
+) -> list[Connection]:
+    """Returns the best connection over the offer's stations, or none if that is not worth it."""
+    # The search runs away from the ride: forwards from its start, or backwards from its end.
+    anchor = get_ride_times(matches[0])[0 if is_access else 1]
+    match_by_option = {_build_option(match, anchor, is_access): match for match in matches}
+    ride_query = replace(query, time=anchor, is_arrive_by=not is_access)
+    results = search_with_feeders(
+        context, ride_query, list(match_by_option), is_access, MAX_WAIT_SECONDS
+    )
+    if not results:
+        return []
+    result = min(results, key=lambda item: ride_query.rank_journey(item.journey))
+    leg = build_ride_leg(context, match_by_option[result.option])
+    if leg is None:
+        return []
+
+    streets = context.region.streets
+    departure, arrival = result.journey.departure, result.journey.arrival
+    if is_access:
+        departure = leg.start - measure_connecting_walk(streets, query.origin, leg.origin)
+    else:
+        arrival = leg.end + measure_connecting_walk(streets, leg.destination, query.destination)
+    is_in_time = _is_ride_at_requested_time(query, is_access) or (
+        0 <= query.get_time_distance(departure, arrival) <= HOUR_SECONDS
+    )
+    if is_in_time and saves_time(departure, arrival, plain_journeys):
+        return [result.build_connection(query, leg, is_access)]
+    return []
+
+
+def _build_option(match: RideMatch, anchor: int, is_access: bool) -> FeederOption:
+    start, end = get_ride_times(match)
+    stop = match.plan.dropoff if is_access else match.plan.pickup
+    seconds = end - anchor if is_access else anchor - start
+    return FeederOption(Location(stop.name, stop.point), seconds + CHANGE_BUFFER_SECONDS)
