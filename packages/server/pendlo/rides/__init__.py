@@ -1,0 +1,1 @@
+"""Ride offers, bookings, chat and the driver's location."""

@@ -1,0 +1,13 @@
+"""The app configuration."""
+
+from importlib import import_module
+
+from django.apps import AppConfig
+
+
+class RidesConfig(AppConfig):
+    name = "pendlo.rides"
+
+    def ready(self) -> None:
+        # Importing the module connects its signal receiver.
+        import_module("pendlo.rides.services.account_deletion")

@@ -1,0 +1,1 @@
+"""Finds the offers that serve a trip."""

@@ -1,0 +1,196 @@
+"""Where and when an offer picks one passenger up and drops them off."""
+
+import math
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Self
+
+import numpy as np
+from numpy.typing import NDArray
+
+from pendlo.common.errors import ConflictError, InvalidInputError
+from pendlo.region.active import Region
+from pendlo.region.travel_times import apply_peak_factor
+from pendlo.rides import limits
+from pendlo.rides.locations import NamedPoint
+from pendlo.rides.models import Booking, RideOffer
+from pendlo.routing.geometry import Point, compute_distance
+from pendlo.routing.streets import Profile, StreetRoute
+
+# A requested stop this close to the offer's own end is that end.
+SAME_STOP_METERS = 25
+
+
+@dataclass(frozen=True)
+class RidePlan:
+    pickup: NamedPoint
+    pickup_at: datetime
+    dropoff: NamedPoint
+    direct_dropoff_at: datetime
+    # The latest drop-off: every other confirmed detour may come before it.
+    dropoff_at: datetime
+    is_detour: bool
+    detour_min: int
+
+    @classmethod
+    def from_offer(cls, offer: RideOffer) -> Self:
+        return cls(
+            pickup=offer.origin,
+            pickup_at=offer.depart_at,
+            dropoff=offer.destination,
+            direct_dropoff_at=offer.direct_arrive_at,
+            dropoff_at=offer.arrive_at,
+            is_detour=False,
+            detour_min=0,
+        )
+
+    @classmethod
+    def from_booking(cls, booking: Booking) -> Self:
+        return cls(
+            pickup=booking.pickup,
+            pickup_at=booking.pickup_at,
+            dropoff=booking.dropoff,
+            direct_dropoff_at=booking.direct_dropoff_at,
+            dropoff_at=booking.dropoff_at,
+            is_detour=booking.is_detour,
+            detour_min=booking.detour_min,
+        )
+
+
+class DetourTable:
+    """The driving times of `offers` through each pickup and drop-off, from two router tables.
+
+    Pickup index 0 is the offer's origin and drop-off index 0 its destination; the given stops
+    follow from index 1.
+    """
+
+    def __init__(
+        self,
+        region: Region,
+        offers: Sequence[RideOffer],
+        pickups: Sequence[NamedPoint],
+        dropoffs: Sequence[NamedPoint],
+    ) -> None:
+        self._offers, self._pickups, self._dropoffs = offers, pickups, dropoffs
+        offer_count, pickup_count = len(offers), len(pickups)
+        stops = [_snap_to_street(region, stop.point) for stop in (*pickups, *dropoffs)]
+        origins = [offer.origin.point for offer in offers]
+        destinations = [offer.destination.point for offer in offers]
+        measure = region.streets.measure_durations
+        to_stops = measure(Profile.CAR, origins + stops[:pickup_count], stops)
+        to_destinations = measure(Profile.CAR, stops, destinations).T
+
+        factors = np.array([[apply_peak_factor(3600, offer.depart_at) / 3600] for offer in offers])
+        from_origins, to_destinations = to_stops[:offer_count] * factors, to_destinations * factors
+        direct = np.array([(o.direct_arrive_at - o.depart_at).total_seconds() for o in offers])
+
+        # Axes: offer, pickup, drop-off. All values are seconds.
+        ride = np.empty((offer_count, pickup_count + 1, len(dropoffs) + 1))
+        ride[:, 0, 0] = direct
+        ride[:, 0, 1:] = from_origins[:, pickup_count:]
+        ride[:, 1:, 0] = to_destinations[:, :pickup_count]
+        ride[:, 1:, 1:] = to_stops[offer_count:, pickup_count:] * factors[:, :, None]
+        before = _prepend_zero_column(from_origins[:, :pickup_count])[:, :, None]
+        after = _prepend_zero_column(to_destinations[:, pickup_count:])[:, None, :]
+        extra = before + ride + after - direct[:, None, None]
+        # The pickup is nearer to the origin, and the drop-off nearer to the destination.
+        is_forward = (before < ride[:, :1, :]) & (after < ride[:, :, :1])
+
+        self._before, self._ride = before, ride
+        self.detour_min = np.where(is_forward, np.ceil(np.rint(extra).clip(0) / 60), np.inf)
+
+    def iterate_feasible_indexes(self) -> Iterator[tuple[int, int, int]]:
+        """Yields the (offer, pickup, drop-off) detours that fit what each offer has left."""
+        budgets = np.array([offer.detour_min_left for offer in self._offers])
+        is_feasible = self.detour_min <= budgets[:, None, None]
+        is_feasible[:, 0, 0] = False
+        yield from map(tuple, np.argwhere(is_feasible).tolist())
+
+    def build_plan(self, offer_index: int, pickup_index: int, dropoff_index: int) -> RidePlan:
+        offer = self._offers[offer_index]
+        index = (offer_index, pickup_index, dropoff_index)
+        before_seconds = round(self._before[offer_index, pickup_index, 0])
+        pickup_at = offer.depart_at + timedelta(seconds=before_seconds)
+        dropoff_at = pickup_at + timedelta(seconds=round(self._ride[index]))
+        return RidePlan(
+            pickup=self._pickups[pickup_index - 1] if pickup_index else offer.origin,
+            pickup_at=pickup_at,
+            dropoff=self._dropoffs[dropoff_index - 1] if dropoff_index else offer.destination,
+            direct_dropoff_at=dropoff_at,
+            dropoff_at=dropoff_at + timedelta(minutes=offer.confirmed_detour_min),
+            is_detour=True,
+            detour_min=int(self.detour_min[index]),
+        )
+
+
+def compute_plan(
+    region: Region, offer: RideOffer, pickup: NamedPoint | None, dropoff: NamedPoint | None
+) -> RidePlan | None:
+    """Returns the plan whatever its detour, or None if the stops are unreachable or reversed.
+
+    A stop of None is the offer's own end.
+    """
+    pickups = _list_own_stop(pickup, offer.origin)
+    dropoffs = _list_own_stop(dropoff, offer.destination)
+    if not pickups and not dropoffs:
+        return RidePlan.from_offer(offer)
+    table = DetourTable(region, [offer], pickups, dropoffs)
+    index = (0, len(pickups), len(dropoffs))
+    return table.build_plan(*index) if math.isfinite(table.detour_min[index]) else None
+
+
+def plan_ride(
+    region: Region, offer: RideOffer, pickup: NamedPoint | None, dropoff: NamedPoint | None
+) -> RidePlan:
+    """Returns the plan that a new booking would get, or raises the reason why there is none."""
+    for field, stop in (("pickup", pickup), ("dropoff", dropoff)):
+        if stop is not None:
+            region.require_inside(stop.point, field)
+    plan = compute_plan(region, offer, pickup, dropoff)
+    if plan is None:
+        raise ConflictError(
+            "not_along_route", "pickup and dropoff are unreachable or against the ride's direction."
+        )
+    if plan.is_detour:
+        require_detour_fits(offer, plan.detour_min)
+        require_ride_distance(plan.pickup.point, plan.dropoff.point, field="dropoff")
+    return plan
+
+
+def require_detour_fits(offer: RideOffer, detour_min: int) -> None:
+    if offer.max_detour_min == 0 or detour_min > offer.detour_min_left:
+        raise ConflictError(
+            "detour_too_long",
+            f"The detour takes {detour_min} min; {offer.detour_min_left} min of maxDetourMin "
+            f"{offer.max_detour_min} are left.",
+        )
+
+
+def require_ride_distance(start: Point, end: Point, field: str) -> None:
+    if compute_distance(start, end) < limits.MIN_RIDE_DISTANCE_METERS:
+        raise InvalidInputError(
+            "ride_too_short",
+            f"The ends of a ride must be {limits.MIN_RIDE_DISTANCE_METERS} m apart.",
+            field=field,
+        )
+
+
+def find_ride_route(region: Region, plan: RidePlan) -> StreetRoute | None:
+    """Returns the passenger's street path and distance. Take the times from `plan`."""
+    return region.streets.find_route(Profile.CAR, plan.pickup.point, plan.dropoff.point)
+
+
+def _list_own_stop(stop: NamedPoint | None, offer_end: NamedPoint) -> list[NamedPoint]:
+    if stop is None or compute_distance(stop.point, offer_end.point) <= SAME_STOP_METERS:
+        return []
+    return [stop]
+
+
+def _snap_to_street(region: Region, point: Point) -> Point:
+    """The passenger's walk to the street is not the driver's detour."""
+    return region.streets.snap_to_street(Profile.CAR, point) or point
+
+
+def _prepend_zero_column(values: NDArray[np.float64]) -> NDArray[np.float64]:
+    return np.column_stack([np.zeros(len(values)), values])

@@ -1,0 +1,102 @@
+"""The ride searches behind "Find a ride" and the route planner."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from pendlo.accounts.models import User
+from pendlo.common.choices import TimeKind
+from pendlo.region.active import Region
+from pendlo.rides import limits
+from pendlo.rides.choices import Availability, OfferState
+from pendlo.rides.locations import NamedPoint
+from pendlo.rides.matching.criteria import Criteria, TimeWindow, TripEnd
+from pendlo.rides.matching.matcher import RideMatch, match_offers
+from pendlo.rides.models import RideOffer
+from pendlo.rides.selectors.offers import build_booked_filter, get_offers_of_others
+from pendlo.routing.geometry import Point
+from pendlo.routing.streets import compute_walk_seconds
+
+
+@dataclass(frozen=True)
+class ListedMatch:
+    match: RideMatch
+    walk_to_pickup_min: int
+    walk_from_dropoff_min: int
+
+
+def list_matches(
+    region: Region, user: User, start: Point, end: Point, time: datetime, time_kind: TimeKind
+) -> list[ListedMatch]:
+    """Lists every match: closed and full offers last, otherwise colleagues first, then by time."""
+    criteria = build_trip_criteria(region, start, end, time, time_kind)
+    matches = match_offers(region, user, get_offers_of_others(user), criteria)
+    if not matches:
+        return []
+    matches.sort(
+        key=lambda match: (
+            match.availability in (Availability.CLOSED, Availability.FULL),
+            not match.is_colleague,
+            match.plan.pickup_at,
+            match.offer.id,
+        )
+    )
+    walks_to = _measure_walk_minutes(region, start, [m.plan.pickup.point for m in matches])
+    walks_from = _measure_walk_minutes(region, end, [m.plan.dropoff.point for m in matches])
+    return [ListedMatch(*values) for values in zip(matches, walks_to, walks_from, strict=True)]
+
+
+def find_usable_rides(
+    region: Region, user: User, start: Point, end: Point, time: datetime, time_kind: TimeKind
+) -> list[RideMatch]:
+    """Returns the matches that the user can still book or is confirmed on."""
+    criteria = build_trip_criteria(region, start, end, time, time_kind)
+    return _match_usable_offers(region, user, criteria)
+
+
+def find_rides_to_stations(
+    region: Region, user: User, start: Point, stations: Sequence[NamedPoint], window: TimeWindow
+) -> list[RideMatch]:
+    """Returns usable rides from `start`; `end_index` is the index in `stations`."""
+    ends = [TripEnd.from_station(station) for station in stations]
+    criteria = Criteria([TripEnd.from_address(region, start)], ends, window)
+    return _match_usable_offers(region, user, criteria) if stations else []
+
+
+def find_rides_from_stations(
+    region: Region, user: User, stations: Sequence[NamedPoint], end: Point, window: TimeWindow
+) -> list[RideMatch]:
+    """Returns usable rides to `end`; `start_index` is the index in `stations`."""
+    starts = [TripEnd.from_station(station) for station in stations]
+    criteria = Criteria(starts, [TripEnd.from_address(region, end)], window)
+    return _match_usable_offers(region, user, criteria) if stations else []
+
+
+def build_trip_criteria(
+    region: Region, start: Point, end: Point, time: datetime, time_kind: TimeKind
+) -> Criteria:
+    return Criteria(
+        starts=[TripEnd.from_address(region, start)],
+        ends=[TripEnd.from_address(region, end)],
+        window=TimeWindow.from_time(time, time_kind),
+    )
+
+
+def _match_usable_offers(region: Region, user: User, criteria: Criteria) -> list[RideMatch]:
+    matches = match_offers(region, user, _get_usable_offers(user), criteria)
+    return [match for match in matches if match.is_usable]
+
+
+def _get_usable_offers(user: User) -> QuerySet[RideOffer]:
+    is_bookable = Q(state=OfferState.OPEN, depart_at__gt=timezone.now() + limits.BOOKING_CUTOFF)
+    return get_offers_of_others(user).filter(is_bookable | build_booked_filter(user))
+
+
+def _measure_walk_minutes(region: Region, origin: Point, targets: list[Point]) -> list[int]:
+    unique_targets = list(dict.fromkeys(targets))
+    seconds = compute_walk_seconds(region.streets.measure_walks(origin, unique_targets))
+    seconds_by_target = dict(zip(unique_targets, seconds.tolist(), strict=True))
+    return [round(seconds_by_target[target] / 60) for target in targets]

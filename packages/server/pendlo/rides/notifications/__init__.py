@@ -1,0 +1,1 @@
+"""Socket events and e-mails."""

@@ -1,0 +1,1 @@
+"""Queries that read ride data on behalf of one user."""

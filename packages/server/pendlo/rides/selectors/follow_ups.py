@@ -1,0 +1,79 @@
+"""The same driver's return trip and next ride, which a passenger can request in one tap."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+
+from django.utils import timezone
+
+from pendlo.accounts.models import User
+from pendlo.common.errors import ApiError
+from pendlo.region.active import Region
+from pendlo.rides import limits
+from pendlo.rides.choices import Availability, FollowUpKind
+from pendlo.rides.matching.candidates import build_area_filter
+from pendlo.rides.matching.plans import RidePlan, plan_ride
+from pendlo.rides.models import Booking, RideOffer
+from pendlo.rides.selectors.offers import (
+    find_active_booking,
+    get_availability,
+    get_offers_of_others,
+    prefetch_bookings,
+)
+from pendlo.routing.geometry import compute_distance
+
+MAX_RETURN_DELAY = timedelta(hours=18)
+
+
+@dataclass(frozen=True)
+class FollowUp:
+    kind: FollowUpKind
+    offer: RideOffer
+    plan: RidePlan
+    availability: Availability
+
+
+def list_follow_ups(region: Region, user: User, booking: Booking) -> list[FollowUp]:
+    follow_ups = (find_follow_up(region, user, booking, kind) for kind in FollowUpKind)
+    return [follow_up for follow_up in follow_ups if follow_up is not None]
+
+
+def find_follow_up(
+    region: Region, user: User, booking: Booking, kind: FollowUpKind
+) -> FollowUp | None:
+    offer = _find_follow_up_offer(user, booking, kind)
+    if offer is None:
+        return None
+    prefetch_bookings(user, [offer])
+    availability = get_availability(offer, user)
+    if active_booking := find_active_booking(offer, user):
+        return FollowUp(kind, offer, RidePlan.from_booking(active_booking), availability)
+
+    pickup, dropoff = booking.own_pickup, booking.own_dropoff
+    if kind == FollowUpKind.RETURN_TRIP:
+        pickup, dropoff = dropoff, pickup
+    try:
+        return FollowUp(kind, offer, plan_ride(region, offer, pickup, dropoff), availability)
+    except ApiError:
+        return None
+
+
+def _find_follow_up_offer(user: User, booking: Booking, kind: FollowUpKind) -> RideOffer | None:
+    previous = booking.offer
+    offers = get_offers_of_others(user).filter(
+        driver=previous.driver_id,
+        depart_at__gt=max(previous.depart_at, timezone.now() + limits.BOOKING_CUTOFF),
+    )
+    start, end = previous.origin.point, previous.destination.point
+    if kind == FollowUpKind.RETURN_TRIP:
+        start, end = end, start
+        offers = offers.filter(depart_at__lte=previous.depart_at + MAX_RETURN_DELAY)
+    # The two areas of a short ride would overlap and admit the opposite direction.
+    radius_meters = min(limits.MATCH_RADIUS_METERS, compute_distance(start, end) / 3)
+    return (
+        offers.filter(
+            build_area_filter("origin", [start], radius_meters),
+            build_area_filter("dest", [end], radius_meters),
+        )
+        .order_by("depart_at")
+        .first()
+    )

@@ -1,0 +1,1 @@
+"""Request and response payloads of the ride API."""

@@ -1,0 +1,1 @@
+"""The operations that write ride data. Each rule lives here once."""

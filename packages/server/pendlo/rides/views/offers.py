@@ -1,0 +1,87 @@
+"""The offer endpoints."""
+
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from pendlo.common.pagination import NewestFirstPagination
+from pendlo.region.active import get_active_region
+from pendlo.rides.choices import RideScope
+from pendlo.rides.parameters import OfferListParameters
+from pendlo.rides.selectors.offers import get_offer, list_own_offers, prefetch_bookings
+from pendlo.rides.serializers.bookings import OfferDetailSerializer
+from pendlo.rides.serializers.offers import NewOfferSerializer, OfferUpdateSerializer
+from pendlo.rides.services.offers import cancel_offer, create_offer, update_offer
+from pendlo.rides.services.trips import complete_offer, start_offer
+from pendlo.rides.views.base import RideView
+
+
+class OfferView(RideView):
+    def respond_with_offer(self, offer_id: UUID, status_code: int = status.HTTP_200_OK) -> Response:
+        offer = get_offer(self.user, offer_id)
+        return Response(self.serialize(OfferDetailSerializer, offer), status_code)
+
+
+class OfferListView(OfferView):
+    pagination_class = NewestFirstPagination
+
+    @extend_schema(
+        operation_id="listOffers",
+        description="The user's own offers.",
+        parameters=OfferListParameters.describe_parameters(),
+        responses=OfferDetailSerializer(many=True),
+    )
+    def get(self, request: Request) -> Response:
+        scope = RideScope(OfferListParameters.parse_request(request)["scope"] or RideScope.UPCOMING)
+        self.order_pages("depart_at", scope)
+        offers = self.paginate_queryset(list_own_offers(self.user, scope)) or []
+        prefetch_bookings(self.user, offers)
+        return self.get_paginated_response(self.serialize(OfferDetailSerializer, offers, many=True))
+
+    @extend_schema(
+        operation_id="createOffer",
+        request=NewOfferSerializer,
+        responses={201: OfferDetailSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        values = self.parse_body(NewOfferSerializer)
+        offer = create_offer(get_active_region(), self.user, **values)
+        return self.respond_with_offer(offer.id, status.HTTP_201_CREATED)
+
+
+class OfferDetailView(OfferView):
+    @extend_schema(operation_id="getOffer", responses=OfferDetailSerializer)
+    def get(self, request: Request, offer_id: UUID) -> Response:
+        return self.respond_with_offer(offer_id)
+
+    @extend_schema(
+        operation_id="updateOffer", request=OfferUpdateSerializer, responses=OfferDetailSerializer
+    )
+    def patch(self, request: Request, offer_id: UUID) -> Response:
+        values = self.parse_body(OfferUpdateSerializer, partial=True)
+        update_offer(get_active_region(), self.user, offer_id, **values)
+        return self.respond_with_offer(offer_id)
+
+
+class OfferCancelView(OfferView):
+    @extend_schema(operation_id="cancelOffer", request=None, responses=OfferDetailSerializer)
+    def post(self, request: Request, offer_id: UUID) -> Response:
+        cancel_offer(self.user, offer_id)
+        return self.respond_with_offer(offer_id)
+
+
+class OfferStartView(OfferView):
+    @extend_schema(operation_id="startOffer", request=None, responses=OfferDetailSerializer)
+    def post(self, request: Request, offer_id: UUID) -> Response:
+        start_offer(self.user, offer_id)
+        return self.respond_with_offer(offer_id)
+
+
+class OfferCompleteView(OfferView):
+    @extend_schema(operation_id="completeOffer", request=None, responses=OfferDetailSerializer)
+    def post(self, request: Request, offer_id: UUID) -> Response:
+        complete_offer(self.user, offer_id)
+        return self.respond_with_offer(offer_id)

@@ -1,0 +1,118 @@
+"""Matching, and the endpoints that fill the ride screens without typing."""
+
+from typing import Any
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from pendlo.common.choices import TimeKind
+from pendlo.region.active import Region, get_active_region
+from pendlo.rides import parameters
+from pendlo.rides.locations import NamedPoint
+from pendlo.rides.matching.criteria import list_public_stops
+from pendlo.rides.matching.plans import plan_ride
+from pendlo.rides.matching.search import list_matches
+from pendlo.rides.selectors import bookings
+from pendlo.rides.selectors.commutes import get_next_commute, get_offer_defaults
+from pendlo.rides.selectors.offers import get_visible_offers
+from pendlo.rides.serializers.fields import NamedPointSerializer
+from pendlo.rides.serializers.search import (
+    OfferDefaultsSerializer,
+    RideMatchListSerializer,
+    RideSummarySerializer,
+    RideTimesSerializer,
+)
+from pendlo.rides.views.base import RideView
+
+LISTED_MEETING_POINT_COUNT = 8
+
+
+class MatchListView(RideView):
+    throttle_scope = "search"
+
+    @extend_schema(
+        operation_id="listMatches",
+        parameters=parameters.MatchParameters.describe_parameters(),
+        responses=RideMatchListSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        values = parameters.MatchParameters.parse_request(request)
+        region = get_active_region()
+        _require_inside(region, values, "from", "to")
+        time = values["time"] or timezone.now()
+        time_kind = TimeKind(values["timeKind"] or TimeKind.DEPART)
+        matches = list_matches(region, self.user, values["from"], values["to"], time, time_kind)
+        return Response(self.serialize(RideMatchListSerializer, {"matches": matches}))
+
+
+class RideTimesView(RideView):
+    throttle_scope = "search"
+
+    @extend_schema(
+        operation_id="getRideTimes",
+        description="The times and the detour that a booking with these stops would get.",
+        parameters=parameters.RideTimesParameters.describe_parameters(),
+        responses=RideTimesSerializer,
+    )
+    def get(self, request: Request, offer_id: UUID) -> Response:
+        values = parameters.RideTimesParameters.parse_request(request)
+        offer = get_object_or_404(get_visible_offers(self.user), id=offer_id)
+        points = (values["pickup"], values["dropoff"])
+        pickup, dropoff = (NamedPoint(p.lat, p.lon, name="") if p else None for p in points)
+        plan = plan_ride(get_active_region(), offer, pickup, dropoff)
+        return Response(self.serialize(RideTimesSerializer, plan))
+
+
+class MeetingPointListView(RideView):
+    throttle_scope = "search"
+
+    @extend_schema(
+        operation_id="listMeetingPoints",
+        description="Stations and car parks within 2 km, nearest first.",
+        parameters=parameters.MeetingPointParameters.describe_parameters(),
+        responses=NamedPointSerializer(many=True),
+    )
+    def get(self, request: Request) -> Response:
+        values = parameters.MeetingPointParameters.parse_request(request)
+        region = get_active_region()
+        _require_inside(region, values, "point")
+        stops = list_public_stops(region, values["point"], LISTED_MEETING_POINT_COUNT)
+        return Response(self.serialize(NamedPointSerializer, stops, many=True))
+
+
+class OfferDefaultsView(RideView):
+    @extend_schema(
+        operation_id="getOfferDefaults",
+        parameters=parameters.OfferDefaultsParameters.describe_parameters(),
+        responses=OfferDefaultsSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        values = parameters.OfferDefaultsParameters.parse_request(request)
+        region = get_active_region()
+        _require_inside(region, values, "from", "to")
+        defaults = get_offer_defaults(
+            region, self.user, values["direction"] or None, values["from"], values["to"]
+        )
+        return Response(self.serialize(OfferDefaultsSerializer, defaults))
+
+
+class RideSummaryView(RideView):
+    @extend_schema(operation_id="getRideSummary", responses=RideSummarySerializer)
+    def get(self, request: Request) -> Response:
+        summary = {
+            "unread_count": bookings.count_unread_messages(self.user),
+            "open_request_count": bookings.count_open_requests(self.user),
+            "next_booking": bookings.find_next_booking(self.user),
+            "next_commute": get_next_commute(self.user),
+        }
+        return Response(self.serialize(RideSummarySerializer, summary))
+
+
+def _require_inside(region: Region, values: dict[str, Any], *names: str) -> None:
+    for name in names:
+        if values[name] is not None:
+            region.require_inside(values[name], name)

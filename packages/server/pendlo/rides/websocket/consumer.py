@@ -1,0 +1,140 @@
+"""One app's WebSocket connection: authentication, limits and relaying."""
+
+import asyncio
+import logging
+from collections.abc import Callable
+from typing import Any
+from urllib.parse import parse_qs
+
+from channels.db import DatabaseSyncToAsync
+from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import OperationalError
+from django.utils import timezone
+from redis import RedisError
+from rest_framework import exceptions
+
+from pendlo.accounts.models import Session
+from pendlo.accounts.sessions import (
+    find_active_session,
+    get_active_sessions,
+    get_session_group_name,
+)
+from pendlo.common.errors import ServiceUnavailableError
+from pendlo.rides.notifications.events import encode_frame, get_user_group_name
+from pendlo.rides.serializers.events import HeartbeatEventSerializer
+from pendlo.rides.websocket.frames import ClientFrame, parse_frame
+from pendlo.rides.websocket.handlers import SYSTEM_CHANNEL, encode_error, handle_frame
+from pendlo.rides.websocket.rate_limit import SlidingWindowCounter
+
+logger = logging.getLogger(__name__)
+
+HEARTBEAT_INTERVAL_SECONDS = 30.0
+RATE_WINDOW_SECONDS = 10.0
+MAX_FRAMES_PER_WINDOW = 30
+FLOOD_FRAMES_PER_WINDOW = 100
+
+CLOSE_SESSION_ENDED = 4401
+CLOSE_FLOOD = 4429
+CLOSE_UNAVAILABLE = 4503
+
+
+async def run_database_call[Result](function: Callable[..., Result], *args: Any) -> Result:
+    """Uses the thread pool: by default, all connections would queue for a single thread."""
+    result: Result = await DatabaseSyncToAsync(function, thread_sensitive=False)(*args)
+    return result
+
+
+class RideConsumer(AsyncWebsocketConsumer):
+    def __init__(self) -> None:
+        super().__init__()
+        # None before authentication and after closing.
+        self._session: Session | None = None
+        self._group_names: list[str] = []
+        self._heartbeat_task: asyncio.Task[None] | None = None
+        self._frame_counter = SlidingWindowCounter(RATE_WINDOW_SECONDS)
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError:
+            logger.warning("Redis is unreachable: closing a socket.")
+            await self.close(CLOSE_UNAVAILABLE)
+        finally:
+            if self._heartbeat_task is not None:
+                self._heartbeat_task.cancel()
+
+    async def connect(self) -> None:
+        # A refusal before `accept` would look like a network failure to the app.
+        await self.accept()
+        query = parse_qs(self.scope["query_string"].decode("latin-1"))
+        try:
+            session = await run_database_call(find_active_session, query.get("token", [""])[0])
+        except OperationalError:
+            await self._close_connection(CLOSE_UNAVAILABLE)
+            return
+        if session is None:
+            await self._close_connection(CLOSE_SESSION_ENDED)
+            return
+        self._session = session
+        self._group_names = [
+            get_user_group_name(session.user_id),
+            get_session_group_name(session.id),
+        ]
+        await self._send_heartbeat()
+        self._heartbeat_task = asyncio.create_task(self._run_heartbeats(session))
+
+    async def disconnect(self, code: int) -> None:
+        for group_name in self._group_names:
+            await self.channel_layer.group_discard(group_name, self.channel_name)
+
+    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        if self._session is None:
+            return
+        frame_count = self._frame_counter.count_event()
+        if frame_count > FLOOD_FRAMES_PER_WINDOW:
+            await self._close_connection(CLOSE_FLOOD)
+            return
+        frame: ClientFrame | None = None
+        try:
+            frame = parse_frame(text_data)
+            if frame_count > MAX_FRAMES_PER_WINDOW:
+                raise exceptions.Throttled
+            reply = await run_database_call(handle_frame, self._session.user, frame)
+        except exceptions.APIException as error:
+            reply = encode_error(error, frame)
+        except OperationalError:
+            outage = ServiceUnavailableError("service_unavailable", "The database is unreachable.")
+            reply = encode_error(outage, frame)
+        if reply is not None:
+            await self.send(reply)
+
+    async def frame_relay(self, event: dict[str, Any]) -> None:
+        if self._session is not None:
+            await self.send(event["frame"])
+
+    async def session_ended(self, event: dict[str, Any]) -> None:
+        await self._close_connection(CLOSE_SESSION_ENDED)
+
+    async def _run_heartbeats(self, session: Session) -> None:
+        """Also ends a session that expired, or whose `session.ended` message was lost."""
+        close_code = CLOSE_SESSION_ENDED
+        try:
+            while True:
+                await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+                if not await run_database_call(get_active_sessions().filter(id=session.id).exists):
+                    break
+                await self._send_heartbeat()
+        except (OperationalError, RedisError):
+            close_code = CLOSE_UNAVAILABLE
+        await self._close_connection(close_code)
+
+    async def _send_heartbeat(self) -> None:
+        # Group membership expires, and a restart of Redis loses it.
+        for group_name in self._group_names:
+            await self.channel_layer.group_add(group_name, self.channel_name)
+        data = HeartbeatEventSerializer({"server_time": timezone.now()}).data
+        await self.send(encode_frame(SYSTEM_CHANNEL, "heartbeat", data))
+
+    async def _close_connection(self, code: int) -> None:
+        self._session = None
+        await self.close(code)
