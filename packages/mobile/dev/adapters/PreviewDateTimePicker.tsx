@@ -21,6 +21,7 @@ function parseLocalFields(date: string, time: string, timeZone: string): Date {
 }
 
 export function PreviewDateTimePicker({
+  mode,
   value,
   onChange,
   timeZone,
@@ -54,6 +55,7 @@ export function PreviewDateTimePicker({
     <div className="date-time-picker" style={style}>
       <input
         type="date"
+        hidden={mode === 'time'}
         aria-label={labels.date}
         value={date}
         min={minimumDate && formatLocalFields(minimumDate, timeZone)[0]}

@@ -10,6 +10,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { MapComponent, MapProps } from '../../src/adapters';
 import {
@@ -67,10 +68,19 @@ function FakeMap({
     () => () => ({ center: initialCenter, zoom: initialZoom })
   );
 
+  // Like Google Maps, keeps the centre in the middle of the uncovered area.
+  const [appliedPadding, setAppliedPadding] = useState(padding);
+  if (size && viewport && !shallowEqual(appliedPadding, padding)) {
+    const camera = getRegion(viewport, appliedPadding);
+    setViewport(createViewport(size, camera, getPaddedCenter(size, padding)));
+    setAppliedPadding(padding);
+  }
+
   if (size && pendingCommand) {
     setViewport(
       createViewport(size, pendingCommand(size), getPaddedCenter(size, padding))
     );
+    setAppliedPadding(padding);
     setPendingCommand(null);
   }
 

@@ -43,6 +43,8 @@ export interface ConnectivityAdapter {
 }
 
 export interface DateTimePickerProps {
+  /** `time` hides the date. Defaults to `dateTime`. */
+  mode?: 'dateTime' | 'time';
   value: Date;
   onChange: (value: Date) => void;
   /** The IANA time zone in which the user reads and enters `value`. */

@@ -7,8 +7,10 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common';
+import { MapScreen } from '../screens/map/MapScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { typography, useTheme } from '../theme';
+import { DeparturesNavigator } from './DeparturesNavigator';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -41,6 +43,8 @@ export function TabNavigator() {
       })}
     >
       <Tab.Screen name="Plan" component={PlanScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Departures" component={DeparturesNavigator} />
     </Tab.Navigator>
   );
 }

@@ -10,6 +10,7 @@ import type { i18n as I18n } from 'i18next';
 import type { DeviceAdapters } from '../adapters';
 import { api } from '../services/api';
 import { createPersistedReducer } from './persistence';
+import { addResponseSnapshotListeners } from './responseSnapshotListeners';
 import type { RootState } from './rootReducer';
 import { addSessionListeners } from './sessionListeners';
 
@@ -41,6 +42,7 @@ export function createStore(dependencies: StoreDependencies) {
     extra: dependencies,
   });
   addSessionListeners(listeners.startListening);
+  addResponseSnapshotListeners(listeners.startListening);
   return configureStore({
     reducer: createPersistedReducer(dependencies.deviceAdapters.cacheStorage),
     middleware: getDefaultMiddleware =>

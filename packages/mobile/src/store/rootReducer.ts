@@ -1,21 +1,25 @@
-// Combines the slices, and drops all user data on sign-out.
+// Combines the slices, and drops all user data when the user changes.
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { connectionSlice } from './connectionSlice';
+import { departuresSlice } from './departuresSlice';
 import { locationSlice } from './locationSlice';
 import { planSlice } from './planSlice';
 import { recentPlacesSlice } from './recentPlacesSlice';
 import { routeSearchSlice } from './routeSearchSlice';
-import { sessionSlice, signedOut } from './sessionSlice';
+import { responseSnapshotsSlice } from './responseSnapshotsSlice';
+import { sessionSlice, signedIn, signedOut } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
 const combinedReducer = combineSlices(
   api,
   connectionSlice,
+  departuresSlice,
   locationSlice,
   planSlice,
   recentPlacesSlice,
   routeSearchSlice,
+  responseSnapshotsSlice,
   sessionSlice,
   settingsSlice
 );
@@ -26,7 +30,8 @@ export function rootReducer(
   state: RootState | undefined,
   action: UnknownAction
 ): RootState {
-  if (state && signedOut.match(action)) {
+  // Also on sign-in: the keychain can lose a token without a sign-out.
+  if (state && (signedOut.match(action) || signedIn.match(action))) {
     const { connection, settings } = state;
     return combinedReducer({ connection, settings }, action);
   }

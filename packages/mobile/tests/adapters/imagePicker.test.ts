@@ -8,18 +8,16 @@ jest.mock('react-native-image-picker', () => ({
 }));
 
 test('a picked image becomes a form data part', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [
-        {
-          uri: 'file:///a.png',
-          fileName: 'a.png',
-          type: 'image/png',
-          fileSize: 5,
-        },
-      ],
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [
+      {
+        uri: 'file:///a.png',
+        fileName: 'a.png',
+        type: 'image/png',
+        fileSize: 5,
+      },
+    ],
+  });
 
   expect(await imagePicker.pickImage()).toMatchObject({
     sizeBytes: 5,

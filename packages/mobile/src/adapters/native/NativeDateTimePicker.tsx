@@ -13,7 +13,7 @@ const FIELD_FORMATS = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 function AndroidField({
-  mode,
+  field,
   value,
   onChange,
   timeZone,
@@ -22,15 +22,15 @@ function AndroidField({
   maximumDate,
   colors,
   labels,
-}: DateTimePickerProps & { mode: 'date' | 'time' }): ReactElement {
+}: DateTimePickerProps & { field: 'date' | 'time' }): ReactElement {
   const text = new Intl.DateTimeFormat(locale, {
-    ...FIELD_FORMATS[mode],
+    ...FIELD_FORMATS[field],
     timeZone,
   }).format(value);
 
   function openDialog(): void {
     DateTimePickerAndroid.open({
-      mode,
+      mode: field,
       value,
       minimumDate,
       maximumDate,
@@ -43,7 +43,7 @@ function AndroidField({
   return (
     <Pressable
       accessibilityRole="button"
-      accessibilityLabel={labels[mode]}
+      accessibilityLabel={labels[field]}
       accessibilityValue={{ text }}
       onPress={openDialog}
       style={({ pressed }) => [
@@ -61,14 +61,14 @@ export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
   if (Platform.OS === 'android') {
     return (
       <View style={styles.row}>
-        <AndroidField {...props} mode="date" />
-        <AndroidField {...props} mode="time" />
+        {props.mode !== 'time' && <AndroidField {...props} field="date" />}
+        <AndroidField {...props} field="time" />
       </View>
     );
   }
   return (
     <DateTimePicker
-      mode="datetime"
+      mode={props.mode === 'time' ? 'time' : 'datetime'}
       display="spinner"
       value={props.value}
       minimumDate={props.minimumDate}

@@ -1,0 +1,98 @@
+// Turns the Map tab's data into markers that do not overlap.
+import type { TFunction } from 'i18next';
+import type { LatLon, MapMarker } from '../../adapters';
+import { removeOverlappingMarkers } from '../../helpers/mapLayout';
+import { splitStationName } from '../../helpers/stationName';
+import type { NearbyStop, Poi, Stop } from '../../services/generated';
+import { PositionDot } from '../common';
+import { PinMarker, PoiMarker, StationMarker } from './MapMarkers';
+
+interface MapContent {
+  zoom: number;
+  position: LatLon | null;
+  pin: LatLon | null;
+  nearbyStops: NearbyStop[];
+  visibleStops: Stop[];
+  pois: Poi[];
+  onStopPress: (stop: Stop) => void;
+  onPoiPress: (poi: Poi) => void;
+}
+
+type SizedMarker = MapMarker & { width: number };
+
+const SYMBOL_WIDTH = 30;
+const LABELED_WIDTH = 68;
+const MIN_WALK_TIME_ZOOM = 14;
+
+export function buildMapMarkers(
+  {
+    zoom,
+    position,
+    pin,
+    nearbyStops,
+    visibleStops,
+    pois,
+    onStopPress,
+    onPoiPress,
+  }: MapContent,
+  t: TFunction
+): MapMarker[] {
+  const buildStopMarker = (stop: Stop, walkTime?: string): SizedMarker => ({
+    id: `stop-${stop.id}`,
+    position: stop,
+    width: walkTime ? LABELED_WIDTH : SYMBOL_WIDTH,
+    content: <StationMarker kind={stop.kind} walkTime={walkTime} />,
+    contentKey: walkTime,
+    accessibilityLabel: [
+      splitStationName(stop.name).name,
+      walkTime && t('departures.walkTime', { duration: walkTime }),
+    ]
+      .filter(Boolean)
+      .join(', '),
+    zIndex: 2,
+    onPress: () => onStopPress(stop),
+  });
+  const buildPoiMarker = (poi: Poi): SizedMarker => ({
+    id: `${poi.kind}-${poi.id}`,
+    position: poi,
+    width: SYMBOL_WIDTH,
+    content: <PoiMarker poi={poi} />,
+    accessibilityLabel: `${t(`map.poiKinds.${poi.kind}`)} ${poi.name}`,
+    zIndex: 1,
+    onPress: () => onPoiPress(poi),
+  });
+
+  // In order of priority. A station whose walking time does not fit falls back to its symbol.
+  const markers: MapMarker[] = removeOverlappingMarkers(
+    [
+      ...pois.filter(poi => poi.kind === 'taxi').map(buildPoiMarker),
+      ...(zoom >= MIN_WALK_TIME_ZOOM ? nearbyStops : []).flatMap(stop => [
+        buildStopMarker(stop, `${stop.walkMin} min`),
+        buildStopMarker(stop),
+      ]),
+      ...pois.filter(poi => poi.kind === 'parking').map(buildPoiMarker),
+      ...visibleStops.map(stop => buildStopMarker(stop)),
+    ],
+    zoom
+  );
+  if (position) {
+    markers.push({
+      id: 'position',
+      position,
+      content: <PositionDot />,
+      accessibilityLabel: t('common.yourPosition'),
+      zIndex: 3,
+    });
+  }
+  if (pin) {
+    markers.push({
+      id: 'pin',
+      position: pin,
+      anchor: 'bottom',
+      content: <PinMarker />,
+      accessibilityLabel: t('map.selectedPoint'),
+      zIndex: 4,
+    });
+  }
+  return markers;
+}

@@ -1,0 +1,84 @@
+// The stations offered before a search: favourites, recent ones and those nearby.
+import { useTranslation } from 'react-i18next';
+import { CITY_CENTER } from '../../helpers/geo';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useRecentStations } from '../../hooks/useOpenStation';
+import {
+  useFavoriteStations,
+  useNearbyStations,
+} from '../../hooks/useStations';
+import type { FavoriteStop, Stop } from '../../services/generated';
+import { OfflineBanner, Section } from '../common';
+import { LocationPrompt } from './LocationPrompt';
+import { NearbyStationList } from './NearbyStationList';
+import { StationRow } from './StationRow';
+
+const MAX_RECENT_COUNT = 3;
+
+export function StationSuggestions({
+  onSelect,
+}: {
+  onSelect: (stop: Stop) => void;
+}) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const location = useDeviceLocation();
+  const hasLocated = location.permission !== null;
+  const nearby = useNearbyStations(
+    hasLocated ? (location.position ?? CITY_CENTER) : null
+  );
+  const favorites = useFavoriteStations();
+  const recentStops = useRecentStations()
+    .filter(({ id }) => !favorites.some(({ stop }) => stop.id === id))
+    .slice(0, MAX_RECENT_COUNT);
+
+  const describeFilter = ({
+    vehicleKinds,
+    lines,
+  }: FavoriteStop): string | undefined =>
+    lines.length > 0
+      ? t('departures.lines', { count: lines.length, lines: lines.join(', ') })
+      : vehicleKinds.map(kind => t(`common.modes.${kind}`)).join(', ') ||
+        undefined;
+
+  return (
+    <>
+      {isOffline && <OfflineBanner />}
+      {favorites.length > 0 && (
+        <Section title={t('departures.favorites')}>
+          {favorites.map(favorite => (
+            <StationRow
+              key={favorite.stop.id}
+              stop={favorite.stop}
+              detail={describeFilter(favorite)}
+              onPress={onSelect}
+            />
+          ))}
+        </Section>
+      )}
+      {recentStops.length > 0 && (
+        <Section title={t('departures.recent')}>
+          {recentStops.map(stop => (
+            <StationRow key={stop.id} stop={stop} onPress={onSelect} />
+          ))}
+        </Section>
+      )}
+      <Section
+        gap="xs"
+        title={t(
+          hasLocated && !location.position
+            ? 'departures.nearCityCenter'
+            : 'departures.nearby'
+        )}
+      >
+        <LocationPrompt {...location} />
+        <NearbyStationList
+          nearby={nearby}
+          emptyMessage={t('departures.noNearbyHint')}
+          onSelect={onSelect}
+        />
+      </Section>
+    </>
+  );
+}

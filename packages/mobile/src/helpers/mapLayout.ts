@@ -1,0 +1,53 @@
+// Decides which area the map requests, and which markers fit on it without overlapping.
+import type { LatLon, MapBounds } from '../adapters';
+import { projectToWorld, type Point } from '../adapters/mapCamera';
+
+const GRID_CELLS_PER_DEGREE = 100;
+const MARKER_HEIGHT = 28;
+
+/** Returns `south,west,north,east`, grown to a grid so that a small pan repeats the request. */
+export function formatBoundingBox({
+  south,
+  west,
+  north,
+  east,
+}: MapBounds): string {
+  const snap = (
+    degrees: number,
+    round: (value: number) => number,
+    limit: number
+  ): number =>
+    Math.max(
+      -limit,
+      Math.min(
+        limit,
+        round(degrees * GRID_CELLS_PER_DEGREE) / GRID_CELLS_PER_DEGREE
+      )
+    );
+  return [
+    snap(south, Math.floor, 90),
+    snap(west, Math.floor, 180),
+    snap(north, Math.ceil, 90),
+    snap(east, Math.ceil, 180),
+  ].join(',');
+}
+
+/** Drops every marker that repeats the id of an earlier one, or would overlap it at `zoom`. */
+export function removeOverlappingMarkers<
+  Marker extends { id: string; position: LatLon; width: number },
+>(markers: Marker[], zoom: number): Marker[] {
+  const placed: (Point & { marker: Marker })[] = [];
+  for (const marker of markers) {
+    const { x, y } = projectToWorld(marker.position, zoom);
+    const isBlocked = placed.some(
+      other =>
+        other.marker.id === marker.id ||
+        (Math.abs(other.x - x) < (other.marker.width + marker.width) / 2 &&
+          Math.abs(other.y - y) < MARKER_HEIGHT)
+    );
+    if (!isBlocked) {
+      placed.push({ x, y, marker });
+    }
+  }
+  return placed.map(({ marker }) => marker);
+}
