@@ -4,13 +4,14 @@ from pathlib import Path
 
 import shapely
 from shapely.errors import ShapelyError
+from shapely.geometry.base import BaseGeometry
 
 from pendlo.region.errors import RegionImportError
 
 WORLD = shapely.box(-180, -90, 180, 90)
 
 
-def read_boundary(path: Path) -> shapely.Geometry:
+def read_boundary(path: Path) -> BaseGeometry:
     """Returns the union of the polygons in a GeoJSON file, in longitude and latitude."""
     try:
         geometry = shapely.make_valid(shapely.from_geojson(path.read_text(encoding="utf-8-sig")))

@@ -12,6 +12,7 @@ import shapely
 from django.conf import settings
 from django.db import connection, transaction
 from django.utils import timezone
+from shapely.geometry.base import BaseGeometry
 
 from pendlo.region.active import clear_region_cache
 from pendlo.region.errors import RegionImportError
@@ -49,7 +50,7 @@ def lock_imports() -> Iterator[None]:
                 cursor.execute("SELECT pg_advisory_unlock(%s)", [IMPORT_LOCK_ID])
 
 
-def write_dataset_files(dataset: Dataset, timetable: Timetable, boundary: shapely.Geometry) -> None:
+def write_dataset_files(dataset: Dataset, timetable: Timetable, boundary: BaseGeometry) -> None:
     save_arrays(timetable, dataset.directory / TIMETABLE_DIRECTORY_NAME)
     save_arrays(build_transit_index(timetable), dataset.directory / TRANSIT_INDEX_DIRECTORY_NAME)
     (dataset.directory / BOUNDARY_FILE_NAME).write_bytes(shapely.to_wkb(boundary))

@@ -9,6 +9,7 @@ from tempfile import TemporaryDirectory
 
 import shapely
 from django.utils import timezone
+from shapely.geometry.base import BaseGeometry
 
 from pendlo.region import dataset_storage
 from pendlo.region.boundary import read_boundary
@@ -16,7 +17,6 @@ from pendlo.region.errors import RegionImportError
 from pendlo.region.footpaths import build_footpaths
 from pendlo.region.gtfs.merge import FeedSummary, merge_feeds
 from pendlo.region.models import Dataset
-from pendlo.region.osm.errors import OsmError
 from pendlo.region.osm.extract import OsmExtract, extract_osm
 from pendlo.region.osm.loading import load_search_rows
 from pendlo.region.region import STREETS_DIRECTORY_NAME
@@ -79,7 +79,7 @@ def import_region(
                 extra_credits,
                 report_progress,
             )
-        except (OsmError, StreetBuildError, OSError) as error:
+        except (StreetBuildError, OSError) as error:
             raise RegionImportError(str(error)) from error
         finally:
             dataset_storage.delete_orphaned_directories()
@@ -89,7 +89,7 @@ def _build_dataset(
     dataset: Dataset,
     gtfs_paths: Sequence[Path],
     osm_paths: Sequence[Path],
-    boundary: shapely.Geometry,
+    boundary: BaseGeometry,
     reference_date: date,
     extra_credits: Sequence[str],
     report_progress: ProgressReporter,
@@ -100,7 +100,12 @@ def _build_dataset(
         # The thread gets its own geometry: GEOS objects are not safe to share.
         boundary_copy = shapely.from_wkb(shapely.to_wkb(boundary))
         street_build = executor.submit(_build_streets, dataset, osm_paths, boundary_copy)
-        merged = merge_feeds(gtfs_paths, boundary, reference_date)
+        try:
+            merged = merge_feeds(gtfs_paths, boundary, reference_date)
+        except RegionImportError as error:
+            # The street build cannot be interrupted, and takes minutes for a whole country.
+            report_progress(f"{error} Stopping after the street build")
+            raise
         report_progress("Timetables merged; waiting for the street router")
         extract = street_build.result()
 
@@ -130,7 +135,7 @@ def _build_dataset(
 
 
 def _build_streets(
-    dataset: Dataset, osm_paths: Sequence[Path], boundary: shapely.Geometry
+    dataset: Dataset, osm_paths: Sequence[Path], boundary: BaseGeometry
 ) -> OsmExtract:
     # Inside the dataset's directory, the next import finds what a killed one leaves behind.
     with TemporaryDirectory(dir=dataset.directory) as work_directory:
@@ -139,7 +144,7 @@ def _build_streets(
     return extract
 
 
-def _choose_center(boundary: shapely.Geometry, center: Point | None) -> Point:
+def _choose_center(boundary: BaseGeometry, center: Point | None) -> Point:
     candidate = center or LINZ_HAUPTPLATZ
     if shapely.intersects(boundary, shapely.Point(candidate.lon, candidate.lat)):
         return candidate

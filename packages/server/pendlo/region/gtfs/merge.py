@@ -8,7 +8,7 @@ from datetime import date
 from pathlib import Path
 
 import numpy as np
-import shapely
+from shapely.geometry.base import BaseGeometry
 
 from pendlo.region.errors import RegionImportError
 from pendlo.region.gtfs.archive import FeedError
@@ -43,9 +43,7 @@ class MergedFeeds:
     warnings: list[str]
 
 
-def merge_feeds(
-    paths: Sequence[Path], boundary: shapely.Geometry, reference_date: date
-) -> MergedFeeds:
+def merge_feeds(paths: Sequence[Path], boundary: BaseGeometry, reference_date: date) -> MergedFeeds:
     with ThreadPoolExecutor(MAX_PARALLEL_FEED_COUNT) as executor:
         feeds = list(executor.map(lambda path: read_feed(path, reference_date), paths))
     _require_distinct_names(feeds)

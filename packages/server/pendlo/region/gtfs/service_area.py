@@ -4,6 +4,7 @@ from dataclasses import replace
 
 import polars as pl
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from pendlo.region.gtfs.projection import compute_meter_scale
 from pendlo.region.gtfs.schedule import Schedule
@@ -13,7 +14,7 @@ MARGIN_METERS = 25_000
 OUTLINE_TOLERANCE_METERS = 500
 
 
-def trim_to_service_area(schedule: Schedule, boundary: shapely.Geometry) -> Schedule:
+def trim_to_service_area(schedule: Schedule, boundary: BaseGeometry) -> Schedule:
     """Keeps each trip from its first to its last stop near `boundary`, and one stop either side.
 
     Without the further stop, an express train would seem to terminate at its last stop in the

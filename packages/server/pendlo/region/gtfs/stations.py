@@ -20,7 +20,7 @@ PARK_AND_RIDE_PATTERN = r"(?i)\bp(ark)? ?(and|und|&|\+) ?r(ide)?\b"
 
 
 def assign_station_ids(stops: pl.DataFrame, feed_names: Sequence[str]) -> pl.DataFrame:
-    """Prefixes a station id with its feed's name if an earlier feed uses it for another location."""
+    """Prefixes a station id with the feed name if an earlier feed uses it for another location."""
     shared_stations = (
         stops.filter(pl.col("location_type") <= LocationType.STATION)
         .group_by("feed_index", "station_id")

@@ -54,13 +54,13 @@ def _parse_content(content: bytes, schema: FileSchema) -> pl.DataFrame:
         column_names, content = list(schema.columns), ",".join(schema.columns).encode()
         header_row = 1
     _check_header(column_names, header_row, schema)
-    texts = _scan_texts(content, column_names, header_row, schema)
     values = {name: kind.parse(pl.col(name)) for name, kind in schema.columns.items()}
     is_invalid = [
         value.is_null() & (pl.col(name).is_not_null() | (name in schema.required_columns))
         for name, value in values.items()
     ]
     try:
+        texts = _scan_texts(content, column_names, header_row, schema)
         rows = texts.select("row", is_invalid=pl.any_horizontal(is_invalid), **values).collect(
             engine="streaming"
         )
