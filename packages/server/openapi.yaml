@@ -1822,24 +1822,6 @@ components:
       required:
       - lines
       - vehicleKinds
-    BoardStop:
-      type: object
-      properties:
-        id:
-          type: string
-        name:
-          type: string
-        lat:
-          type: number
-          format: double
-        lon:
-          type: number
-          format: double
-      required:
-      - id
-      - lat
-      - lon
-      - name
     Booking:
       type: object
       properties:
@@ -2167,7 +2149,7 @@ components:
       type: object
       properties:
         stop:
-          $ref: '#/components/schemas/BoardStop'
+          $ref: '#/components/schemas/Stop'
         departures:
           type: array
           items:
