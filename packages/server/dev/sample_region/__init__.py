@@ -1,0 +1,1 @@
+"""A sample of greater Linz, generated from `sources/` as GTFS, OSM and a boundary."""
