@@ -19,10 +19,15 @@ class OsmBuilder:
         self._nodes.append(node)
         return node.id
 
+    def add_way_node(self, point, tags):
+        """Adds the node that later ways through `point` use."""
+        self._way_node_ids[point] = self.add_node(point, tags)
+        return self._way_node_ids[point]
+
     def add_way(self, points, tags):
         for point in points:
             if point not in self._way_node_ids:
-                self._way_node_ids[point] = self.add_node(point, {})
+                self.add_way_node(point, {})
         node_ids = [self._way_node_ids[point] for point in points]
         self._ways.append(mutable.Way(id=next(self._ids), nodes=node_ids, tags=tags))
         return self._ways[-1].id

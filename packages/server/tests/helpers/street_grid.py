@@ -26,7 +26,8 @@ def create_street_grid(radius_meters=GRID_RADIUS_METERS):
     offsets = range(-radius_meters, radius_meters + 1, BLOCK_METERS)
     tags = {"highway": "residential", "maxspeed": "50"}
     for offset in offsets:
-        builder.add_way([get_grid_point(east, offset) for east in offsets], tags)
+        row_tags = tags | {"name": "Row 0"} if offset == 0 else tags
+        builder.add_way([get_grid_point(east, offset) for east in offsets], row_tags)
         builder.add_way([get_grid_point(offset, north) for north in offsets], tags)
     return builder
 

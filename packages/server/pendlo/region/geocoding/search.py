@@ -1,6 +1,5 @@
 """Searches by text, as people type it."""
 
-import re
 from collections.abc import Iterator
 
 from django.db.models import QuerySet
@@ -20,8 +19,6 @@ RESULT_COUNT = 10
 MIN_QUERY_LENGTH = 2
 NAME_COVERAGE_WEIGHT = 0.6
 HOUSE_NUMBER_BONUS = 0.4
-# Matches the start of "Linz/Donau Hauptplatz", which people rarely type.
-STATION_TOWN_PATTERN = re.compile(r"^\w+/\w+ ")
 
 
 def search_places(region: Region, query: str, proximity: Point | None = None) -> list[SearchResult]:
@@ -85,12 +82,19 @@ def _list_spelling_attempts(region: Region, words: list[str]) -> Iterator[list[l
 
 def _compute_name_coverage(entry: SearchEntry, spellings: list[list[str]]) -> float:
     """Returns the share of the name's letters that the query has typed, from 0 to 1."""
-    name = "".join(split_words(STATION_TOWN_PATTERN.sub("", entry.name)))
+    names = [entry.name]
+    if entry.kind == SearchResultKind.STATION:
+        # People often omit the town that starts a name such as "Linz/Donau Hauptplatz".
+        names.append(entry.name.partition(" ")[2])
+    return max(_compute_coverage("".join(split_words(name)), spellings) for name in names)
+
+
+def _compute_coverage(letters: str, spellings: list[list[str]]) -> float:
     typed_length = 0
     for prefixes in spellings:
         forms = [form for prefix in prefixes for form in SYNONYMS.get(prefix, [prefix])]
-        typed_length += max((len(form) for form in forms if form in name), default=0)
-    return min(1.0, typed_length / max(1, len(name)))
+        typed_length += max((len(form) for form in forms if form in letters), default=0)
+    return min(1.0, typed_length / max(1, len(letters)))
 
 
 def _locate_house_number(street: SearchEntry, closest: Address, house_number: str) -> SearchResult:

@@ -19,6 +19,7 @@ from pendlo.region.osm.features import (
     build_street_feature,
     list_features,
 )
+from pendlo.region.osm.renumbering import has_negative_ids, renumber_negative_ids
 from pendlo.region.osm.street_writer import StreetWriter
 from pendlo.region.spatial import METERS_PER_DEGREE
 from pendlo.routing.geometry import Point
@@ -47,13 +48,13 @@ def extract_osm(
         reader = _OsmReader(boundary.buffer(MARGIN_DEGREES), streets)
         for index, path in enumerate(osm_paths):
             try:
-                reader.read_file(path, work_directory / f"locations_{index}.bin")
+                reader.read_file(path, work_directory / str(index))
             except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
                 raise OsmError(f"{path.name}: not a readable OSM file: {error}") from error
         if not streets.has_streets:
             raise OsmError(
                 f"{', '.join(path.name for path in osm_paths)}: no street lies inside the "
-                "boundary. Nodes must have positive ids and precede the ways."
+                "boundary. Nodes must precede the ways."
             )
         streets.write(streets_path)
     return OsmExtract(streets_path, build_feature_table(reader.features))
@@ -69,11 +70,16 @@ class _OsmReader:
         # Ordered, and without the duplicates of overlapping files.
         self.features: dict[Feature, None] = {}
 
-    def read_file(self, path: Path, locations_path: Path) -> None:
+    def read_file(self, path: Path, scratch_directory: Path) -> None:
+        scratch_directory.mkdir()
+        source_path = path
+        if has_negative_ids(path):
+            source_path = scratch_directory / "renumbered.osm.pbf"
+            renumber_negative_ids(path, source_path)
         # The positions of all the file's nodes go to disk; the filters run in C++.
-        locations = osmium.index.create_map(f"sparse_file_array,{locations_path}")
+        locations = osmium.index.create_map(f"sparse_file_array,{scratch_directory / 'locations'}")
         objects = (
-            osmium.FileProcessor(path)
+            osmium.FileProcessor(source_path)
             .with_locations(locations)
             .with_areas(KeyFilter(*FEATURE_KEYS), TagFilter(("type", "multipolygon")))
             .with_filter(KeyFilter(*FEATURE_KEYS, *STREET_NODE_KEYS).enable_for(NODE))

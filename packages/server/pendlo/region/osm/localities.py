@@ -12,7 +12,7 @@ SAME_STREET_METERS = 2000
 NEIGHBOR_METERS = 500
 # How far a settlement typically extends from its centre.
 SETTLEMENT_RADIUS_METERS = {"city": 5000, "town": 2000, "village": 1000}
-MAX_SETTLEMENT_METERS = 15_000
+MAX_SETTLEMENT_RADII = 3
 
 IS_ADDRESS = pl.col("kind") == FeatureKind.ADDRESS
 
@@ -66,7 +66,8 @@ def _fill_from_nearest(
 
 def _fill_town_from_settlements(features: pl.DataFrame) -> pl.DataFrame:
     """Chooses the settlement that is nearest in proportion to its size."""
-    rows = np.flatnonzero(features["town"] == "")
+    # A station's name already holds its town, and it may lie far outside the OSM files.
+    rows = np.flatnonzero((features["town"] == "") & (features["kind"] != FeatureKind.STATION))
     positions = get_positions(features[rows])
     best_ratios = np.full(len(rows), np.inf)
     for place_type, radius_meters in SETTLEMENT_RADIUS_METERS.items():
@@ -74,7 +75,7 @@ def _fill_town_from_settlements(features: pl.DataFrame) -> pl.DataFrame:
             kind=FeatureKind.SETTLEMENT, importance=SETTLEMENT_IMPORTANCE[place_type]
         )
         index = PointIndex(get_positions(settlements))
-        meters, nearest = index.find_nearest(positions, MAX_SETTLEMENT_METERS)
+        meters, nearest = index.find_nearest(positions, MAX_SETTLEMENT_RADII * radius_meters)
         is_better = meters / radius_meters < best_ratios
         best_ratios = np.minimum(best_ratios, meters / radius_meters)
         names = settlements["name"].gather(nearest[is_better])
