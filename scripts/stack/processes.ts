@@ -1,0 +1,66 @@
+// The long-running processes of the development stack. Each replaces its shell by `exec`, so that
+// the runner sees its exit and not the shell's.
+import { existsSync } from 'node:fs'; // TEMPORARY
+import { fileURLToPath } from 'node:url';
+import type { ConcurrentlyCommandInput } from 'concurrently';
+
+import type { StackPorts } from './ports.ts';
+import { PYTHON_ENVIRONMENT, SERVER_DIRECTORY } from './python.ts';
+
+const MOBILE_DIRECTORY = fileURLToPath(
+  new URL('../../packages/mobile', import.meta.url)
+);
+
+export function listServerProcesses(
+  ports: StackPorts
+): ConcurrentlyCommandInput[] {
+  const commands = {
+    // Verbosity 0 turns off the access log, whose query strings hold coordinates and tokens.
+    api: `daphne --verbosity 0 --port ${ports.api} config.asgi:application`,
+    // Threads share the process's settable clock; forked workers would not.
+    worker:
+      'celery --app config --quiet worker --pool threads --concurrency 2 --without-gossip --without-mingle',
+    beat: 'celery --app config --quiet beat --scheduler dev.beat:SettableClockScheduler',
+    login: 'python manage.py run_identity_providers',
+    mail: 'python manage.py run_smtp_server',
+    feeds: 'python manage.py run_feed_stub',
+    driver: 'python manage.py run_simulated_driver',
+  };
+  return Object.entries(commands)
+    .filter(
+      ([, c]) =>
+        !c.includes('manage.py') ||
+        existsSync(
+          `${SERVER_DIRECTORY}/dev/management/commands/${c.split(' ')[2]}.py`
+        )
+    ) // TEMPORARY
+    .map(([name, command]) => ({
+      name,
+      command: `exec ${command}`,
+      cwd: SERVER_DIRECTORY,
+      env: { ...PYTHON_ENVIRONMENT, SYNCHRONIZE_DEV_CLOCK: '1' },
+    }));
+}
+
+/** A built preview loads faster than Vite's dev server, but does not reload on edits. */
+export function getPreviewProcess(
+  ports: StackPorts,
+  isBuilt: boolean
+): ConcurrentlyCommandInput {
+  const buildOptions = `--logLevel error --outDir ../node_modules/.preview/${ports.preview}`;
+  return {
+    name: 'preview',
+    command: isBuilt
+      ? `npx vite build ${buildOptions} --emptyOutDir && exec npx vite preview ${buildOptions} --port ${ports.preview}`
+      : 'exec npx vite --logLevel warn',
+    cwd: MOBILE_DIRECTORY,
+  };
+}
+
+export function getMetroProcess(ports: StackPorts): ConcurrentlyCommandInput {
+  return {
+    name: 'metro',
+    command: `exec npx react-native start --port ${ports.metro} --no-interactive`,
+    cwd: MOBILE_DIRECTORY,
+  };
+}
