@@ -52,8 +52,11 @@ function createBrowserLinking(launchUrl: URL): LinkingAdapter {
   return {
     urlPrefix: `${launchUrl.origin}/`,
     openUrl: async url => window.location.assign(url),
+    // A plain start acts as an invitation link, which fills in the main test login.
     getInitialUrl: async () =>
-      launchUrl.pathname === '/' ? null : launchUrl.href,
+      launchUrl.pathname === '/'
+        ? `${launchUrl.origin}/sign-in?email=anna@stahl.example`
+        : launchUrl.href,
     subscribeToUrls: () => () => undefined,
     openNavigationApp: async ({ lat, lon }) =>
       window.alert(`A phone opens its navigation app for ${lat}, ${lon}.`),

@@ -2,7 +2,7 @@
 import type { LatLon } from '../../src/adapters';
 
 export type FeatureKind =
-  'river' | 'motorway' | 'primary' | 'street' | 'rail' | 'town';
+  'river' | 'motorway' | 'primary' | 'street' | 'lane' | 'rail' | 'town';
 
 export interface BasemapFeature {
   kind: FeatureKind;

@@ -129,6 +129,10 @@ export function drawBasemap(
     dash: [8, 8],
   });
 
+  strokePaths(context, getPaths('lane'), {
+    color: palette.street,
+    width: Math.max(4 * roadScale, 0.75),
+  });
   strokePaths(context, getPaths('street'), {
     color: palette.streetOutline,
     width: 6 * roadScale + 1.5,

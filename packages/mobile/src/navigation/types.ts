@@ -31,6 +31,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   RouteDetail: PlannedTrip;
   Profile: undefined;
+  SavedPlace: { placeId?: string; role?: 'home' | 'work' };
   Support: undefined;
   /** `from` and `to` are the passenger's own trip, which decides pickup and drop-off. */
   RideDetail: { offerId: string; from?: LatLon; to?: LatLon };
