@@ -1,21 +1,49 @@
-// The root stack: the tabs and the screens that open above them.
+// The root stack: Sign-in, Onboarding, or the tabs and the screens that open above them.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSession } from '../hooks/useSession';
+import { useSignedInUser } from '../hooks/useSignedInUser';
+import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
 import { RouteDetailScreen } from '../screens/plan/RouteDetailScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { SavedPlaceScreen } from '../screens/profile/SavedPlaceScreen';
+import { SupportScreen } from '../screens/profile/SupportScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
-  const { isRestored } = useSession();
+  const { isRestored, isSignedIn } = useSession();
+  const user = useSignedInUser(isSignedIn);
   if (!isRestored) {
     return null;
   }
+  // The tabs do not wait for the profile: sign-in delivers it, and it is cached from then on.
+  const needsOnboarding = user?.isOnboarded === false;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+      {!isSignedIn && (
+        <Stack.Screen
+          name="SignIn"
+          component={SignInScreen}
+          options={{ animationTypeForReplace: 'pop' }}
+        />
+      )}
+      {isSignedIn && needsOnboarding && (
+        <Stack.Screen name="Onboarding">
+          {() => <OnboardingScreen user={user} />}
+        </Stack.Screen>
+      )}
+      {isSignedIn && !needsOnboarding && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
+          <Stack.Screen name="Support" component={SupportScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

@@ -1,9 +1,22 @@
 // Endpoints for the signed-in user and their saved places.
 import { api } from './api';
 import { callApi } from './callApi';
-import { getProfile, listPlaces, type Place, type User } from './generated';
+import {
+  createPlace,
+  deleteAccount,
+  deletePlace,
+  getProfile,
+  listPlaces,
+  updatePlace,
+  updateProfile,
+  type NewPlaceRequest,
+  type PatchedPlaceRequest,
+  type PatchedUserUpdateRequest,
+  type Place,
+  type User,
+} from './generated';
 
-export const profileApi = api
+const profileQueries = api
   .enhanceEndpoints({ addTagTypes: ['Profile', 'Places'] })
   .injectEndpoints({
     endpoints: build => ({
@@ -19,3 +32,61 @@ export const profileApi = api
       }),
     }),
   });
+
+export function createProfileCacheAction(user: User) {
+  return profileQueries.util.upsertQueryEntries([
+    { endpointName: 'getProfile', arg: undefined, value: user },
+  ]);
+}
+
+export const profileApi = profileQueries.injectEndpoints({
+  endpoints: build => ({
+    updateProfile: build.mutation<User, PatchedUserUpdateRequest>({
+      async queryFn(body, context) {
+        const result = await callApi(context, options =>
+          updateProfile({ ...options, body })
+        );
+        if ('data' in result) {
+          context.dispatch(createProfileCacheAction(result.data));
+        }
+        return result;
+      },
+    }),
+    /** Like `updateProfile`, but optimistic: a switch moves at once, and back on failure. */
+    updatePreferences: build.mutation<User, PatchedUserUpdateRequest>({
+      queryFn: (body, context) =>
+        callApi(context, options => updateProfile({ ...options, body })),
+      async onQueryStarted(changes, { dispatch, queryFulfilled }) {
+        const patch = dispatch(
+          profileQueries.util.updateQueryData('getProfile', undefined, user => {
+            Object.assign(user, changes);
+          })
+        );
+        await queryFulfilled.catch(patch.undo);
+      },
+    }),
+    deleteAccount: build.mutation<unknown, void>({
+      queryFn: (_argument, context) =>
+        callApi(context, options => deleteAccount(options)),
+    }),
+    createPlace: build.mutation<Place, NewPlaceRequest>({
+      queryFn: (body, context) =>
+        callApi(context, options => createPlace({ ...options, body })),
+      invalidatesTags: ['Places', 'Profile'],
+    }),
+    updatePlace: build.mutation<Place, PatchedPlaceRequest & { id: string }>({
+      queryFn: ({ id, ...body }, context) =>
+        callApi(context, options =>
+          updatePlace({ ...options, path: { place_id: id }, body })
+        ),
+      invalidatesTags: ['Places'],
+    }),
+    deletePlace: build.mutation<unknown, string>({
+      queryFn: (id, context) =>
+        callApi(context, options =>
+          deletePlace({ ...options, path: { place_id: id } })
+        ),
+      invalidatesTags: ['Places', 'Profile'],
+    }),
+  }),
+});

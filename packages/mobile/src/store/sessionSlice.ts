@@ -5,6 +5,8 @@ interface SessionState {
   token: string | null;
   /** False until the keychain has been read. */
   isRestored: boolean;
+  /** Set when the server, not the user, ended the session. */
+  signOutReason?: 'sessionEnded';
 }
 
 const initialState: SessionState = { token: null, isRestored: false };
@@ -22,7 +24,14 @@ export const sessionSlice = createSlice({
       isRestored: true,
     }),
     /** Also resets every slice that holds user data; see rootReducer.ts. */
-    signedOut: () => ({ token: null, isRestored: true }),
+    signedOut: (
+      _state,
+      action: PayloadAction<SessionState['signOutReason']>
+    ) => ({
+      token: null,
+      isRestored: true,
+      signOutReason: action.payload,
+    }),
   },
 });
 

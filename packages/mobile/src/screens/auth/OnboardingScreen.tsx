@@ -1,0 +1,87 @@
+// Onboarding: name, home and work, default modes, then the location permission.
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Column, Screen, Text } from '../../components/common';
+import {
+  LocationStep,
+  ModesStep,
+  NameStep,
+  PlacesStep,
+} from '../../components/onboarding/OnboardingSteps';
+import { StepProgress } from '../../components/onboarding/StepProgress';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { ONBOARDING_STEPS, useOnboarding } from '../../hooks/useOnboarding';
+import type { User } from '../../services/generated';
+
+export function OnboardingScreen({ user }: { user: User }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const {
+    form,
+    step,
+    stepIndex,
+    goBack,
+    goForward,
+    finishOnboarding,
+    isSaving,
+    saveError,
+  } = useOnboarding(user);
+  const { control } = form;
+  const [home, work] = useWatch({ control, name: ['home', 'work'] });
+  const isSkipping = step === 'places' && !home && !work;
+  useHardwareBack(goBack);
+
+  const footer =
+    step === 'location' ? (
+      <>
+        {!!saveError && (
+          <Banner tone="error" message={getErrorMessage(saveError)} />
+        )}
+        <Button
+          label={t('onboarding.location.allow')}
+          loading={isSaving}
+          onPress={() => void finishOnboarding({ requestsLocation: true })}
+        />
+        <Button
+          variant="plain"
+          label={t('onboarding.location.deny')}
+          disabled={isSaving}
+          onPress={() => void finishOnboarding({ requestsLocation: false })}
+        />
+      </>
+    ) : (
+      <Button
+        label={t(isSkipping ? 'onboarding.skip' : 'onboarding.continue')}
+        variant={isSkipping ? 'secondary' : 'primary'}
+        onPress={() => void goForward()}
+      />
+    );
+
+  return (
+    // The key resets the scroll position for each step.
+    <Screen key={step} footer={footer}>
+      <StepProgress
+        stepIndex={stepIndex}
+        stepCount={ONBOARDING_STEPS.length}
+        onBack={goBack}
+      />
+      <Column>
+        <Text variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+          {t(`onboarding.${step}.title`)}
+        </Text>
+        <Text color="secondaryText">{t(`onboarding.${step}.message`)}</Text>
+      </Column>
+      {step === 'name' && (
+        <NameStep
+          control={control}
+          email={user.email}
+          onSubmit={() => void goForward()}
+        />
+      )}
+      {step === 'places' && <PlacesStep control={control} />}
+      {step === 'modes' && <ModesStep control={control} />}
+      {step === 'location' && <LocationStep />}
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+// Support: the form for a new ticket with the support hours, and the user's tickets.
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  OfflineBanner,
+  Screen,
+  SegmentedControl,
+} from '../../components/common';
+import { DiscardChangesDialog } from '../../components/profile/DiscardChangesDialog';
+import { SupportHoursCard } from '../../components/support/SupportHoursCard';
+import { TicketForm } from '../../components/support/TicketForm';
+import { TicketList } from '../../components/support/TicketList';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useSupportHours } from '../../hooks/useSupport';
+import { useTicketForm } from '../../hooks/useTicketForm';
+import type { RootScreenProps } from '../../navigation/types';
+
+const SECTIONS = ['form', 'tickets'] as const;
+
+interface SupportView {
+  section: (typeof SECTIONS)[number];
+  confirmsTicket?: boolean;
+}
+
+export function SupportScreen({ navigation }: RootScreenProps<'Support'>) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const user = useCurrentUser();
+  const hours = useSupportHours();
+  const [{ section, confirmsTicket }, setView] = useState<SupportView>({
+    section: 'form',
+  });
+  const form = useTicketForm(() =>
+    setView({ section: 'tickets', confirmsTicket: true })
+  );
+
+  const footer = section === 'form' && (
+    <>
+      {form.sendError && (
+        <Banner tone="error" message={getErrorMessage(form.sendError)} />
+      )}
+      <Button
+        label={t(form.sendError ? 'common.retry' : 'support.send')}
+        loading={form.isSending}
+        onPress={form.sendTicket}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('support.title')}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
+      <SegmentedControl
+        options={SECTIONS.map(value => ({
+          value,
+          label: t(`support.sections.${value}`),
+        }))}
+        value={section}
+        onChange={value => setView({ section: value })}
+      />
+      {section === 'form' ? (
+        <>
+          {isOffline && !form.sendError && <OfflineBanner />}
+          <TicketForm form={form} />
+          {hours && <SupportHoursCard hours={hours} />}
+        </>
+      ) : (
+        <>
+          {confirmsTicket && (
+            <Banner
+              tone="success"
+              icon={CircleCheck}
+              message={t('support.sent', { email: user?.email })}
+            />
+          )}
+          <TicketList onCreate={() => setView({ section: 'form' })} />
+        </>
+      )}
+      <DiscardChangesDialog hasUnsavedChanges={form.hasInput} />
+    </Screen>
+  );
+}
