@@ -418,6 +418,11 @@ paths:
       operationId: listDepartures
       parameters:
       - in: query
+        name: lines
+        schema:
+          type: string
+        description: 'Comma-separated line names. Default: all.'
+      - in: query
         name: stopId
         schema:
           type: string
@@ -428,6 +433,11 @@ paths:
           type: string
           format: date-time
         description: 'Default: now.'
+      - in: query
+        name: vehicleKinds
+        schema:
+          type: string
+        description: 'Comma-separated. Default: all.'
       tags:
       - departures
       security:
@@ -1822,6 +1832,16 @@ components:
       required:
       - lines
       - vehicleKinds
+    BoardLine:
+      type: object
+      properties:
+        line:
+          type: string
+        vehicleKind:
+          $ref: '#/components/schemas/VehicleKind'
+      required:
+      - line
+      - vehicleKind
     Booking:
       type: object
       properties:
@@ -2155,6 +2175,11 @@ components:
           items:
             $ref: '#/components/schemas/Departure'
           description: Ordered by best known time.
+        availableLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/BoardLine'
+          description: The lines that depart next, whatever the filter.
         alerts:
           type: array
           items:
@@ -2169,6 +2194,7 @@ components:
           format: date-time
       required:
       - alerts
+      - availableLines
       - departures
       - generatedAt
       - notices

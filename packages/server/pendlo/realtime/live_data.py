@@ -2,7 +2,6 @@
 
 import threading
 from collections.abc import Iterable
-from functools import lru_cache
 
 from django.utils import timezone
 from redis import RedisError
@@ -13,6 +12,7 @@ from pendlo.realtime.refresh import refresh_sources
 from pendlo.realtime.snapshots import Snapshot
 from pendlo.realtime.state import LiveData
 from pendlo.realtime.store import SnapshotStore
+from pendlo.region.caching import cache_per_region
 from pendlo.region.region import Region
 from pendlo.routing.service_days import HOUR_SECONDS
 
@@ -94,6 +94,6 @@ class _Replica:
         return unchanged | store.read_snapshots(changed_keys)
 
 
-@lru_cache(maxsize=1)
+@cache_per_region
 def _get_replica(region: Region) -> _Replica:
     return _Replica(region)

@@ -13,7 +13,7 @@ from pendlo.routing.service_days import (
     get_service_day_start,
     list_service_dates,
 )
-from pendlo.routing.timetable import IntColumn, TextColumn, Timetable
+from pendlo.routing.timetable import BoolColumn, IntColumn, TextColumn, Timetable
 
 STATION_CACHE_SIZE = 1024
 
@@ -41,9 +41,14 @@ class TimetableLookup:
         self._get_station_calls = lru_cache(STATION_CACHE_SIZE)(self._find_station_calls)
         self.get_operator_stations = lru_cache(maxsize=4)(self._find_operator_stations)
 
-    def list_calls(self, station_index: int, start: int, end: int) -> list[ScheduledCall]:
+    def list_calls(
+        self, station_index: int, start: int, end: int, line_mask: BoolColumn | None = None
+    ) -> list[ScheduledCall]:
         """Returns the calls that depart from Unix time `start` to `end` inclusive, in order."""
         station_calls = self._get_station_calls(station_index)
+        if line_mask is not None:
+            is_allowed = line_mask[self.timetable.trips.line_index[station_calls.trip_index]]
+            station_calls = _StationCalls(*(column[is_allowed] for column in station_calls))
         if not len(station_calls.departure):
             return []
         calls = [

@@ -7,6 +7,8 @@ from rest_framework import serializers
 from pendlo.common.choices import VehicleKind
 from pendlo.common.transit_serializers import AlertSerializer, CoverageNoticeSerializer
 from pendlo.planner.departures.choices import DepartureStatus
+from pendlo.region.serializers import StopSerializer
+from pendlo.routing.service_days import TIME_ZONE
 
 
 class DepartureSerializer(serializers.Serializer[Any]):
@@ -20,13 +22,18 @@ class DepartureSerializer(serializers.Serializer[Any]):
     color = serializers.CharField(allow_null=True, help_text="The feed's line colour, #RRGGBB.")
     text_color = serializers.CharField(allow_null=True)
     headsign = serializers.CharField()
-    scheduled = serializers.DateTimeField()
+    # Without `default_timezone`, DRF looks up the current time zone for every value.
+    scheduled = serializers.DateTimeField(default_timezone=TIME_ZONE)
     expected = serializers.DateTimeField(
-        allow_null=True, help_text="Null without live data, and when cancelled."
+        default_timezone=TIME_ZONE,
+        allow_null=True,
+        help_text="Null without live data, and when cancelled.",
     )
     delay_sec = serializers.IntegerField(allow_null=True, help_text="Null when `expected` is.")
     observed_at = serializers.DateTimeField(
-        allow_null=True, help_text="When the live data was observed; it is live for 90 s."
+        default_timezone=TIME_ZONE,
+        allow_null=True,
+        help_text="When the live data was observed; it is live for 90 s.",
     )
     platform = serializers.CharField(allow_null=True)
     status = serializers.ChoiceField(
@@ -38,16 +45,17 @@ class DepartureSerializer(serializers.Serializer[Any]):
     )
 
 
-class BoardStopSerializer(serializers.Serializer[Any]):
-    id = serializers.CharField()
-    name = serializers.CharField()
-    lat = serializers.FloatField()
-    lon = serializers.FloatField()
+class BoardLineSerializer(serializers.Serializer[Any]):
+    line = serializers.CharField()
+    vehicle_kind = serializers.ChoiceField(VehicleKind.choices)
 
 
 class DepartureBoardSerializer(serializers.Serializer[Any]):
-    stop = BoardStopSerializer()
+    stop = StopSerializer()
     departures = DepartureSerializer(many=True, help_text="Ordered by best known time.")
+    available_lines = BoardLineSerializer(
+        many=True, help_text="The lines that depart next, whatever the filter."
+    )
     alerts = AlertSerializer(
         many=True, help_text="The distinct alerts of the station and of the listed departures."
     )

@@ -8,8 +8,9 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from pendlo.planner.departures.board import build_board
+from pendlo.planner.departures.board import BoardQuery, build_board
 from pendlo.planner.departures.parameters import DepartureParameters
+from pendlo.planner.departures.selection import LineFilter
 from pendlo.planner.departures.serializers import DepartureBoardSerializer
 from pendlo.region.active import get_active_region
 
@@ -28,6 +29,11 @@ class DepartureListView(APIView):
         station_index = region.get_station_index(parameters["stopId"])
         if station_index is None:
             raise NotFound("stopId names no station.")
-        board_time = parameters["time"] or timezone.now()
-        board = build_board(region, station_index, board_time, get_language_from_request(request))
-        return Response(DepartureBoardSerializer(board).data)
+        line_names = {name.strip() for name in parameters["lines"].split(",")} - {""}
+        query = BoardQuery(
+            station_index=station_index,
+            time=parameters["time"] or timezone.now(),
+            line_filter=LineFilter(parameters["vehicleKinds"] or (), line_names),
+            language=get_language_from_request(request),
+        )
+        return Response(DepartureBoardSerializer(build_board(region, query)).data)

@@ -30,6 +30,7 @@ class _TextCollector(HTMLParser):
 def convert_html_to_text(html: str) -> str:
     """Returns one line per block element, with entities decoded and white space collapsed."""
     collector = _TextCollector()
-    collector.feed(html)
+    # HTMLParser raises on a malformed marked section, but reads "<!" as the start of a comment.
+    collector.feed(html.replace("<![", "<! ["))
     collector.close()
     return "\n".join(" ".join(line.split()) for line in collector.lines if line.strip())

@@ -53,9 +53,8 @@ def parse_board(body: bytes, now: float) -> EfaBoard:
     """
     try:
         return _read_board(ElementTree.fromstring(body, forbid_dtd=True), now)
-    # ValueError includes defusedxml's errors, and LookupError an unknown encoding. Python's
-    # HTML parser raises AssertionError on a malformed marked section.
-    except (ParseError, ValueError, LookupError, OverflowError, AssertionError) as error:
+    # ValueError includes defusedxml's errors, and LookupError an unknown encoding.
+    except (ParseError, ValueError, LookupError, OverflowError) as error:
         raise FeedError(f"The EFA response is malformed: {type(error).__name__}.") from error
 
 

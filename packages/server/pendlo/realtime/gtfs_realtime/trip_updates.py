@@ -58,15 +58,17 @@ class _TripReader:
 
     def read_stops(self, update: TripUpdate) -> Iterator[StopObservation]:
         """Yields the observations; of two for one position, the later one counts."""
-        if update.HasField("delay") and abs(update.delay) <= MAX_DELAY_SECONDS:
-            yield StopObservation(0, StopState.PREDICTED, update.delay, update.delay)
+        if update.HasField("delay") and (observation := _build_observation(0, update.delay)):
+            yield observation
         previous_position = -1
         for stop_update in update.stop_time_update:
             position = self._find_position(stop_update, previous_position)
             if position is None:
-                continue
-            previous_position = position
-            if observation := self._read_stop(stop_update, position):
+                observation = self._read_trimmed_stop(stop_update)
+            else:
+                observation = self._read_stop(stop_update, position)
+                previous_position = position
+            if observation:
                 yield observation
 
     def _find_position(self, update: StopTimeUpdate, previous_position: int) -> int | None:
@@ -94,21 +96,33 @@ class _TripReader:
             return StopObservation(position, StopState.SKIPPED)
         if update.schedule_relationship == StopTimeUpdate.NO_DATA:
             return StopObservation(position, StopState.NO_DATA)
-        delays = [
-            delay
-            for delay in (
-                self._read_delay(update.arrival, self._arrivals[position]),
-                self._read_delay(update.departure, self._departures[position]),
-            )
-            if delay is not None
-        ]
-        if not delays:
+        return _build_observation(
+            position,
+            self._read_delay(update.arrival, self._arrivals[position]),
+            self._read_delay(update.departure, self._departures[position]),
+        )
+
+    def _read_trimmed_stop(self, update: StopTimeUpdate) -> StopObservation | None:
+        """The import trims a trip to the region; a delay before it carries forward into it."""
+        first_sequence = min(self._positions_by_sequence)
+        if not update.HasField("stop_sequence") or update.stop_sequence >= first_sequence:
             return None
-        if max(map(abs, delays)) > MAX_DELAY_SECONDS:
-            return StopObservation(position, StopState.NO_DATA)
-        return StopObservation(position, StopState.PREDICTED, delays[0], delays[-1])
+        if update.schedule_relationship == StopTimeUpdate.NO_DATA:
+            return StopObservation(0, StopState.NO_DATA)
+        event = update.departure if update.departure.HasField("delay") else update.arrival
+        return _build_observation(0, event.delay) if event.HasField("delay") else None
 
     def _read_delay(self, event: TripUpdate.StopTimeEvent, scheduled: int) -> int | None:
         if event.time:
             return event.time - self._day_start - scheduled
         return event.delay if event.HasField("delay") else None
+
+
+def _build_observation(position: int, *event_delays: int | None) -> StopObservation | None:
+    """`event_delays` are those of the arrival and the departure; a single one counts for both."""
+    delays = [delay for delay in event_delays if delay is not None]
+    if not delays:
+        return None
+    if max(map(abs, delays)) > MAX_DELAY_SECONDS:
+        return StopObservation(position, StopState.NO_DATA)
+    return StopObservation(position, StopState.PREDICTED, delays[0], delays[-1])
