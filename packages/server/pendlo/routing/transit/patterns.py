@@ -3,9 +3,9 @@
 from typing import NamedTuple
 
 import numpy as np
-from numba import njit
 
 from pendlo.routing.timetable import IntColumn
+from pendlo.routing.transit.compilation import compile_function, compile_inner_loop
 from pendlo.routing.transit.runs import Runs
 
 
@@ -14,6 +14,8 @@ class Patterns(NamedTuple):
     offsets: IntColumn
     slot_run: IntColumn
     slot_first_call: IntColumn
+    # Pattern i has the stops `stop_offsets[i]:stop_offsets[i + 1]`, numbered across all patterns.
+    stop_offsets: IntColumn
     # Node i can be boarded at `boarding_offsets[i]:boarding_offsets[i + 1]`.
     boarding_offsets: IntColumn
     boarding_pattern: IntColumn
@@ -30,7 +32,8 @@ def build_patterns(runs: Runs, node_count: int) -> Patterns:
     first_call = runs.offsets[first_run]
     call_counts = runs.offsets[first_run + 1] - first_call
     pattern = np.repeat(np.arange(len(first_run)), call_counts)
-    position = np.arange(len(pattern)) - (np.cumsum(call_counts) - call_counts)[pattern]
+    stop_offsets = np.concatenate([[0], np.cumsum(call_counts)])
+    position = np.arange(len(pattern)) - stop_offsets[pattern]
     call = first_call[pattern] + position
     boardings = np.flatnonzero(runs.can_board[call])
     boardings = boardings[np.argsort(runs.node[call[boardings]])]
@@ -40,13 +43,14 @@ def build_patterns(runs: Runs, node_count: int) -> Patterns:
         offsets=offsets.astype(np.int32),
         slot_run=slot_run.astype(np.int32),
         slot_first_call=runs.offsets[slot_run],
+        stop_offsets=stop_offsets.astype(np.int32),
         boarding_offsets=boarding_offsets.astype(np.int32),
         boarding_pattern=pattern[boardings].astype(np.int32),
         boarding_position=position[boardings].astype(np.int32),
     )
 
 
-@njit(cache=True, nogil=True)
+@compile_function
 def _assign_patterns(runs: Runs, sorted_runs: np.ndarray) -> IntColumn:
     """Puts each run into the first pattern of its stop sequence in which it overtakes no run."""
     run_pattern = np.empty(len(sorted_runs), dtype=np.int32)
@@ -65,7 +69,7 @@ def _assign_patterns(runs: Runs, sorted_runs: np.ndarray) -> IntColumn:
     return run_pattern
 
 
-@njit(cache=True, nogil=True)
+@compile_inner_loop
 def _overtakes(runs: Runs, run: int, earlier_run: int) -> bool:
     shift = runs.offsets[earlier_run] - runs.offsets[run]
     for call in range(runs.offsets[run], runs.offsets[run + 1]):

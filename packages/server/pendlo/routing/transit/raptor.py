@@ -2,45 +2,21 @@
 
 Round k finds the earliest arrivals with k vehicles. The departures of the window are processed
 from the latest to the earliest and share their labels, so that every improvement at the destination
-is a Pareto-optimal journey.
-
-All compiled functions of the search stay in this module: Numba's cache does not notice a change to
-a function that another module defines.
+is a Pareto-optimal journey. Each stop of a pattern remembers which runs were ridden from it, and a
+scan ends where it stops improving on that.
 """
 
 from typing import NamedTuple
 
 import numpy as np
-from numba import njit
 
 from pendlo.routing.timetable import NO_INDEX, BoolColumn, IntColumn
-from pendlo.routing.transit.patterns import Patterns
-from pendlo.routing.transit.runs import Runs
+from pendlo.routing.transit.compilation import compile_function, compile_inner_loop
+from pendlo.routing.transit.network import Network
 
 MAX_VEHICLE_COUNT = 6
 ROUND_COUNT = MAX_VEHICLE_COUNT + 1
 UNREACHABLE = 2**30
-
-
-class Network(NamedTuple):
-    runs: Runs
-    patterns: Patterns
-    transfer_offsets: IntColumn
-    transfer_target: IntColumn
-    transfer_seconds: IntColumn
-
-
-class Labels(NamedTuple):
-    """Indexed by [node, round]. A time is the best with at most that many vehicles."""
-
-    arrival: IntColumn
-    boarding_call: IntColumn
-    alighting_call: IntColumn
-    ready_time: IntColumn  # The earliest time to board, after the transfer.
-    transfer_source: IntColumn
-    walk_seconds: IntColumn  # Up to `ready_time`; chooses among equally fast journeys.
-    destination_arrival: IntColumn  # Indexed by round.
-    continued_slot: IntColumn  # Indexed by [pattern, round]; see `_follow_continuations`.
 
 
 class IndexSet(NamedTuple):
@@ -51,18 +27,25 @@ class IndexSet(NamedTuple):
     size: IntColumn  # One element, because a tuple's fields are immutable.
 
 
-class Worklists(NamedTuple):
-    ready_nodes: IndexSet
+class SearchState(NamedTuple):
+    """The last axis of each label is the round; a time is the best with up to that many vehicles."""
+
+    # Per node.
+    arrival: IntColumn
+    boarding_call: IntColumn
+    alighting_call: IntColumn
+    ready_time: IntColumn  # The earliest time to board, after the transfer.
+    transfer_source: IntColumn
+    # Per stop of a pattern: how many of the pattern's last runs need not be ridden from there again.
+    covered_run_count: IntColumn
+    destination_arrival: IntColumn
+    min_egress_seconds: int
+    # The nodes that the current round has improved.
     arrival_nodes: IndexSet
-    patterns: IndexSet
-    first_position: IntColumn  # Per pattern.
+    ready_nodes: IndexSet
 
 
-type Boarding = tuple[int, int, int]
-"""The journey's index, and the calls at which it boards and leaves one vehicle."""
-
-
-@njit(cache=True, nogil=True)
+@compile_function
 def search_range(
     network: Network,
     access_seconds: IntColumn,
@@ -70,242 +53,208 @@ def search_range(
     earliest_departure: int,
     latest_departure: int,
     latest_arrival: int,
-) -> list[Boarding]:
-    """Returns the boardings of all Pareto-optimal journeys, each journey's last boarding first.
+) -> list[IntColumn]:
+    """Returns each Pareto-optimal journey as one (boarding call, alighting call) row per vehicle.
 
     `access_seconds` and `egress_seconds` hold one value per node, or UNREACHABLE.
     """
-    node_count, pattern_count = len(access_seconds), len(network.patterns.offsets) - 1
-    labels = _create_labels(network.patterns, node_count, latest_arrival)
-    worklists = Worklists(
-        _create_set(node_count),
-        _create_set(node_count),
-        _create_set(pattern_count),
-        np.empty(pattern_count, dtype=np.int32),
-    )
-    departures = _list_departures(network, access_seconds, earliest_departure, latest_departure)
-    boardings = [(0, 0, 0) for _ in range(0)]
-    for order, (time, node) in enumerate(departures):
-        labels.ready_time[node, :] = np.minimum(
-            labels.ready_time[node], time + access_seconds[node]
-        )
-        labels.walk_seconds[node, 0] = access_seconds[node]
-        _add_to_set(worklists.ready_nodes, node)
-        if order + 1 < len(departures) and departures[order + 1][0] == time:
+    state = _create_state(network, egress_seconds, latest_arrival)
+    times, nodes = _list_departures(network, access_seconds, earliest_departure, latest_departure)
+    journeys = []
+    for order in range(len(times)):
+        time, node = times[order], nodes[order]
+        _lower_label(state.ready_time, node, 0, time + access_seconds[node])
+        _add_to_set(state.ready_nodes, node)
+        if order + 1 < len(times) and times[order + 1] == time:
             continue
         for round_index in range(1, ROUND_COUNT):
-            if worklists.ready_nodes.size[0] == 0:
-                break
-            _scan_patterns(network, labels, worklists, round_index)
-            egress_node = _reach_destination(labels, worklists, egress_seconds, round_index)
+            _board_vehicles(network, state, round_index)
+            egress_node = _reach_destination(state, egress_seconds, round_index)
             if egress_node != NO_INDEX and time <= latest_departure:
-                _append_journey(network.runs, labels, egress_node, round_index, boardings)
-            _relax_transfers(network, labels, worklists, round_index)
-        _clear_set(worklists.ready_nodes)
-    return boardings
+                journeys.append(_trace_journey(network, state, egress_node, round_index))
+            _relax_transfers(network, state, round_index)
+        _clear_set(state.ready_nodes)
+    return journeys
 
 
-@njit(cache=True, nogil=True)
-def _create_labels(patterns: Patterns, node_count: int, latest_arrival: int) -> Labels:
+@compile_function
+def _create_state(network: Network, egress_seconds: IntColumn, latest_arrival: int) -> SearchState:
+    node_count = len(egress_seconds)
     shape = (node_count, ROUND_COUNT)
-    return Labels(
+    return SearchState(
         np.full(shape, UNREACHABLE, dtype=np.int32),
         np.empty(shape, dtype=np.int32),
         np.empty(shape, dtype=np.int32),
         np.full(shape, UNREACHABLE, dtype=np.int32),
         np.empty(shape, dtype=np.int32),
-        np.empty(shape, dtype=np.int32),
+        np.zeros((network.patterns.stop_offsets[-1], ROUND_COUNT), dtype=np.int32),
         np.full(ROUND_COUNT, latest_arrival + 1, dtype=np.int32),
-        np.repeat(patterns.offsets[1:], ROUND_COUNT).reshape(-1, ROUND_COUNT),
+        int(egress_seconds.min()),
+        _create_set(node_count),
+        _create_set(node_count),
     )
 
 
-@njit(cache=True, nogil=True)
+@compile_function
 def _list_departures(
     network: Network, access_seconds: IntColumn, earliest_departure: int, latest_departure: int
-) -> list[tuple[int, int]]:
-    """Returns (time of leaving the origin, access node), latest first.
+) -> tuple[np.ndarray, np.ndarray]:
+    """Returns the times of leaving the origin, latest first, and the access node of each.
 
     The first entries lie just after the window. Their journeys are not reported, but they exclude
     the journeys inside the window that a later one beats.
     """
-    patterns = network.patterns
-    departures = [(0, 0) for _ in range(0)]
+    patterns, times, nodes = network.patterns, [], []
     for node in np.flatnonzero(access_seconds != UNREACHABLE):
-        departures.append((latest_departure + 1, int(node)))
+        times.append(latest_departure + 1)
+        nodes.append(node)
         for boarding in range(patterns.boarding_offsets[node], patterns.boarding_offsets[node + 1]):
             pattern = patterns.boarding_pattern[boarding]
             for slot in range(patterns.offsets[pattern], patterns.offsets[pattern + 1]):
                 call = patterns.slot_first_call[slot] + patterns.boarding_position[boarding]
                 time = network.runs.departure[call] - access_seconds[node]
-                if earliest_departure <= time <= latest_departure:
-                    departures.append((time, int(node)))
-    departures.sort(reverse=True)
-    return departures
+                if time > latest_departure:
+                    break
+                if time >= earliest_departure:
+                    times.append(time)
+                    nodes.append(node)
+    order = np.argsort(-np.array(times))
+    return np.array(times)[order], np.array(nodes)[order]
 
 
-@njit(cache=True, nogil=True)
-def _scan_patterns(
-    network: Network, labels: Labels, worklists: Worklists, round_index: int
-) -> None:
-    """Rides every pattern that serves a node improved in the previous round."""
-    patterns, first_position = network.patterns, worklists.first_position
-    for node in _list_set(worklists.ready_nodes):
+@compile_inner_loop
+def _board_vehicles(network: Network, state: SearchState, round_index: int) -> None:
+    """Boards, at each node that the previous round improved, the runs that have come in reach."""
+    patterns, departure = network.patterns, network.runs.departure
+    for node in state.ready_nodes.items[: state.ready_nodes.size[0]]:
+        ready_time = state.ready_time[node, round_index - 1]
         for boarding in range(patterns.boarding_offsets[node], patterns.boarding_offsets[node + 1]):
             pattern = patterns.boarding_pattern[boarding]
             position = patterns.boarding_position[boarding]
-            if not worklists.patterns.contains[pattern] or position < first_position[pattern]:
-                first_position[pattern] = position
-            _add_to_set(worklists.patterns, pattern)
-    for pattern in _list_set(worklists.patterns):
-        _scan_pattern(network, labels, worklists, pattern, round_index)
-    _clear_set(worklists.patterns)
-    _clear_set(worklists.ready_nodes)
+            stop = patterns.stop_offsets[pattern] + position
+            covered_slot = (
+                patterns.offsets[pattern + 1] - state.covered_run_count[stop, round_index]
+            )
+            slot = covered_slot
+            while (
+                slot > patterns.offsets[pattern]
+                and departure[patterns.slot_first_call[slot - 1] + position] >= ready_time
+            ):
+                slot -= 1
+            if slot < covered_slot:
+                _ride_pattern(network, state, pattern, slot, position, round_index)
+    _clear_set(state.ready_nodes)
 
 
-@njit(cache=True, nogil=True, inline="always")
-def _scan_pattern(
-    network: Network, labels: Labels, worklists: Worklists, pattern: int, round_index: int
+@compile_inner_loop
+def _ride_pattern(
+    network: Network, state: SearchState, pattern: int, slot: int, position: int, round_index: int
 ) -> None:
-    runs, patterns = network.runs, network.patterns
-    first_slot, end_slot = patterns.offsets[pattern], patterns.offsets[pattern + 1]
-    first_call = patterns.slot_first_call[first_slot]
-    call_count = runs.offsets[patterns.slot_run[first_slot] + 1] - first_call
-
-    slot, boarding_position, walk_seconds = end_slot, 0, UNREACHABLE
-    for position in range(worklists.first_position[pattern], call_count):
-        if slot != end_slot:
-            run_start = patterns.slot_first_call[slot]
-            boarding_call, call = run_start + boarding_position, run_start + position
-            _record_arrival(runs, labels, worklists, boarding_call, call, round_index)
-        node = runs.node[first_call + position]
-        if not (worklists.ready_nodes.contains[node] and runs.can_board[first_call + position]):
-            continue
-        ready_time = labels.ready_time[node, round_index - 1]
-        earliest_slot = first_slot
-        while (
-            earliest_slot < end_slot
-            and earliest_slot <= slot
-            and runs.departure[patterns.slot_first_call[earliest_slot] + position] < ready_time
-        ):
-            earliest_slot += 1
-        node_walk_seconds = labels.walk_seconds[node, round_index - 1]
-        if earliest_slot < slot or (earliest_slot == slot and node_walk_seconds < walk_seconds):
-            slot, boarding_position, walk_seconds = earliest_slot, position, node_walk_seconds
-
-    _follow_continuations(network, labels, worklists, pattern, slot, boarding_position, round_index)
-
-
-@njit(cache=True, nogil=True, inline="always")
-def _follow_continuations(
-    network: Network,
-    labels: Labels,
-    worklists: Worklists,
-    pattern: int,
-    boarded_slot: int,
-    boarding_position: int,
-    round_index: int,
-) -> None:
-    """Stays on board past the pattern's last stop.
-
-    A later run may continue where the earliest does not, so every later run is followed, once.
-    """
-    runs, patterns = network.runs, network.patterns
-    for slot in range(boarded_slot, labels.continued_slot[pattern, round_index]):
-        boarding_call = patterns.slot_first_call[slot] + boarding_position
-        run = runs.next_run[patterns.slot_run[slot]]
-        while run != NO_INDEX:
-            if runs.departure[runs.offsets[run]] >= labels.destination_arrival[round_index]:
-                break
-            for call in range(runs.offsets[run], runs.offsets[run + 1]):
-                _record_arrival(runs, labels, worklists, boarding_call, call, round_index)
-            run = runs.next_run[run]
-    if boarded_slot < labels.continued_slot[pattern, round_index]:
-        labels.continued_slot[pattern, round_index] = boarded_slot
-
-
-@njit(cache=True, nogil=True, inline="always")
-def _record_arrival(
-    runs: Runs,
-    labels: Labels,
-    worklists: Worklists,
-    boarding_call: int,
-    call: int,
-    round_index: int,
-) -> None:
-    node, time = runs.node[call], runs.arrival[call]
-    bound = min(labels.arrival[node, round_index], labels.destination_arrival[round_index])
-    if time < bound and runs.can_alight[call]:
+    patterns, covered = network.patterns, state.covered_run_count
+    end_slot = patterns.offsets[pattern + 1]
+    boarding_call = call = patterns.slot_first_call[slot] + position
+    covered_slot = slot
+    for stop in range(
+        patterns.stop_offsets[pattern] + position, patterns.stop_offsets[pattern + 1] - 1
+    ):
+        covered_slot = end_slot - covered[stop, round_index]
+        if covered_slot <= slot:
+            return
         for later_round in range(round_index, ROUND_COUNT):
-            labels.arrival[node, later_round] = min(labels.arrival[node, later_round], time)
-        labels.boarding_call[node, round_index] = boarding_call
-        labels.alighting_call[node, round_index] = call
-        _add_to_set(worklists.arrival_nodes, node)
+            covered[stop, later_round] = max(covered[stop, later_round], end_slot - slot)
+        call += 1
+        if not _record_arrival(network, state, boarding_call, call, round_index):
+            return
+    # A later run may continue as another trip where the earliest does not.
+    for later_slot in range(slot, covered_slot):
+        boarding_call = patterns.slot_first_call[later_slot] + position
+        _stay_on_board(network, state, patterns.slot_run[later_slot], boarding_call, round_index)
 
 
-@njit(cache=True, nogil=True)
-def _reach_destination(
-    labels: Labels, worklists: Worklists, egress_seconds: IntColumn, round_index: int
-) -> int:
+@compile_inner_loop
+def _stay_on_board(
+    network: Network, state: SearchState, run: int, boarding_call: int, round_index: int
+) -> None:
+    runs = network.runs
+    while runs.next_run[run] != NO_INDEX:
+        run = runs.next_run[run]
+        for call in range(runs.offsets[run], runs.offsets[run + 1]):
+            if not _record_arrival(network, state, boarding_call, call, round_index):
+                return
+
+
+@compile_inner_loop
+def _record_arrival(
+    network: Network, state: SearchState, boarding_call: int, call: int, round_index: int
+) -> bool:
+    """Returns whether riding on can still improve the arrival at the destination."""
+    node, time = network.runs.node[call], network.runs.arrival[call]
+    if time + state.min_egress_seconds >= state.destination_arrival[round_index]:
+        return False
+    if time < state.arrival[node, round_index] and network.runs.can_alight[call]:
+        _lower_label(state.arrival, node, round_index, time)
+        state.boarding_call[node, round_index] = boarding_call
+        state.alighting_call[node, round_index] = call
+        _add_to_set(state.arrival_nodes, node)
+    return True
+
+
+@compile_inner_loop
+def _reach_destination(state: SearchState, egress_seconds: IntColumn, round_index: int) -> int:
     """Returns the node from which this round improves the arrival, or NO_INDEX."""
-    best_node, best_time = NO_INDEX, labels.destination_arrival[round_index]
-    for node in _list_set(worklists.arrival_nodes):
-        time = labels.arrival[node, round_index] + egress_seconds[node]
+    arrivals = state.destination_arrival
+    best_node, best_time = NO_INDEX, arrivals[round_index]
+    for node in state.arrival_nodes.items[: state.arrival_nodes.size[0]]:
+        time = state.arrival[node, round_index] + egress_seconds[node]
         if time < best_time:
             best_node, best_time = node, time
     for later_round in range(round_index, ROUND_COUNT):
-        labels.destination_arrival[later_round] = min(
-            labels.destination_arrival[later_round], best_time
-        )
+        arrivals[later_round] = min(arrivals[later_round], best_time)
     return best_node
 
 
-@njit(cache=True, nogil=True)
-def _relax_transfers(
-    network: Network, labels: Labels, worklists: Worklists, round_index: int
-) -> None:
-    for node in _list_set(worklists.arrival_nodes):
-        boarding_node = network.runs.node[labels.boarding_call[node, round_index]]
-        earlier_walk_seconds = labels.walk_seconds[boarding_node, round_index - 1]
+@compile_inner_loop
+def _relax_transfers(network: Network, state: SearchState, round_index: int) -> None:
+    time_limit = state.destination_arrival[round_index] - state.min_egress_seconds
+    for node in state.arrival_nodes.items[: state.arrival_nodes.size[0]]:
         for edge in range(network.transfer_offsets[node], network.transfer_offsets[node + 1]):
-            target, seconds = network.transfer_target[edge], network.transfer_seconds[edge]
-            time = labels.arrival[node, round_index] + seconds
-            if time >= labels.destination_arrival[round_index]:
+            target = network.transfer_target[edge]
+            time = state.arrival[node, round_index] + network.transfer_seconds[edge]
+            if time >= time_limit:
                 break
-            if time < labels.ready_time[target, round_index]:
-                for later_round in range(round_index, ROUND_COUNT):
-                    labels.ready_time[target, later_round] = min(
-                        labels.ready_time[target, later_round], time
-                    )
-                labels.transfer_source[target, round_index] = node
-                labels.walk_seconds[target, round_index] = earlier_walk_seconds + seconds
-                _add_to_set(worklists.ready_nodes, target)
-    _clear_set(worklists.arrival_nodes)
+            if time < state.ready_time[target, round_index]:
+                _lower_label(state.ready_time, target, round_index, time)
+                state.transfer_source[target, round_index] = node
+                _add_to_set(state.ready_nodes, target)
+    _clear_set(state.arrival_nodes)
 
 
-@njit(cache=True, nogil=True)
-def _append_journey(
-    runs: Runs, labels: Labels, egress_node: int, vehicle_count: int, boardings: list[Boarding]
-) -> None:
-    journey_index = boardings[-1][0] + 1 if len(boardings) > 0 else 0
-    node = egress_node
+@compile_function
+def _trace_journey(
+    network: Network, state: SearchState, egress_node: int, vehicle_count: int
+) -> IntColumn:
+    calls, node = np.empty((vehicle_count, 2), dtype=np.int32), egress_node
     for round_index in range(vehicle_count, 0, -1):
-        boarding_call = int(labels.boarding_call[node, round_index])
-        alighting_call = int(labels.alighting_call[node, round_index])
-        boardings.append((journey_index, boarding_call, alighting_call))
-        node = labels.transfer_source[runs.node[boarding_call], round_index - 1]
+        boarding_call = state.boarding_call[node, round_index]
+        calls[round_index - 1, 0] = boarding_call
+        calls[round_index - 1, 1] = state.alighting_call[node, round_index]
+        node = state.transfer_source[network.runs.node[boarding_call], round_index - 1]
+    return calls
 
 
-@njit(cache=True, nogil=True)
+@compile_inner_loop
+def _lower_label(times: IntColumn, node: int, round_index: int, time: int) -> None:
+    for later_round in range(round_index, ROUND_COUNT):
+        times[node, later_round] = min(times[node, later_round], time)
+
+
+@compile_function
 def _create_set(capacity: int) -> IndexSet:
-    return IndexSet(
-        np.empty(capacity, dtype=np.int32),
-        np.zeros(capacity, dtype=np.bool_),
-        np.zeros(1, dtype=np.int32),
-    )
+    items, size = np.empty(capacity, dtype=np.int32), np.zeros(1, dtype=np.int32)
+    return IndexSet(items, np.zeros(capacity, dtype=np.bool_), size)
 
 
-@njit(cache=True, nogil=True, inline="always")
+@compile_inner_loop
 def _add_to_set(indices: IndexSet, index: int) -> None:
     if not indices.contains[index]:
         indices.contains[index] = True
@@ -313,13 +262,8 @@ def _add_to_set(indices: IndexSet, index: int) -> None:
         indices.size[0] += 1
 
 
-@njit(cache=True, nogil=True, inline="always")
-def _list_set(indices: IndexSet) -> IntColumn:
-    return indices.items[: indices.size[0]]
-
-
-@njit(cache=True, nogil=True)
+@compile_inner_loop
 def _clear_set(indices: IndexSet) -> None:
-    for index in _list_set(indices):
+    for index in indices.items[: indices.size[0]]:
         indices.contains[index] = False
     indices.size[0] = 0

@@ -2,8 +2,6 @@
 
 from dataclasses import dataclass
 from functools import lru_cache
-from itertools import groupby
-from operator import itemgetter
 from typing import NamedTuple
 
 import numpy as np
@@ -12,9 +10,10 @@ from pendlo.routing.predictions import Predictions
 from pendlo.routing.service_days import HOUR_SECONDS, TripRun
 from pendlo.routing.timetable import IntColumn, Timetable
 from pendlo.routing.transit.index import TransitIndex
-from pendlo.routing.transit.patterns import build_patterns
-from pendlo.routing.transit.raptor import UNREACHABLE, Network, search_range
+from pendlo.routing.transit.network import Network, build_network
+from pendlo.routing.transit.raptor import UNREACHABLE, search_range
 from pendlo.routing.transit.runs import Runs, collect_runs, get_trip_run, mirror_runs
+from pendlo.routing.transit.transfer_points import shorten_transfers
 
 # How far past the window a journey may arrive, or for arrive-by, how far before it depart.
 HORIZON_SECONDS = 6 * HOUR_SECONDS
@@ -76,22 +75,20 @@ def find_journeys(
     window_start, window_end = query.window_start - epoch, query.window_end - epoch
 
     if query.is_arrive_by:
-        mirrored = search_range(network, egress, access, -window_end, -window_start, epoch - start)
-        last_call = len(runs.node) - 1
-        boardings = [(key, last_call - off, last_call - on) for key, on, off in mirrored]
+        found = search_range(network, egress, access, -window_end, -window_start, epoch - start)
     else:
-        boardings = search_range(network, access, egress, window_start, window_end, end - epoch)
-        boardings.reverse()
+        found = search_range(network, access, egress, window_start, window_end, end - epoch)
 
     journeys = []
-    for _, rows in groupby(boardings, key=itemgetter(0)):
-        calls = [(on, off) for _, on, off in rows]
-        first_call, last_call = calls[0][0], calls[-1][1]
+    for calls in found:
+        shorten_transfers(network, calls)
+        rows = (len(runs.node) - 1 - calls[::-1, ::-1] if query.is_arrive_by else calls).tolist()
+        first_call, last_call = rows[0][0], rows[-1][1]
         journeys.append(
             Journey(
                 departure=epoch + int(runs.departure[first_call] - access[runs.node[first_call]]),
                 arrival=epoch + int(runs.arrival[last_call] + egress[runs.node[last_call]]),
-                segments=tuple(part for on, off in calls for part in _list_segments(runs, on, off)),
+                segments=tuple(part for row in rows for part in _list_segments(runs, *row)),
             )
         )
     return sorted(journeys, key=lambda journey: (journey.departure, journey.arrival))
@@ -108,16 +105,9 @@ def _get_network(
 ) -> tuple[Runs, Network]:
     """Returns the window's runs in forward time, and the network to search."""
     runs = collect_runs(timetable, index, predictions, start, end)
-    search_runs = mirror_runs(runs) if is_mirrored else runs
-    transfers = index.backward_transfers if is_mirrored else index.forward_transfers
-    return runs, Network(
-        search_runs,
-        build_patterns(search_runs, len(index.nodes.platform_index)),
-        # Numba compiles separately for read-only arrays; copies keep it to one signature.
-        transfers.offsets.copy(),
-        transfers.target_node.copy(),
-        transfers.seconds.copy(),
-    )
+    if is_mirrored:
+        return runs, build_network(mirror_runs(runs), index.backward_transfers)
+    return runs, build_network(runs, index.forward_transfers)
 
 
 def _spread_over_nodes(

@@ -93,3 +93,13 @@ def test_station_of_two_feeds_connects_train_and_tram(planner, activate_region):
 
     train, tram = (leg["transit"] for leg in route["legs"] if leg["transit"])
     assert train["toStopId"] == tram["fromStopId"] == "at:44:41164"
+
+
+def test_transfer_happens_where_the_walk_is_shortest(planner, activate_region):
+    feed = FeedBuilder().add_stop("nearby", get_grid_point(-3000, 250))
+    feed.add_trip("A 08:00, C 08:10, D 08:15")
+    activate_region(feed.add_trip("nearby 08:15, D 08:20, G 08:30", line="2"))
+
+    [route] = planner.list_routes("A", "G")
+
+    assert [leg["toName"] for leg in route["legs"]] == ["D", "G"]
