@@ -9,6 +9,8 @@ from pendlo.region.gtfs.archive import FeedArchive
 from pendlo.region.gtfs.table import read_table
 from pendlo.region.station_ids import IFOPT_STATION_PATTERN
 
+PLATFORM_LABEL_PATTERN = r" ([A-Z]?\d{1,2}|[A-Z])$"
+
 
 class LocationType(IntEnum):
     PLATFORM = 0
@@ -28,7 +30,7 @@ def read_stops(archive: FeedArchive) -> pl.DataFrame:
     parent_name = parent_id.replace_strict(
         stops.rows["stop_id"], stops.rows["stop_name"], default=None
     )
-    return stops.rows.select(
+    rows = stops.rows.select(
         "stop_id",
         "parent_station",
         location_type=location_type,
@@ -36,7 +38,7 @@ def read_stops(archive: FeedArchive) -> pl.DataFrame:
         parent_name=parent_name,
         lat="stop_lat",
         lon="stop_lon",
-        code=_build_platform_code(parent_name),
+        code=discard_zero(pl.col("platform_code")),
         station_id=pl.coalesce(
             stop_id.str.extract(IFOPT_STATION_PATTERN),
             parent_id.str.extract(IFOPT_STATION_PATTERN),
@@ -44,6 +46,7 @@ def read_stops(archive: FeedArchive) -> pl.DataFrame:
             stop_id,
         ),
     )
+    return _split_platform_labels(rows)
 
 
 def discard_zero(text: pl.Expr) -> pl.Expr:
@@ -51,8 +54,22 @@ def discard_zero(text: pl.Expr) -> pl.Expr:
     return pl.when(text != "0").then(text)
 
 
-def _build_platform_code(parent_name: pl.Expr) -> pl.Expr:
-    """Prefers the bay "B2" in the name "Linz Hauptbahnhof B2" to the ambiguous code "2"."""
-    code = discard_zero(pl.col("platform_code"))
-    bay = pl.col("stop_name").str.strip_prefix(parent_name).str.extract(r"^ ([A-Z]\d+)$")
-    return pl.when(bay.str.slice(1) == code).then(bay).otherwise(code)
+def _split_platform_labels(stops: pl.DataFrame) -> pl.DataFrame:
+    """Splits "Wels Hbf B2" with the ambiguous code "2" into the name "Wels Hbf" and the code "B2".
+
+    A suffix that the whole station shares, such as a house number, is part of its name.
+    """
+    name, label, base_name = pl.col("name"), pl.col("label"), pl.col("base_name")
+    matches_code = (label == pl.col("code")) | (label.str.replace("^[A-Z]", "") == pl.col("code"))
+    is_label = matches_code & (name.n_unique().over("station_id", "base_name") > 1)
+    return (
+        stops.with_columns(
+            label=name.str.extract(PLATFORM_LABEL_PATTERN),
+            base_name=name.str.replace(PLATFORM_LABEL_PATTERN, ""),
+        )
+        .with_columns(
+            name=pl.when(is_label).then(base_name).otherwise(name),
+            code=pl.when(is_label).then(label).otherwise("code"),
+        )
+        .drop("label", "base_name")
+    )

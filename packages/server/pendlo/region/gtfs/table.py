@@ -8,7 +8,7 @@ import polars as pl
 from pendlo.region.gtfs.archive import FeedArchive, FeedError
 from pendlo.region.gtfs.csv_syntax import CsvSyntaxError, check_rows, read_header
 from pendlo.region.gtfs.files import FileSchema
-from pendlo.region.gtfs.value_types import TEXT
+from pendlo.region.gtfs.value_types import CATEGORY, TEXT
 
 
 @dataclass(frozen=True)
@@ -97,7 +97,7 @@ def _scan_texts(
         row_index_offset=header_row + 1,
     )
     cleaned = source.with_columns(
-        _clean_text(pl.col(position), may_be_quoted=schema.columns.get(name) is TEXT)
+        _clean_text(pl.col(position), is_free_text=schema.columns.get(name) in (TEXT, CATEGORY))
         for position, name in zip(positions, column_names, strict=True)
     )
     # The filter reads every column, without which Polars would ignore a row's surplus values.
@@ -112,10 +112,10 @@ def _scan_texts(
     )
 
 
-def _clean_text(text: pl.Expr, *, may_be_quoted: bool) -> pl.Expr:
-    if may_be_quoted:
+def _clean_text(text: pl.Expr, *, is_free_text: bool) -> pl.Expr:
+    if is_free_text:
         # After a space, the CSV reader takes the enclosing quotes for part of the value.
-        text = text.str.replace(r'^\s+"(.*)"\s*$', "$1")
+        text = text.str.replace(r'^\s+"(.*)"\s*$', "$1").str.normalize("NFC")
     text = text.str.strip_chars()
     return pl.when(text != "").then(text)
 

@@ -3,6 +3,7 @@
 import csv
 import io
 import re
+import unicodedata
 
 import pytest
 from hypothesis import given, settings
@@ -55,6 +56,7 @@ ACCEPTED_VARIANTS = {
     "reversed rows": reverse_data_rows,
     "repeated row": lambda text: text + text.splitlines()[-1],
     "upper-case header": lambda text: re.sub(r".*", lambda line: line[0].upper(), text, count=1),
+    "decomposed umlauts": lambda text: unicodedata.normalize("NFD", text),
     "one-digit hour": lambda text: text.replace(",07:", ",7:"),
     "space before a quote": lambda text: text.replace(",Universität", ', "Universität"'),
 }

@@ -47,6 +47,19 @@ def test_station_without_a_parent_takes_its_most_frequent_platform_name():
     assert get_station_name(build_timetable(feed), "at:44:1") == "Hauptplatz"
 
 
+@pytest.mark.parametrize(
+    ("platform_names", "expected_name"),
+    [(["Busterminal A1", "Busterminal A2"], "Busterminal"), (["Tor 1", "Tor 1"], "Tor 1")],
+)
+def test_station_name_drops_only_a_suffix_that_tells_platforms_apart(platform_names, expected_name):
+    feed = FeedBuilder()
+    for number, name in enumerate(platform_names, start=1):
+        feed.add_stop(f"at:44:1:0:{number}", GRID_CENTER, name, platform_code=number)
+        feed.add_trip(f"at:44:1:0:{number} 08:00, A 08:10")
+
+    assert get_station_name(build_timetable(feed), "at:44:1") == expected_name
+
+
 def test_platform_shared_between_feeds_is_one_platform():
     timetable = build_timetable(
         create_feed("city", "at:44:1:0:1"),
