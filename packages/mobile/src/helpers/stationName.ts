@@ -1,5 +1,5 @@
 // Display rule for station names that start with the city.
-const CITY_PREFIX_PATTERN = /^(Linz\/Donau) (.+)$/;
+const CITY_PREFIX_PATTERN = /^(Linz(?:\/Donau)?) (.+)$/;
 
 /** Splits `Linz/Donau Taubenmarkt` into the name and the city for a secondary line. */
 export function splitStationName(fullName: string): {

@@ -46,9 +46,10 @@ function createVehicleStop(
   side: 'boarding' | 'alighting'
 ): TimelineStop {
   const isBoarding = side === 'boarding';
-  const { name, city } = splitStationName(
-    isBoarding ? leg.fromName : leg.toName
-  );
+  const fullName = isBoarding ? leg.fromName : leg.toName;
+  const { name, city } = leg.transit
+    ? splitStationName(fullName)
+    : { name: fullName };
   return {
     name,
     detail: city,

@@ -1,8 +1,14 @@
 // "Remind me to leave": local notifications shortly before a route departs.
 import { useTranslation } from 'react-i18next';
 import { useDeviceAdapters } from '../adapters';
+import { isScheduledLeg } from '../helpers/routeLegs';
 import type { PlannedTrip } from '../helpers/routeSearch';
-import { formatClockTime, MINUTE_MS, toEpochMs } from '../helpers/time';
+import {
+  formatClockTime,
+  MINUTE_MS,
+  SECOND_MS,
+  toEpochMs,
+} from '../helpers/time';
 import { getServerTime } from '../services/serverClock';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { reminderAdded, reminderRemoved } from '../store/planSlice';
@@ -10,8 +16,14 @@ import { useNow } from './useNow';
 
 const REMINDER_LEAD_MIN = 5;
 
-export function getReminderTime({ route }: PlannedTrip): number {
-  return toEpochMs(route.departAt) - REMINDER_LEAD_MIN * MINUTE_MS;
+/** Ignores the first vehicle's delay, which may be gone by the time the reminder fires. */
+function getLeavingTime({ route }: PlannedTrip): number {
+  const delaySec = route.legs.find(isScheduledLeg)?.delaySec ?? 0;
+  return toEpochMs(route.departAt) - Math.max(0, delaySec) * SECOND_MS;
+}
+
+export function getReminderTime(trip: PlannedTrip): number {
+  return getLeavingTime(trip) - REMINDER_LEAD_MIN * MINUTE_MS;
 }
 
 function getNotificationId(routeId: string): string {
@@ -39,7 +51,7 @@ export function useReminders() {
         id: getNotificationId(trip.route.id),
         title: t('routeDetail.reminder.title', { minutes: REMINDER_LEAD_MIN }),
         body: t('routeDetail.reminder.body', {
-          departure: formatClockTime(trip.route.departAt),
+          departure: formatClockTime(getLeavingTime(trip)),
           arrival: formatClockTime(trip.route.arriveAt),
           destination: trip.to.name,
         }),

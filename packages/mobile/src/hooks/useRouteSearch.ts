@@ -1,13 +1,17 @@
 // The Plan tab's search: its values, their defaults and the actions that change them.
 import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getDistanceMeters } from '../helpers/geo';
 import { getDefaultStart, type RouteSearch } from '../helpers/routeSearch';
+import { createCurrentLocation } from '../helpers/waypoint';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { searchChanged, searchClosed } from '../store/routeSearchSlice';
 import { useIsOffline } from './useConnection';
 import { useCurrentUser } from './useCurrentUser';
 import { useDeviceLocation } from './useDeviceLocation';
 import { useSavedPlaces } from './useSavedPlaces';
+
+const MAX_START_DRIFT_METERS = 200;
 
 export function useRouteSearch() {
   const { t } = useTranslation();
@@ -37,7 +41,7 @@ export function useRouteSearch() {
     [dispatch]
   );
 
-  // The start is stored once, so that the results do not reload with every new position.
+  // The start is a snapshot, so that the results do not reload with every new position.
   const isLocating = permission === null || arePlacesLoading;
   useEffect(() => {
     const start =
@@ -49,6 +53,18 @@ export function useRouteSearch() {
       updateSearch({ from: start });
     }
   }, [from, to, isLocating, position, home, work, t, updateSearch]);
+
+  // Offline, a new start would discard the stored results.
+  useEffect(() => {
+    if (
+      from?.kind === 'currentLocation' &&
+      position &&
+      !isOffline &&
+      getDistanceMeters(from, position) > MAX_START_DRIFT_METERS
+    ) {
+      updateSearch({ from: createCurrentLocation(position, t) });
+    }
+  }, [from, position, isOffline, t, updateSearch]);
 
   const restoreLastSearch = useEffectEvent(() => {
     if (!isActive && lastSearch) {

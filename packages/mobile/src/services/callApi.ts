@@ -90,7 +90,7 @@ export async function callApi<Data>(
       context.dispatch(apiReached());
     }
     if (error.status === 401 && token !== null && token === getToken()) {
-      context.dispatch(signedOut());
+      context.dispatch(signedOut('sessionEnded'));
     }
     return { error };
   }

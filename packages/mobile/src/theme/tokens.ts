@@ -7,6 +7,7 @@ const lightColors = {
   primarySurface: '#EAF2FE',
   background: '#FCFCFC',
   secondaryBackground: '#F2F2F7',
+  neutralSurface: '#F2F2F7',
   card: '#FFFFFF',
   selectedSegment: '#FFFFFF',
   text: '#1C1C1C',
@@ -37,6 +38,7 @@ const darkColors: Record<ColorName, string> = {
   primarySurface: '#1D3049',
   background: '#1C1C1E',
   secondaryBackground: '#2C2C2E',
+  neutralSurface: '#3A3A3C',
   card: '#2C2C2E',
   selectedSegment: '#545458',
   text: '#FFFFFF',
@@ -144,7 +146,7 @@ export const toneColors: Record<
   Tone,
   { foreground: ColorName; surface: ColorName }
 > = {
-  neutral: { foreground: 'secondaryText', surface: 'secondaryBackground' },
+  neutral: { foreground: 'secondaryText', surface: 'neutralSurface' },
   primary: { foreground: 'primary', surface: 'primarySurface' },
   success: { foreground: 'success', surface: 'successSurface' },
   warning: { foreground: 'warning', surface: 'warningSurface' },

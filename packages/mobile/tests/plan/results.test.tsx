@@ -12,6 +12,7 @@ import {
   DIRECT_ROUTE,
   getLastRouteQuery,
   getListedTimes,
+  openRouteDetail,
   pressButton,
   replyWithRoutes,
   searchRouteToWork,
@@ -32,6 +33,15 @@ describe('start', () => {
       to: WORK_POINT,
       modes: 'walk,transit',
     });
+  });
+
+  it('follows the user who moved while a route was open', async () => {
+    const { location } = await openRouteDetail(DIRECT_ROUTE);
+    location.setPosition({ lat: 48.29, lon: 14.29, heading: null });
+
+    await pressButton('Back');
+
+    expect(getLastRouteQuery()).toMatchObject({ from: '48.290000,14.290000' });
   });
 
   it('is home when location is denied', async () => {

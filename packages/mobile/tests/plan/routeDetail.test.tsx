@@ -91,13 +91,11 @@ describe('live refresh', () => {
       transit: { scheduledStart: toTimestamp('07:20') },
     });
     await openRouteDetail(DIRECT_ROUTE);
-    fakeApi
-      .onPost('/routes/refresh')
-      .reply(200, {
-        route: buildRoute([delayedLeg]),
-        connectionStatus: 'feasible',
-        alternative: null,
-      });
+    fakeApi.onPost('/routes/refresh').reply(200, {
+      route: buildRoute([delayedLeg]),
+      connectionStatus: 'feasible',
+      alternative: null,
+    });
 
     await advanceTime(31_000);
 
@@ -143,6 +141,17 @@ describe('reminder', () => {
       }),
       new Date(toTimestamp('07:15'))
     );
+  });
+
+  it('does not count on a delay', async () => {
+    const delayedLeg = buildTransitLeg('2', '07:24', '08:04', {
+      delaySec: 240,
+    });
+    await openRouteDetail(buildRoute([delayedLeg]));
+
+    await pressButton('Remind me to leave');
+
+    expect(screen.getByText('Reminder set for 07:15')).toBeOnTheScreen();
   });
 
   it('is cancelled by a second tap', async () => {

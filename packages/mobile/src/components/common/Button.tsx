@@ -60,7 +60,7 @@ export function Button({
   const { foreground, surface }: ButtonColors = disabled
     ? {
         foreground: 'secondaryText',
-        surface: enabledColors.surface && 'secondaryBackground',
+        surface: enabledColors.surface && 'neutralSurface',
       }
     : enabledColors;
   return (

@@ -48,7 +48,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.full,
   },
   plain: {},
-  tinted: { backgroundColor: colors.secondaryBackground },
+  tinted: { backgroundColor: colors.neutralSurface },
   primary: { backgroundColor: colors.primary },
   floating: { backgroundColor: colors.card, ...floatingShadow },
 }));

@@ -4,6 +4,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
   useCallback,
   useContext,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -20,6 +21,10 @@ interface MapSheetLayoutProps {
   map: Omit<ThemedMapProps, 'edgePadding'>;
   /** Floats over the map under the status bar. The expanded sheet stops below it. */
   overlay: ReactNode;
+  /** The overlay is one button in a corner, so the camera may use the space beside it. */
+  hasCornerOverlay?: boolean;
+  /** A change returns the sheet to its middle position and its content to the top. */
+  contentKey?: string;
   /** The share of the height that the sheet covers in its middle position. */
   middleHeightRatio?: number;
   /** Stays at the top of the sheet while its content scrolls. */
@@ -34,6 +39,8 @@ const EXPANDED_INDEX = 2;
 export function MapSheetLayout({
   map,
   overlay,
+  hasCornerOverlay,
+  contentKey,
   middleHeightRatio = 0.5,
   header,
   children,
@@ -62,10 +69,15 @@ export function MapSheetLayout({
   );
   // The expanded sheet hides the map, so the camera stays where the middle position put it.
   const coveredHeight = sheetIndex === 0 ? collapsedHeight : middleHeight;
+  const coveredTop = hasCornerOverlay ? insets.top : overlayBottom;
   const edgePadding = useMemo(
-    () => ({ top: overlayBottom, bottom: coveredHeight }),
-    [overlayBottom, coveredHeight]
+    () => ({ top: coveredTop, bottom: coveredHeight }),
+    [coveredTop, coveredHeight]
   );
+
+  useEffect(() => {
+    sheetRef.current?.snapToIndex(MIDDLE_INDEX);
+  }, [contentKey]);
 
   const isExpanded = sheetIndex === EXPANDED_INDEX;
   const renderHandle = useCallback(
@@ -128,7 +140,10 @@ export function MapSheetLayout({
         handleComponent={renderHandle}
       >
         {!!header && <View style={styles.header}>{header}</View>}
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          key={contentKey}
+          keyboardShouldPersistTaps="handled"
+        >
           <View style={[styles.content, { paddingBottom }]}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>

@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   list: {
     gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
   },
 });

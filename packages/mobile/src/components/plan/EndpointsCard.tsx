@@ -58,7 +58,7 @@ export function EndpointsCard({
             <Text
               variant="secondary"
               maxFontSizeMultiplier={1.5}
-            >{`  ${waypoint.address}`}</Text>
+            >{` · ${waypoint.address}`}</Text>
           )}
         </Text>
       </Touchable>

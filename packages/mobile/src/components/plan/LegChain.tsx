@@ -13,11 +13,20 @@ import type { Leg, Route } from '../../services/generated';
 import { spacing } from '../../theme';
 import { Icon, LineBadge, modeIcons, Row, Text } from '../common';
 
-export function LegBadge({ leg }: { leg: Leg }) {
+interface LegBadgeProps {
+  leg: Leg;
+  /** For a route's only leg, whose duration the summary already shows. */
+  showsDistance?: boolean;
+}
+
+export function LegBadge({ leg, showsDistance }: LegBadgeProps) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatDuration, formatDistance } = useFormatters();
   const kind = getLegKind(leg);
   const duration = formatDuration(getLegMinutes(leg));
+  const distance = showsDistance
+    ? formatDistance(leg.distanceMeters)
+    : undefined;
   if (kind === 'walk') {
     return (
       <Row
@@ -28,12 +37,13 @@ export function LegBadge({ leg }: { leg: Leg }) {
       >
         <Icon icon={modeIcons.walk} size={16} color="walk" />
         <Text variant="secondary" tabular style={styles.walkMinutes}>
-          {getLegMinutes(leg)}
+          {distance ?? getLegMinutes(leg)}
         </Text>
       </Row>
     );
   }
-  const name = leg.lineName ?? leg.ride?.driverName.split(' ')[0] ?? duration;
+  const name =
+    leg.lineName ?? leg.ride?.driverName.split(' ')[0] ?? distance ?? duration;
   return <LineBadge name={name} kind={kind} color={leg.transit?.color} />;
 }
 
@@ -55,7 +65,7 @@ export function LegChain({
           testID={`leg-${leg.mode}`}
           style={styles.leg}
         >
-          <LegBadge leg={leg} />
+          <LegBadge leg={leg} showsDistance={legs.length === 1} />
           {index < legs.length - 1 && (
             <Icon icon={ChevronRight} size={12} color="strongBorder" />
           )}

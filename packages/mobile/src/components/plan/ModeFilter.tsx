@@ -12,6 +12,13 @@ interface ModeFilterProps {
   onChange: (modes: Mode[]) => void;
 }
 
+/** "1 h 45 min" is too wide for a fifth of a small screen, so it becomes "1:45 h". */
+function formatShortDuration(minutes: number): string {
+  return minutes < 100
+    ? `${minutes} min`
+    : `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')} h`;
+}
+
 export function ModeFilter({
   modes,
   bestDurations,
@@ -20,6 +27,7 @@ export function ModeFilter({
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const styles = useStyles();
+  const placeholder = bestDurations ? '–' : '…';
   return (
     <Row gap="none" style={styles.row}>
       {ALL_MODES.map(mode => {
@@ -51,9 +59,9 @@ export function ModeFilter({
               maxFontSizeMultiplier={1.4}
               style={styles.duration}
             >
-              {/* "1 h 35 min" is too wide for a fifth of a small screen. */}
-              {duration?.replace(/(h \d+) min/, '$1') ??
-                (bestDurations ? '–' : '…')}
+              {typeof minutes === 'number'
+                ? formatShortDuration(minutes)
+                : placeholder}
             </Text>
           </Touchable>
         );

@@ -48,7 +48,11 @@ function PlaceShortcut({
       role="button"
       testID={`shortcut-${kind}`}
       disabled={isLoading}
-      onPress={() => (place ? onSelect(place) : navigation.navigate('Profile'))}
+      onPress={() =>
+        place
+          ? onSelect(place)
+          : navigation.navigate('SavedPlace', { role: kind })
+      }
       style={styles.shortcut}
     >
       <IconCircle icon={waypointIcons[kind]} tone="primary" size={40} />

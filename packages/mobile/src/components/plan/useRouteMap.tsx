@@ -23,6 +23,8 @@ interface RouteMapContent {
 const VEHICLE_LINE_WIDTH = 5;
 const CASING_WIDTH = 9;
 const WALK_LINE_WIDTH = 4;
+// The badge of a shorter leg would cover that leg and its neighbours' markers.
+const MIN_LABELLED_DISTANCE_RATIO = 0.2;
 
 export function useRouteMap({
   route,
@@ -47,6 +49,8 @@ export function useRouteMap({
     [from, to, cameraFallback, legPoints]
   );
 
+  const totalMeters =
+    route?.legs.reduce((sum, leg) => sum + leg.distanceMeters, 0) ?? 0;
   const lines: MapLine[] = [];
   const markers: MapMarker[] = [];
   const addMarker = (
@@ -100,6 +104,11 @@ export function useRouteMap({
         color
       );
       addMarker(`alighting-${index}`, leg.toPoint, leg.toName, stopDot, color);
+    }
+    if (
+      isScheduledLeg(leg) &&
+      leg.distanceMeters >= totalMeters * MIN_LABELLED_DISTANCE_RATIO
+    ) {
       const lineName = leg.lineName ?? t(`common.modes.${leg.mode}`);
       const badge = (
         <View style={styles.badge}>

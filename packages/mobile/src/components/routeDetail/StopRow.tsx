@@ -1,11 +1,10 @@
 // A stop of the timeline: its time, the scheduled time beside a changed one, name and platform.
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getLegColor } from '../../helpers/routeLegs';
 import { formatClockTime, getMinutesBetween } from '../../helpers/time';
 import type { TimelineStop } from '../../helpers/timeline';
 import { useTheme, type ColorName } from '../../theme';
-import { Badge, Column, Row, Text } from '../common';
+import { Text } from '../common';
 import { TimelineRow, type LineStyle } from './TimelineRow';
 
 interface StopRowProps {
@@ -56,18 +55,18 @@ export function StopRow(props: StopRowProps) {
       line={props.lineBelow}
       dot={{ color: leg ? getLegColor(leg, theme) : theme.colors.text }}
     >
-      <Row wrap spread gap="xs" style={styles.content}>
-        <Column gap="none" style={styles.name}>
-          <Text variant="bodyStrong">{name}</Text>
-          {!!detail && <Text variant="secondary">{detail}</Text>}
-        </Column>
-        {!!platform && <Badge label={t(platformKey, { platform })} />}
-      </Row>
+      <Text variant="bodyStrong">{name}</Text>
+      {!!(platform || detail) && (
+        <Text variant="secondary">
+          {!!platform && (
+            <Text variant="secondary" color="text">
+              {t(platformKey, { platform })}
+            </Text>
+          )}
+          {!!platform && !!detail && ' · '}
+          {detail}
+        </Text>
+      )}
     </TimelineRow>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { alignItems: 'flex-start' },
-  name: { flexShrink: 1 },
-});

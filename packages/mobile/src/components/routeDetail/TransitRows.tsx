@@ -40,6 +40,10 @@ export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const line = { color: getLegColor(leg, useTheme()) };
   const { intermediateStops } = transit;
+  // Outside Linz, "Hauptbahnhof" alone would not say which one.
+  const startsInCity = splitStationName(leg.fromName).city !== undefined;
+  const shortenName = (name: string): string =>
+    startsInCity ? splitStationName(name).name : name;
   const stopSummary = (
     <Text variant="secondary">
       {t('routeDetail.stops', { count: intermediateStops.length + 1 })} ·{' '}
@@ -54,7 +58,7 @@ export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
           <Row>
             <LegBadge leg={leg} />
             <Text variant="label" style={styles.headsign}>
-              {splitStationName(transit.headsign).name}
+              {shortenName(transit.headsign)}
             </Text>
           </Row>
           {transit.isByArrangement && (
@@ -108,7 +112,7 @@ export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
             }
           >
             <Text variant="secondary" style={styles.intermediateStop}>
-              {splitStationName(name).name}
+              {shortenName(name)}
             </Text>
           </TimelineRow>
         ))}
@@ -119,7 +123,7 @@ export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
 const styles = StyleSheet.create({
   details: { paddingTop: spacing.md },
   headsign: { flex: 1 },
-  footer: { minHeight: MIN_TOUCH_SIZE, marginBottom: spacing.xs },
+  footer: { minHeight: MIN_TOUCH_SIZE, marginBottom: spacing.sm },
   toggle: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -64,6 +64,8 @@ export function PlanScreen({
   };
 
   const overviewSlots = {
+    contentKey: 'overview',
+    hasCornerOverlay: true,
     overlay: (
       <Row style={styles.profileRow}>
         <ProfileButton floating />
@@ -85,6 +87,7 @@ export function PlanScreen({
   };
 
   const resultSlots = {
+    contentKey: 'results',
     overlay: (
       <EndpointsCard
         search={search}

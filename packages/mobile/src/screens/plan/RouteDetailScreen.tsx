@@ -40,6 +40,8 @@ export function RouteDetailScreen({
   return (
     <MapSheetLayout
       map={map}
+      hasCornerOverlay
+      contentKey={params.route.id}
       middleHeightRatio={SHEET_HEIGHT_RATIO}
       overlay={
         <IconButton
