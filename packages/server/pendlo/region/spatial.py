@@ -72,4 +72,5 @@ def _to_cartesian(points: ArrayLike, groups: ArrayLike = 0) -> NDArray[np.float6
     """Returns coordinates in metres, with a fourth axis that keeps the groups far apart."""
     lat, lon = np.radians(np.asarray(points, dtype=np.float64).reshape(-1, 2)).T
     axes = [np.cos(lat) * np.cos(lon), np.cos(lat) * np.sin(lon), np.sin(lat)]
-    return np.column_stack([*axes, np.broadcast_to(groups, lat.shape)]) * EARTH_RADIUS_METERS
+    unit_coordinates = np.column_stack([*axes, np.broadcast_to(groups, lat.shape)])
+    return np.asarray(unit_coordinates * EARTH_RADIUS_METERS)

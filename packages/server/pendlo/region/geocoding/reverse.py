@@ -8,7 +8,7 @@ from pendlo.region.models import Address, SearchEntry
 from pendlo.region.models.search import DatasetRow
 from pendlo.region.region import Region
 from pendlo.region.spatial import BoundingBox, build_distance_expression
-from pendlo.routing.geometry import Point
+from pendlo.routing.geometry import Point, compute_distance
 
 ADDRESS_RADIUS_METERS = 60
 STREET_RADIUS_METERS = 100
@@ -39,10 +39,8 @@ def describe_point(region: Region, point: Point) -> SearchResult | None:
 def _find_nearest[Row: DatasetRow](
     rows: QuerySet[Row], point: Point, radius_meters: float
 ) -> Row | None:
+    candidates = rows.filter(BoundingBox.from_center(point, radius_meters).to_condition())
+    row = candidates.order_by(build_distance_expression(point)).first()
     return (
-        rows.filter(BoundingBox.from_center(point, radius_meters).to_condition())
-        .alias(meters=build_distance_expression(point))
-        .filter(meters__lte=radius_meters)
-        .order_by("meters")
-        .first()
+        row if row and compute_distance(point, Point(row.lat, row.lon)) <= radius_meters else None
     )

@@ -33,7 +33,7 @@ def split_words(text: str) -> list[str]:
     return WORD_PATTERN.findall(UMLAUT_DIGRAPH_PATTERN.sub("", folded))
 
 
-def build_terms(names: Iterable[str]) -> list[str]:
+def build_terms(names: Iterable[str]) -> set[str]:
     """Returns the words of `names` with their other spellings: joined, split and abbreviated."""
     terms = set()
     for name in names:
@@ -44,8 +44,7 @@ def build_terms(names: Iterable[str]) -> list[str]:
         for word in words:
             if match := COMPOUND_PATTERN.fullmatch(word):
                 terms.update(match.groups())
-    terms.update([synonym for term in terms for synonym in SYNONYMS.get(term, ())])
-    return sorted(terms)
+    return terms | {synonym for term in terms for synonym in SYNONYMS.get(term, ())}
 
 
 def build_acronym(name: str) -> str:

@@ -33,7 +33,7 @@ class SearchEntry(DatasetRow):
     town = models.TextField()
     stop_id = models.TextField()  # Empty unless the entry is a station.
     importance = models.FloatField()  # From 0 to 1.
-    # Normalised terms, separated by spaces.
+    # Normalised terms, separated by spaces. A location term matches only next to a name term.
     name_terms = models.TextField()
     location_terms = models.TextField()
     name_vector = models.GeneratedField(

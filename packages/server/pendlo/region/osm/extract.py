@@ -77,16 +77,17 @@ class _OsmReader:
             source_path = scratch_directory / "renumbered.osm.pbf"
             renumber_negative_ids(path, source_path)
         # The positions of all the file's nodes go to disk; the filters run in C++.
-        locations = osmium.index.create_map(f"sparse_file_array,{scratch_directory / 'locations'}")
-        objects = (
-            osmium.FileProcessor(source_path)
-            .with_locations(locations)
-            .with_areas(KeyFilter(*FEATURE_KEYS), TagFilter(("type", "multipolygon")))
-            .with_filter(KeyFilter(*FEATURE_KEYS, *STREET_NODE_KEYS).enable_for(NODE))
-            .with_filter(KeyFilter(*STREET_KEYS).enable_for(WAY))
-            .with_filter(KeyFilter(*FEATURE_KEYS).enable_for(AREA))
-            .with_filter(TagFilter(("type", "restriction")).enable_for(RELATION))
-        )
+        objects = osmium.FileProcessor(source_path)
+        objects.with_locations(f"sparse_file_array,{scratch_directory / 'locations'}")
+        objects.with_areas(KeyFilter(*FEATURE_KEYS), TagFilter(("type", "multipolygon")))
+        for entity_type, tag_filter in (
+            (NODE, KeyFilter(*FEATURE_KEYS, *STREET_NODE_KEYS)),
+            (WAY, KeyFilter(*STREET_KEYS)),
+            (AREA, KeyFilter(*FEATURE_KEYS)),
+            (RELATION, TagFilter(("type", "restriction"))),
+        ):
+            tag_filter.enable_for(entity_type)
+            objects.with_filter(tag_filter)
         for osm_object in objects:
             match osm_object:
                 case Node():
@@ -97,7 +98,8 @@ class _OsmReader:
                     self._read_area(osm_object)
                 case Relation():
                     self._streets.add_restriction(osm_object)
-        self._streets.resolve_nodes(path, locations)
+        assert objects.node_location_storage is not None
+        self._streets.resolve_nodes(path, objects.node_location_storage)
 
     def _read_node(self, node: Node) -> None:
         if point := self._locate(node.location):

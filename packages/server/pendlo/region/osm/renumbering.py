@@ -2,10 +2,10 @@
 
 from itertools import islice
 from pathlib import Path
-from typing import Any
 
 import osmium
-from osmium.osm import NODE, RELATION, WAY, Node, OSMObject, Relation, Way, mutable
+from osmium.osm import NODE, RELATION, WAY, Node, Relation, Way, mutable
+from osmium.osm.types import OSMEntity
 
 ENTITY_TYPES = (NODE, WAY, RELATION)
 
@@ -36,7 +36,7 @@ def renumber_negative_ids(path: Path, output_path: Path) -> None:
 
 
 def _copy_object(
-    osm_object: OSMObject[Any], max_id: int
+    osm_object: OSMEntity, max_id: int
 ) -> mutable.Node | mutable.Way | mutable.Relation:
     def map_id(old_id: int) -> int:
         return max_id - old_id if old_id < 0 else old_id

@@ -16,6 +16,8 @@ STREET_IMPORTANCE = 0.3
 STREET_SIZE_BONUS = 0.06
 STREET_COLUMNS = ("street_key", "town")
 SAME_SITE_METERS = 300
+# As name terms, these would make a query such as "st" match nearly every street.
+GENERIC_TERMS = frozenset({"strasse", "gasse", "weg"})
 ENTRY_KINDS = {
     FeatureKind.SETTLEMENT: SearchResultKind.TOWN.value,
     FeatureKind.DISTRICT: SearchResultKind.TOWN.value,
@@ -67,16 +69,15 @@ def build_entry_table(features: pl.DataFrame, streets: pl.DataFrame) -> pl.DataF
     )
     columns = (*ENTRY_COLUMNS, "aliases", "location")
     entries = pl.concat([street_entries.select(columns), other_entries.select(columns)])
-    name_terms = [
-        " ".join(build_terms([name, *aliases.split(";")]))
-        for name, aliases in entries.select("name", "aliases").iter_rows()
-    ]
-    location_terms = {text: " ".join(build_terms([text])) for text in entries["location"].unique()}
-    return entries.select(
-        *ENTRY_COLUMNS,
-        name_terms=pl.Series(name_terms, dtype=pl.String),
-        location_terms=pl.col("location").replace_strict(location_terms, return_dtype=pl.String),
-    )
+    location_terms = {text: build_terms([text]) for text in entries["location"].unique()}
+    term_rows = []
+    for name, aliases, location in entries.select("name", "aliases", "location").iter_rows():
+        terms = build_terms([name, *aliases.split(";")])
+        name_terms = terms - GENERIC_TERMS or terms
+        other_terms = (terms | location_terms[location]) - name_terms
+        term_rows.append((" ".join(sorted(name_terms)), " ".join(sorted(other_terms))))
+    schema = {"name_terms": pl.String, "location_terms": pl.String}
+    return entries.select(ENTRY_COLUMNS).hstack(pl.DataFrame(term_rows, schema, orient="row"))
 
 
 def build_address_table(features: pl.DataFrame, streets: pl.DataFrame) -> pl.DataFrame:

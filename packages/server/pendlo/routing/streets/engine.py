@@ -1,5 +1,6 @@
 """A typed interface to one OSRM dataset, with coordinates in (lat, lon) order."""
 
+import math
 from pathlib import Path
 from typing import Any, Literal, NamedTuple
 
@@ -10,8 +11,14 @@ from numpy.typing import NDArray
 from pendlo.routing.geometry import Point
 
 type FloatArray = NDArray[np.float64]
+type IndexArray = NDArray[np.intp]
+type Annotation = Literal["distance", "duration"]
 
 NO_ROUTE_ERROR_PREFIXES = ("NoRoute", "NoSegment", "NoTable")
+# OSRM's many-to-many search is slower than this many of its one-to-many searches.
+MAX_ONE_TO_MANY_COUNT = 3
+# A one-to-many search slows down with each target, so several small searches beat one large one.
+MAX_SECTOR_SIZE = 24
 
 
 class SnappedPoint(NamedTuple):
@@ -30,7 +37,9 @@ class EngineRoute(NamedTuple):
 
 
 class EngineTable(NamedTuple):
-    values: FloatArray  # One row per source; inf where there is no route.
+    """Matrices with one row per source and one column per target."""
+
+    values: FloatArray  # inf where there is no route.
     source_snap_meters: FloatArray
     target_snap_meters: FloatArray
 
@@ -67,31 +76,55 @@ class Engine:
         return EngineRoute(route["distance"], route["duration"], path, snap_meters)
 
     def compute_table(
-        self, sources: FloatArray, targets: FloatArray, annotation: Literal["distance", "duration"]
+        self, sources: FloatArray, targets: FloatArray, annotation: Annotation
     ) -> EngineTable:
-        source_count, target_count = len(sources), len(targets)
-        response = None
-        if source_count and target_count:
-            parameters = osrm.TableParameters(
-                coordinates=[(lon, lat) for lat, lon in np.vstack([sources, targets]).tolist()],
-                sources=range(source_count),
-                destinations=range(source_count, source_count + target_count),
-                annotations=[annotation],
-                generate_hints=False,
-            )
-            response = _call_service(self._osrm.Table, parameters)
-        if response is None:
-            values = np.full((source_count, target_count), np.inf)
-            return EngineTable(values, np.zeros(source_count), np.zeros(target_count))
-        rows = [
-            [value if isinstance(value, float) else np.inf for value in row]
-            for row in response[f"{annotation}s"]
-        ]
-        return EngineTable(
-            np.array(rows),
-            np.array([waypoint["distance"] for waypoint in response["sources"]]),
-            np.array([waypoint["distance"] for waypoint in response["destinations"]]),
+        shape = (len(sources), len(targets))
+        table = EngineTable(np.full(shape, np.inf), np.zeros(shape), np.zeros(shape))
+        for rows, columns in _split_table(sources, targets):
+            response = self._request_table(sources[rows], targets[columns], annotation)
+            if response is None:
+                continue
+            cells = np.ix_(rows, columns)
+            table.values[cells] = [
+                [value if isinstance(value, float) else np.inf for value in row]
+                for row in response[f"{annotation}s"]
+            ]
+            table.source_snap_meters[cells] = [[item["distance"]] for item in response["sources"]]
+            table.target_snap_meters[cells] = [
+                item["distance"] for item in response["destinations"]
+            ]
+        return table
+
+    def _request_table(
+        self, sources: FloatArray, targets: FloatArray, annotation: Annotation
+    ) -> Any:
+        points = np.vstack([sources, targets]).tolist()
+        parameters = osrm.TableParameters(
+            coordinates=[(lon, lat) for lat, lon in points],
+            sources=range(len(sources)),
+            destinations=range(len(sources), len(points)),
+            annotations=[annotation],
+            generate_hints=False,
         )
+        return _call_service(self._osrm.Table, parameters)
+
+
+def _split_table(sources: FloatArray, targets: FloatArray) -> list[tuple[IndexArray, IndexArray]]:
+    """Returns the row and column indexes of the requests that compute a table fastest."""
+    if min(len(sources), len(targets)) > MAX_ONE_TO_MANY_COUNT:
+        return [(np.arange(len(sources)), np.arange(len(targets)))]
+    if len(sources) > len(targets):
+        return [(rows, columns) for columns, rows in _split_table(targets, sources)]
+    return [
+        (np.array([row]), columns)
+        for row, source in enumerate(sources)
+        for columns in _split_into_sectors(source, targets)
+    ]
+
+
+def _split_into_sectors(center: FloatArray, points: FloatArray) -> list[IndexArray]:
+    bearing_order = np.argsort(np.arctan2(*(points - center).T))
+    return np.array_split(bearing_order, math.ceil(len(points) / MAX_SECTOR_SIZE))
 
 
 def _call_service(service: Any, parameters: Any) -> Any:

@@ -98,7 +98,7 @@ class StreetRouter:
         if self.snap_to_street(Profile.FOOT, origin) is None:
             return estimated_meters
         table = self._engines[Profile.FOOT].compute_table(np.array([origin]), targets, "distance")
-        snap_meters = (table.source_snap_meters, table.target_snap_meters)
+        snap_meters = (table.source_snap_meters[0], table.target_snap_meters[0])
         street_meters = table.values[0] + sum(snap_meters)
         is_routed = np.isfinite(street_meters) & _follows_streets(straight_meters, *snap_meters)
         return np.where(is_routed, street_meters, estimated_meters)
@@ -116,7 +116,7 @@ class StreetRouter:
         else:
             table = engine.compute_table(sources, targets, "duration")
             seconds = table.values
-        source_snap, target_snap = table.source_snap_meters[:, None], table.target_snap_meters
+        source_snap, target_snap = table.source_snap_meters, table.target_snap_meters
         seconds = np.rint(seconds + (source_snap + target_snap) / WALK_METERS_PER_SECOND)
         is_covered = np.maximum(source_snap, target_snap) <= MAX_SNAP_METERS[profile]
         return np.where(is_covered, seconds, np.inf)

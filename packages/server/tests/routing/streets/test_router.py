@@ -82,9 +82,11 @@ def test_measured_walks_equal_single_walks(street_router, origin):
 
 
 @pytest.mark.parametrize("profile", Profile)
-def test_measured_durations_equal_single_routes(street_router, profile):
-    sources = [get_grid_point(30, 70), get_grid_point(-2000, 900)]
-    targets = [get_grid_point(3000, 1010), get_grid_point(100, -640), get_grid_point(0, 500)]
+@pytest.mark.parametrize(("source_count", "target_count"), [(2, 30), (30, 1), (4, 5)])
+def test_measured_durations_equal_single_routes(street_router, profile, source_count, target_count):
+    offsets = np.random.default_rng(1).uniform(-1500, 1500, (source_count + target_count, 2))
+    points = [get_grid_point(*offset) for offset in offsets]
+    sources, targets = points[:source_count], points[source_count:]
 
     seconds = street_router.measure_durations(profile, sources, targets)
 
