@@ -9,7 +9,8 @@ from pendlo.region.gtfs.archive import FeedArchive
 from pendlo.region.gtfs.table import read_table
 from pendlo.region.station_ids import IFOPT_STATION_PATTERN
 
-PLATFORM_LABEL_PATTERN = r" ([A-Z]?\d{1,2}|[A-Z])$"
+# Such as "2", "B", "B2" or "8b/10". The platform_code holds the label or only its digits.
+PLATFORM_LABEL_PATTERN = r" ([A-Z]?\d[\da-z/]*|[A-Z])$"
 
 
 class LocationType(IntEnum):
@@ -60,7 +61,7 @@ def _split_platform_labels(stops: pl.DataFrame) -> pl.DataFrame:
     A suffix that the whole station shares, such as a house number, is part of its name.
     """
     name, label, base_name = pl.col("name"), pl.col("label"), pl.col("base_name")
-    matches_code = (label == pl.col("code")) | (label.str.replace("^[A-Z]", "") == pl.col("code"))
+    matches_code = (label == pl.col("code")) | (label.str.replace_all(r"\D", "") == pl.col("code"))
     is_label = matches_code & (name.n_unique().over("station_id", "base_name") > 1)
     return (
         stops.with_columns(

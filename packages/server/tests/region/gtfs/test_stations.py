@@ -82,7 +82,13 @@ def test_one_stop_id_at_two_locations_stays_two_stations():
 
 @pytest.mark.parametrize(
     ("name", "code", "expected_code"),
-    [("Hbf", "0", ""), ("Hbf 10", "10", "10"), ("Hbf B2", "2", "B2"), ("Hbf B127", "1", "1")],
+    [
+        ("Hbf", "0", ""),
+        ("Hbf 10", "10", "10"),
+        ("Hbf B2", "2", "B2"),
+        ("Hbf 8b/10", "810", "8b/10"),
+        ("Hbf B127", "1", "1"),
+    ],
 )
 def test_platform_code(name, code, expected_code):
     feed = create_feed("city", "bay", stop_name=name, platform_code=code, parent_station="hub")
