@@ -50,7 +50,21 @@ textarea {
   text-align: center;
 }
 
-.date-time-picker > :focus {
+.date-time-picker label {
+  position: relative;
+  line-height: 52px;
+}
+
+/* The browser's date input ignores the app's locale, so it lies invisibly over its label. */
+.date-time-picker label input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+
+.date-time-picker > :focus-within {
   color: var(--accent);
   outline: 2px solid var(--accent);
   outline-offset: -2px;
@@ -83,4 +97,28 @@ textarea {
   color: inherit;
   font-weight: 600;
   cursor: pointer;
+}
+
+/* Draws react-native-web's Switch (track, thumb, input) like a phone's. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']) > div:first-child {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  left: 2px !important;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
+  background: #fff !important;
+  transition: left 0.15s;
+}
+
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  left: 22px !important;
 }

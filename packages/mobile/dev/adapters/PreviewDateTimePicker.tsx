@@ -25,6 +25,7 @@ export function PreviewDateTimePicker({
   value,
   onChange,
   timeZone,
+  locale,
   minimumDate,
   maximumDate,
   colorScheme,
@@ -53,15 +54,25 @@ export function PreviewDateTimePicker({
 
   return (
     <div className="date-time-picker" style={style}>
-      <input
-        type="date"
-        hidden={mode === 'time'}
-        aria-label={labels.date}
-        value={date}
-        min={minimumDate && formatLocalFields(minimumDate, timeZone)[0]}
-        max={maximumDate && formatLocalFields(maximumDate, timeZone)[0]}
-        onChange={({ target }) => changeFields(target.value, time)}
-      />
+      {mode !== 'time' && (
+        <label>
+          {value.toLocaleDateString(locale, {
+            timeZone,
+            weekday: 'short',
+            day: 'numeric',
+            month: 'short',
+          })}
+          <input
+            type="date"
+            aria-label={labels.date}
+            value={date}
+            min={minimumDate && formatLocalFields(minimumDate, timeZone)[0]}
+            max={maximumDate && formatLocalFields(maximumDate, timeZone)[0]}
+            onClick={({ currentTarget }) => currentTarget.showPicker()}
+            onChange={({ target }) => changeFields(target.value, time)}
+          />
+        </label>
+      )}
       <input
         aria-label={labels.time}
         size={5}

@@ -22,7 +22,7 @@ const LABEL_STYLES = [
   { kind: 'street', font: '500 11px', minZoom: 14.2, maxZoom: Infinity },
 ] as const;
 
-const LABEL_CLEARANCE = 22;
+const LABEL_CLEARANCE = 48;
 const MAX_BEND_RADIANS = 0.12;
 
 /** Returns the middles of the stretches of `path` that are straight and at least `textWidth` long. */

@@ -1,4 +1,5 @@
 // Filters a departure board by vehicle kind and line.
+import type { TFunction } from 'i18next';
 import type { Departure, FavoriteStop } from '../services/generated';
 
 type VehicleKind = Departure['vehicleKind'];
@@ -43,17 +44,43 @@ export function matchesFilter(
   return isAllowed(vehicleKinds, vehicleKind) && isAllowed(lines, line);
 }
 
+export function formatFilterQuery({ vehicleKinds, lines }: DepartureFilter): {
+  vehicleKinds?: string;
+  lines?: string;
+} {
+  return {
+    vehicleKinds: vehicleKinds.join(',') || undefined,
+    lines: lines.join(',') || undefined,
+  };
+}
+
+/** Returns `Lines 1, 2` or `Tram, Bus`, or undefined for an empty filter. */
+export function describeFilter(
+  { vehicleKinds, lines }: DepartureFilter,
+  t: TFunction
+): string | undefined {
+  if (lines.length > 0) {
+    return t('departures.lines', {
+      count: lines.length,
+      lines: [...lines].sort(compareLines).join(', '),
+    });
+  }
+  return (
+    vehicleKinds.map(kind => t(`common.modes.${kind}`)).join(', ') || undefined
+  );
+}
+
 /** Returns the chips to offer: none at a small station, and always those that `filter` selects. */
 export function listFilterOptions(
-  departures: FilteredFields[],
+  availableLines: FilteredFields[],
   filter: DepartureFilter
 ): DepartureFilter {
   const vehicleKinds = KIND_ORDER.filter(
     kind =>
       filter.vehicleKinds.includes(kind) ||
-      departures.some(({ vehicleKind }) => vehicleKind === kind)
+      availableLines.some(({ vehicleKind }) => vehicleKind === kind)
   );
-  const lines = departures
+  const lines = availableLines
     .filter(({ vehicleKind }) => isAllowed(filter.vehicleKinds, vehicleKind))
     .map(({ line }) => line);
   if (

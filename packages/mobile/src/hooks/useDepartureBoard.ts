@@ -1,7 +1,14 @@
 // A station's departure board: polled while visible, and served from the cache when a refresh fails.
 import { useState } from 'react';
+import {
+  formatFilterQuery,
+  isFilterEmpty,
+  matchesFilter,
+  type DepartureFilter,
+} from '../helpers/departureFilter';
 import { buildDepartureRows, isUpcoming } from '../helpers/departureRows';
 import { departuresApi } from '../services/departuresApi';
+import { findSavedBoard } from '../store/departuresSlice';
 import { useAppSelector } from '../store/hooks';
 import {
   useIsOffline,
@@ -11,30 +18,42 @@ import {
 import { useNow } from './useNow';
 
 /** `time` is the start of the board, or undefined for now. */
-export function useDepartureBoard(stopId: string, time?: string) {
+export function useDepartureBoard(
+  stopId: string,
+  filter: DepartureFilter,
+  time?: string
+) {
   const now = useNow();
   const isOffline = useIsOffline();
   const isVisible = useIsScreenVisible();
+  // The server filters too: a busy station's full board covers too few minutes for a rare line.
+  const query = { stopId, time, ...formatFilterQuery(filter) };
   const { currentData, error, refetch } = departuresApi.useListDeparturesQuery(
-    { stopId, time },
+    query,
     {
       skip: !isVisible,
       pollingInterval: usePollingInterval(),
       refetchOnMountOrArgChange: true,
     }
   );
-  const savedBoard = useAppSelector(state =>
-    time === undefined
-      ? state.departures.boards.find(({ stop }) => stop.id === stopId)
-      : undefined
-  );
+  const savedBoards = useAppSelector(state => state.departures.savedBoards);
+  const savedBoard = findSavedBoard(savedBoards, query);
+
   const isCached = isOffline || error !== undefined;
-  // A saved board bridges the first request only while some of its departures lie ahead.
+  // A saved board bridges a request only if it has departures to show.
   const showsSavedBoard =
     isCached ||
-    savedBoard?.departures.some(departure => isUpcoming(departure, now));
+    savedBoard?.departures.some(
+      departure =>
+        isUpcoming(departure, now) && matchesFilter(departure, filter)
+    );
   const board = currentData ?? (showsSavedBoard ? savedBoard : undefined);
-  const rows = buildDepartureRows(board?.departures ?? [], { now, isCached });
+  const departures = (board?.departures ?? []).filter(departure =>
+    matchesFilter(departure, filter)
+  );
+  // Keeps the title and the chips in place while another time or filter loads.
+  const stationBoard =
+    board ?? savedBoards.find(saved => saved.query.stopId === stopId)?.board;
 
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refresh = (): void => {
@@ -42,5 +61,15 @@ export function useDepartureBoard(stopId: string, time?: string) {
     void refetch().finally(() => setIsRefreshing(false));
   };
 
-  return { board, rows, error, isOffline, isRefreshing, refresh };
+  return {
+    board,
+    rows: buildDepartureRows(departures, { now, isCached }),
+    stop: stationBoard?.stop,
+    availableLines: stationBoard?.availableLines ?? [],
+    isFiltered: !isFilterEmpty(filter),
+    error,
+    isOffline,
+    isRefreshing,
+    refresh,
+  };
 }

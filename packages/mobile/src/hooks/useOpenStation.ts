@@ -1,5 +1,6 @@
 // The station whose board is open in the Departures tab, and those viewed before it.
 import { useCallback } from 'react';
+import type { Stop } from '../services/generated';
 import {
   openStationChanged,
   type StationReference,
@@ -19,11 +20,11 @@ export function useOpenStation() {
 }
 
 /** Returns the stations whose boards are available offline, most recent first. */
-export function useRecentStations() {
-  return useAppSelector(state => state.departures.boards).map(
-    ({ stop, departures }) => ({
-      ...stop,
-      kind: departures[0]?.vehicleKind ?? ('bus' as const),
-    })
+export function useRecentStations(): Stop[] {
+  const stops = useAppSelector(state => state.departures.savedBoards).map(
+    ({ board }) => board.stop
+  );
+  return stops.filter(
+    (stop, index) => stops.findIndex(({ id }) => id === stop.id) === index
   );
 }

@@ -33,8 +33,14 @@ export type RootStackParamList = {
   Profile: undefined;
   SavedPlace: { placeId?: string; role?: 'home' | 'work' };
   Support: undefined;
-  /** `from` and `to` are the passenger's own trip, which decides pickup and drop-off. */
-  RideDetail: { offerId: string; from?: LatLon; to?: LatLon };
+  /** `from` and `to` are the passenger's whole trip, `pickup` and `dropoff` the ends of its ride leg. */
+  RideDetail: {
+    offerId: string;
+    from?: LatLon;
+    to?: LatLon;
+    pickup?: LatLon & { name: string };
+    dropoff?: LatLon & { name: string };
+  };
   /** `offerId` edits an existing offer. */
   OfferRide: { offerId?: string; prefill?: OfferPrefill } | undefined;
   Chat: { bookingId: string };

@@ -1,22 +1,47 @@
 // The open station and the latest boards, which are shown while offline.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { departuresApi } from '../services/departuresApi';
-import type { DepartureBoard } from '../services/generated';
+import type { DepartureBoard, ListDeparturesData } from '../services/generated';
+
+type BoardQuery = ListDeparturesData['query'];
 
 export interface StationReference {
   stopId: string;
   stopName?: string;
 }
 
-interface DeparturesState {
-  openStation: StationReference | null;
-  /** The most recently loaded board first, one per station. */
-  boards: DepartureBoard[];
+interface SavedBoard {
+  query: BoardQuery;
+  board: DepartureBoard;
 }
 
-const MAX_BOARD_COUNT = 5;
+interface DeparturesState {
+  openStation: StationReference | null;
+  /** The most recently loaded board first, one per query. */
+  savedBoards: SavedBoard[];
+}
 
-const initialState: DeparturesState = { openStation: null, boards: [] };
+const MAX_BOARD_COUNT = 8;
+const QUERY_KEYS = ['stopId', 'time', 'vehicleKinds', 'lines'] as const;
+
+const initialState: DeparturesState = { openStation: null, savedBoards: [] };
+
+function isSameQuery(first: BoardQuery, second: BoardQuery): boolean {
+  return QUERY_KEYS.every(key => first[key] === second[key]);
+}
+
+/** Returns the latest board that answers `query`: its own, or the station's unfiltered one. */
+export function findSavedBoard(
+  savedBoards: SavedBoard[],
+  query: BoardQuery
+): DepartureBoard | undefined {
+  const unfilteredQuery = { stopId: query.stopId, time: query.time };
+  return savedBoards.find(
+    saved =>
+      isSameQuery(saved.query, query) ||
+      isSameQuery(saved.query, unfilteredQuery)
+  )?.board;
+}
 
 export const departuresSlice = createSlice({
   name: 'departures',
@@ -30,11 +55,15 @@ export const departuresSlice = createSlice({
     builder.addMatcher(
       departuresApi.endpoints.listDepartures.matchFulfilled,
       (state, { payload: board, meta }) => {
-        if (meta.arg.originalArgs.time === undefined) {
-          const otherBoards = state.boards.filter(
-            ({ stop }) => stop.id !== board.stop.id
+        const query = meta.arg.originalArgs;
+        if (query.time === undefined) {
+          const otherBoards = state.savedBoards.filter(
+            saved => !isSameQuery(saved.query, query)
           );
-          state.boards = [board, ...otherBoards].slice(0, MAX_BOARD_COUNT);
+          state.savedBoards = [{ query, board }, ...otherBoards].slice(
+            0,
+            MAX_BOARD_COUNT
+          );
         }
       }
     );

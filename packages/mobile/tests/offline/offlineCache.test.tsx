@@ -50,7 +50,7 @@ test.each([
 
     expect(screen.getByText('Offline, updated 07:00')).toBeVisible();
     expect(screen.getByTestId('departure')).toHaveTextContent(
-      /Auwiesenno live data/
+      /Auwiesen.*no live data/
     );
   }
 );
@@ -122,7 +122,7 @@ test('data of another schema version is discarded', async () => {
     'persist:pendlo',
     JSON.stringify({
       ...persisted,
-      departures: '{"boards":1}',
+      departures: '{"savedBoards":1}',
       _persist: '{"version":0}',
     })
   );

@@ -52,6 +52,10 @@ export function replyWithBoard(
     {
       stop: TAUBENMARKT,
       departures,
+      availableLines: departures.map(({ line, vehicleKind }) => ({
+        line,
+        vehicleKind,
+      })),
       alerts: [],
       notices: [],
       generatedAt: new Date().toISOString(),

@@ -9,12 +9,12 @@ import {
   type DepartureFilter,
 } from '../../helpers/departureFilter';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { Departure } from '../../services/generated';
+import type { DepartureBoard } from '../../services/generated';
 import { spacing } from '../../theme';
 import { Chip, modeIcons } from '../common';
 
 interface DepartureFilterBarProps {
-  departures: Departure[];
+  availableLines: DepartureBoard['availableLines'];
   filter: DepartureFilter;
   onFilterChange: (filter: DepartureFilter) => void;
   time?: string;
@@ -22,7 +22,7 @@ interface DepartureFilterBarProps {
 }
 
 export function DepartureFilterBar({
-  departures,
+  availableLines,
   filter,
   onFilterChange,
   time,
@@ -30,7 +30,7 @@ export function DepartureFilterBar({
 }: DepartureFilterBarProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const options = listFilterOptions(departures, filter);
+  const options = listFilterOptions(availableLines, filter);
   return (
     <ScrollView
       horizontal

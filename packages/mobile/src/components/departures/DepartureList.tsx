@@ -7,7 +7,6 @@ import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { isApiError } from '../../helpers/apiError';
 import {
   EMPTY_FILTER,
-  matchesFilter,
   type DepartureFilter,
 } from '../../helpers/departureFilter';
 import { getNextPageTime } from '../../helpers/departureRows';
@@ -29,7 +28,6 @@ import { DepartureSkeleton } from './DepartureSkeleton';
 import { DisruptionBanner } from './DisruptionBanner';
 
 interface DepartureListProps extends ReturnType<typeof useDepartureBoard> {
-  filter: DepartureFilter;
   /** The failure of the last attempt to save the favourite. */
   saveError: unknown;
   onFilterChange: (filter: DepartureFilter) => void;
@@ -80,7 +78,7 @@ function BoardBanners({
 
 function BoardPlaceholder({
   board,
-  rows,
+  isFiltered,
   error,
   refresh,
   onFilterChange,
@@ -107,7 +105,7 @@ function BoardPlaceholder({
       <DepartureSkeleton />
     );
   }
-  return rows.length > 0 ? (
+  return isFiltered ? (
     <EmptyState
       icon={Funnel}
       title={t('departures.noMatches')}
@@ -151,10 +149,10 @@ function BoardFooter({ board, isOffline, onTimeChange }: DepartureListProps) {
 }
 
 export function DepartureList(props: DepartureListProps) {
-  const { rows, filter, isRefreshing, refresh } = props;
+  const { rows, isRefreshing, refresh } = props;
   return (
     <FlatList
-      data={rows.filter(({ departure }) => matchesFilter(departure, filter))}
+      data={rows}
       keyExtractor={({ departure }) => departure.id}
       renderItem={({ item }) => <DepartureListItem row={item} />}
       initialNumToRender={12}

@@ -1,14 +1,14 @@
-// One row of the board: line; direction over status and platform; time.
+// One row of the board: line; direction over platform and status; time.
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DepartureRow } from '../../helpers/departureRows';
 import { splitStationName } from '../../helpers/stationName';
 import { formatClockTime } from '../../helpers/time';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles, radii, spacing } from '../../theme';
 import {
-  Column,
   Icon,
   LineBadge,
   LiveStatus,
@@ -18,79 +18,115 @@ import {
 } from '../common';
 
 const LINE_COLUMN_WIDTH = 60;
+const MAX_TIME_FONT_SCALE = 1.4;
 
-function DepartureTime({ row }: { row: DepartureRow }) {
+interface DepartureRowProps {
+  row: DepartureRow;
+}
+
+function PrimaryTime({
+  row: { state, time, countdownMin },
+}: DepartureRowProps) {
+  const { t } = useTranslation();
+  const color = state === 'onTime' ? 'text' : liveStateColors[state];
+  return (
+    <Text
+      variant="title"
+      color={color}
+      tabular
+      struckThrough={state === 'cancelled'}
+      maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+    >
+      {countdownMin === null && formatClockTime(time)}
+      {countdownMin === 0 && t('departures.now')}
+      {!!countdownMin && (
+        <>
+          {countdownMin}
+          <Text
+            variant="label"
+            color={color}
+            maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+          >
+            {' min'}
+          </Text>
+        </>
+      )}
+    </Text>
+  );
+}
+
+/** The scheduled time if it changed, then the clock time of a countdown or the day of a clock time. */
+function SecondaryTimes({
+  row: { departure, time, delayMin, countdownMin },
+}: DepartureRowProps) {
+  const { formatTime } = useFormatters();
+  const clockTime = formatClockTime(time);
+  const detail =
+    countdownMin === null
+      ? formatTime(time).replace(clockTime, '').trim()
+      : clockTime;
+  return (
+    <Row gap="xs">
+      {delayMin !== 0 && (
+        <Text
+          variant="secondary"
+          tabular
+          struckThrough
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+        >
+          {formatClockTime(departure.scheduled)}
+        </Text>
+      )}
+      {!!detail && (
+        <Text
+          variant="secondary"
+          tabular
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+        >
+          {detail}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+/** Only a delay or a cancellation is tinted, so that it stands out in the list. */
+function DepartureStatus({ row: { state, delayMin } }: DepartureRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatTime } = useFormatters();
-  const { departure, state, time, delayMin, countdownMin } = row;
-  const color = state === 'onTime' ? 'text' : liveStateColors[state];
-  const clockTime = formatClockTime(time);
-  const day = formatTime(time).replace(clockTime, '').trim();
+  if (state === 'onTime' || state === 'noLiveData') {
+    return <LiveStatus state={state} />;
+  }
   return (
-    <View style={styles.time}>
-      <Text
-        variant="title"
-        color={color}
-        tabular
-        struckThrough={state === 'cancelled'}
-        maxFontSizeMultiplier={1.4}
-      >
-        {countdownMin === null && clockTime}
-        {countdownMin === 0 && t('departures.now')}
-        {!!countdownMin && (
-          <>
-            {countdownMin}
-            <Text variant="label" color={color}>
-              {' '}
-              min
-            </Text>
-          </>
-        )}
+    <View style={[styles.badge, styles[state]]}>
+      <Text variant="secondary" color={liveStateColors[state]}>
+        {t(`common.live.${state}`, { minutes: delayMin })}
       </Text>
-      <Row gap="xs">
-        {countdownMin === null && !!day && (
-          <Text variant="secondary">{day}</Text>
-        )}
-        {delayMin !== 0 && (
-          <Text
-            variant="secondary"
-            tabular
-            struckThrough
-            maxFontSizeMultiplier={1.4}
-          >
-            {formatClockTime(departure.scheduled)}
-          </Text>
-        )}
-        {countdownMin !== null && (
-          <Text variant="secondary" tabular maxFontSizeMultiplier={1.4}>
-            {clockTime}
-          </Text>
-        )}
-      </Row>
     </View>
   );
 }
 
-export function DepartureListItem({ row }: { row: DepartureRow }) {
+export function DepartureListItem({ row }: DepartureRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const { departure, state, delayMin } = row;
-  const { line, vehicleKind, color, headsign, platform } = departure;
-  const isCancelled = state === 'cancelled';
+  const isCompact = useIsCompactLayout();
+  const {
+    line,
+    vehicleKind,
+    color,
+    headsign,
+    platform,
+    alertText,
+    isByArrangement,
+  } = row.departure;
+  const isCancelled = row.state === 'cancelled';
   return (
     <View accessible role="listitem" testID="departure" style={styles.row}>
-      <View
-        style={[
-          styles.line,
-          { minWidth: LINE_COLUMN_WIDTH * Math.min(fontScale, 1.4) },
-        ]}
-      >
-        <LineBadge name={line} kind={vehicleKind} color={color} />
-      </View>
-      <Column gap="xs" fill>
-        <Row gap="xs">
+      <Row gap="md">
+        <View style={styles.line}>
+          <LineBadge name={line} kind={vehicleKind} color={color} />
+        </View>
+        <Row gap="xs" fill>
           <Text
             variant="bodyStrong"
             color={isCancelled ? 'secondaryText' : 'text'}
@@ -100,23 +136,16 @@ export function DepartureListItem({ row }: { row: DepartureRow }) {
           >
             {splitStationName(headsign).name}
           </Text>
-          {departure.alertText !== null && (
-            <View role="img" aria-label={departure.alertText}>
+          {alertText !== null && (
+            <View role="img" aria-label={alertText}>
               <Icon icon={TriangleAlert} size={14} color="warning" />
             </View>
           )}
         </Row>
-        <Row wrap style={styles.details}>
-          <View
-            style={
-              (state === 'delayed' || isCancelled) && [
-                styles.badge,
-                styles[isCancelled ? 'cancelled' : 'delayed'],
-              ]
-            }
-          >
-            <LiveStatus state={state} delayMin={delayMin} />
-          </View>
+        <PrimaryTime row={row} />
+      </Row>
+      <Row style={[styles.secondLine, !isCompact && styles.indented]}>
+        <Row wrap fill style={styles.details}>
           {platform !== null && (
             <Text variant="secondary">
               {t(
@@ -127,30 +156,30 @@ export function DepartureListItem({ row }: { row: DepartureRow }) {
               )}
             </Text>
           )}
+          <DepartureStatus row={row} />
+          {isByArrangement && (
+            <Text variant="secondary">{t('departures.byArrangement')}</Text>
+          )}
         </Row>
-        {departure.isByArrangement && (
-          <Text variant="secondary">{t('departures.byArrangement')}</Text>
-        )}
-      </Column>
-      <DepartureTime row={row} />
+        <SecondaryTimes row={row} />
+      </Row>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingVertical: spacing.md,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
-  line: { maxWidth: '30%', alignItems: 'flex-start' },
+  line: { minWidth: LINE_COLUMN_WIDTH, maxWidth: '35%' },
   headsign: { flexShrink: 1 },
+  secondLine: { alignItems: 'flex-start' },
+  indented: { paddingLeft: LINE_COLUMN_WIDTH + spacing.md },
   details: { rowGap: 2 },
-  badge: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: radii.sm },
+  badge: { paddingHorizontal: 6, borderRadius: radii.full },
   delayed: { backgroundColor: colors.warningSurface },
   cancelled: { backgroundColor: colors.errorSurface },
-  time: { alignItems: 'flex-end' },
 }));

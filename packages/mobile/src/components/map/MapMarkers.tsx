@@ -45,11 +45,11 @@ export function StationMarker({
   );
 }
 
-/** Square, in the colours of the street signs, so that it differs from a station in shape too. */
+/** A sign on a post, which stays visible above a station at the same spot. */
 export function PoiMarker({ poi }: { poi: Poi }) {
   const styles = useStyles();
   return (
-    <View style={styles.touchArea}>
+    <View style={[styles.touchArea, styles.signArea]}>
       <View style={[styles.pill, styles.sign]}>
         <View style={[styles.symbol, styles[poi.kind]]}>
           {poi.kind === 'taxi' ? (
@@ -61,6 +61,7 @@ export function PoiMarker({ poi }: { poi: Poi }) {
           )}
         </View>
       </View>
+      <View style={styles.post} />
     </View>
   );
 }
@@ -89,7 +90,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     padding: 2,
     borderRadius: radii.full,
-    backgroundColor: colors.card,
+    backgroundColor: colors.selectedSegment,
     ...floatingShadow,
   },
   symbol: {
@@ -100,6 +101,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.full,
   },
   walkTime: { paddingLeft: spacing.xs, paddingRight: 6 },
+  signArea: { alignItems: 'center', paddingBottom: 0 },
+  post: {
+    width: 2,
+    height: 18,
+    borderRadius: radii.full,
+    backgroundColor: colors.secondaryText,
+  },
   sign: { borderRadius: radii.sm },
   parking: {
     paddingHorizontal: spacing.xs,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Waypoint } from '../../helpers/waypoint';
 import { usePinnedWaypoint, type MapPin } from '../../hooks/usePinnedWaypoint';
+import { spacing } from '../../theme';
 import {
   Button,
   Column,
@@ -24,7 +25,7 @@ export function PinHeader({ pin, onPlan, onClose }: PinHeaderProps) {
   const { t } = useTranslation();
   const { waypoint, isLoading, isOutsideServiceArea } = usePinnedWaypoint(pin);
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.header}>
       <Row>
         <Column gap="none" fill>
           {isLoading ? (
@@ -75,5 +76,6 @@ export function PinHeader({ pin, onPlan, onClose }: PinHeaderProps) {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.xs },
   button: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
 });

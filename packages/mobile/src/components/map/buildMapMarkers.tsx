@@ -49,12 +49,13 @@ export function buildMapMarkers(
     ]
       .filter(Boolean)
       .join(', '),
-    zIndex: 2,
+    zIndex: 0,
     onPress: () => onStopPress(stop),
   });
   const buildPoiMarker = (poi: Poi): SizedMarker => ({
     id: `${poi.kind}-${poi.id}`,
     position: poi,
+    anchor: 'bottom',
     width: SYMBOL_WIDTH,
     content: <PoiMarker poi={poi} />,
     accessibilityLabel: `${t(`map.poiKinds.${poi.kind}`)} ${poi.name}`,
@@ -65,23 +66,22 @@ export function buildMapMarkers(
   // In order of priority. A station whose walking time does not fit falls back to its symbol.
   const markers: MapMarker[] = removeOverlappingMarkers(
     [
-      ...pois.filter(poi => poi.kind === 'taxi').map(buildPoiMarker),
       ...(zoom >= MIN_WALK_TIME_ZOOM ? nearbyStops : []).flatMap(stop => [
         buildStopMarker(stop, `${stop.walkMin} min`),
         buildStopMarker(stop),
       ]),
-      ...pois.filter(poi => poi.kind === 'parking').map(buildPoiMarker),
       ...visibleStops.map(stop => buildStopMarker(stop)),
     ],
     zoom
   );
+  markers.push(...removeOverlappingMarkers(pois.map(buildPoiMarker), zoom));
   if (position) {
     markers.push({
       id: 'position',
       position,
       content: <PositionDot />,
       accessibilityLabel: t('common.yourPosition'),
-      zIndex: 3,
+      zIndex: 2,
     });
   }
   if (pin) {
@@ -91,7 +91,7 @@ export function buildMapMarkers(
       anchor: 'bottom',
       content: <PinMarker />,
       accessibilityLabel: t('map.selectedPoint'),
-      zIndex: 4,
+      zIndex: 3,
     });
   }
   return markers;

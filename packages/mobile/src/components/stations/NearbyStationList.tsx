@@ -8,7 +8,7 @@ import { StationRow } from './StationRow';
 
 interface NearbyStationListProps {
   nearby: ReturnType<typeof useNearbyStations>;
-  emptyMessage: string;
+  emptyMessage?: string;
   emptyAction?: { label: string; onPress: () => void };
   onSelect: (stop: Stop) => void;
 }

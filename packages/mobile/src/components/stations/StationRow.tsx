@@ -5,7 +5,9 @@ import { splitStationName } from '../../helpers/stationName';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { NearbyStop, Stop } from '../../services/generated';
 import { radii, useTheme } from '../../theme';
-import { Icon, ListRow, modeIcons, Row, Text, Touchable } from '../common';
+import { Icon, ListRow, modeIcons, Row, Text } from '../common';
+
+const MIN_SHOWN_DISTANCE_METERS = 10;
 
 interface StationRowProps {
   stop: Stop | NearbyStop;
@@ -22,7 +24,11 @@ export function StationRow({ stop, detail, onPress }: StationRowProps) {
   const walk = 'walkMin' in stop ? stop : undefined;
   const kindName = t(`common.modes.${stop.kind}`);
   const details = walk
-    ? [kindName, formatDistance(walk.walkMeters)]
+    ? [
+        kindName,
+        walk.walkMeters >= MIN_SHOWN_DISTANCE_METERS &&
+          formatDistance(walk.walkMeters),
+      ]
     : [city, detail ?? kindName];
   const walkTime =
     walk && `${walk.isEstimated ? '≈ ' : ''}${formatDuration(walk.walkMin)}`;
@@ -45,22 +51,14 @@ export function StationRow({ stop, detail, onPress }: StationRowProps) {
           <Icon icon={modeIcons[stop.kind]} size={18} color={stop.kind} />
         </View>
       }
-      trailing={
+      value={
         walkTime && (
-          <Touchable
-            role="none"
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => onPress(stop)}
-            style={styles.walk}
-          >
-            <Row gap="xs">
-              <Icon icon={modeIcons.walk} size={16} color="secondaryText" />
-              <Text variant="bodyStrong" tabular>
-                {walkTime}
-              </Text>
-            </Row>
-          </Touchable>
+          <Row gap="xs">
+            <Icon icon={modeIcons.walk} size={16} color="secondaryText" />
+            <Text variant="bodyStrong" tabular>
+              {walkTime}
+            </Text>
+          </Row>
         )
       }
       chevron={!walk}
@@ -77,5 +75,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.md,
   },
-  walk: { alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -1,5 +1,6 @@
 // The stations offered before a search: favourites, recent ones and those nearby.
 import { useTranslation } from 'react-i18next';
+import { describeFilter } from '../../helpers/departureFilter';
 import { CITY_CENTER } from '../../helpers/geo';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
@@ -8,7 +9,7 @@ import {
   useFavoriteStations,
   useNearbyStations,
 } from '../../hooks/useStations';
-import type { FavoriteStop, Stop } from '../../services/generated';
+import type { Stop } from '../../services/generated';
 import { OfflineBanner, Section } from '../common';
 import { LocationPrompt } from './LocationPrompt';
 import { NearbyStationList } from './NearbyStationList';
@@ -33,15 +34,6 @@ export function StationSuggestions({
     .filter(({ id }) => !favorites.some(({ stop }) => stop.id === id))
     .slice(0, MAX_RECENT_COUNT);
 
-  const describeFilter = ({
-    vehicleKinds,
-    lines,
-  }: FavoriteStop): string | undefined =>
-    lines.length > 0
-      ? t('departures.lines', { count: lines.length, lines: lines.join(', ') })
-      : vehicleKinds.map(kind => t(`common.modes.${kind}`)).join(', ') ||
-        undefined;
-
   return (
     <>
       {isOffline && <OfflineBanner />}
@@ -51,7 +43,7 @@ export function StationSuggestions({
             <StationRow
               key={favorite.stop.id}
               stop={favorite.stop}
-              detail={describeFilter(favorite)}
+              detail={describeFilter(favorite, t)}
               onPress={onSelect}
             />
           ))}

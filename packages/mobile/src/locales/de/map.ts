@@ -16,8 +16,6 @@ export const map: typeof english = {
   setAsStart: 'Als Start',
   setAsDestination: 'Als Ziel',
   noStations: 'Keine Haltestelle im Umkreis von 800 m',
-  noStationsHint:
-    'Halte einen anderen Punkt gedrückt, um die Haltestellen dort zu sehen.',
   outsideHint: 'Pendlo gibt es für Linz und Oberösterreich.',
   showCityCenter: 'Linz anzeigen',
   locationOff: 'Standort ist aus',

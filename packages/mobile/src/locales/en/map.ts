@@ -14,7 +14,6 @@ export const map = {
   setAsStart: 'Set as start',
   setAsDestination: 'Set as destination',
   noStations: 'No station within 800 m',
-  noStationsHint: 'Hold another point on the map to see the stations there.',
   outsideHint: 'Pendlo covers Linz and Upper Austria.',
   showCityCenter: 'Show Linz',
   locationOff: 'Location is off',

@@ -6,8 +6,10 @@ import { IconButton, ProfileButton, Screen } from '../../components/common';
 import { BoardTimeSheet } from '../../components/departures/BoardTimeSheet';
 import { DepartureFilterBar } from '../../components/departures/DepartureFilterBar';
 import { DepartureList } from '../../components/departures/DepartureList';
+import { describeFilter } from '../../helpers/departureFilter';
 import { splitStationName } from '../../helpers/stationName';
 import { useDepartureBoard } from '../../hooks/useDepartureBoard';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useStationPreferences } from '../../hooks/useStationPreferences';
 import type { StationReference } from '../../store/departuresSlice';
 import type { DeparturesScreenProps } from './types';
@@ -18,20 +20,19 @@ function StationBoard({
   onBack,
 }: StationReference & { onBack: () => void }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const [time, setTime] = useState<string>();
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
-  const boardState = useDepartureBoard(stopId, time);
   const { isFavorite, toggleFavorite, filter, setFilter, saveError } =
     useStationPreferences(stopId);
-  const { name, city } = splitStationName(
-    boardState.board?.stop.name ?? stopName
-  );
+  const boardState = useDepartureBoard(stopId, filter, time);
+  const { name, city } = splitStationName(boardState.stop?.name ?? stopName);
 
   return (
     <Screen
       scroll={false}
       title={name}
-      subtitle={city}
+      subtitle={[city, describeFilter(filter, t)].filter(Boolean).join(' · ')}
       onBack={onBack}
       headerRight={
         <>
@@ -47,12 +48,12 @@ function StationBoard({
             disabled={boardState.isOffline}
             onPress={toggleFavorite}
           />
-          <ProfileButton />
+          {!isCompact && <ProfileButton />}
         </>
       }
     >
       <DepartureFilterBar
-        departures={boardState.board?.departures ?? []}
+        availableLines={boardState.availableLines}
         filter={filter}
         onFilterChange={setFilter}
         time={time}
@@ -62,7 +63,6 @@ function StationBoard({
         // A new start time scrolls back to the top.
         key={time}
         {...boardState}
-        filter={filter}
         saveError={saveError}
         onFilterChange={setFilter}
         onTimeChange={setTime}

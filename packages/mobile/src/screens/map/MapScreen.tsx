@@ -109,7 +109,6 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
   const stationList = (
     <NearbyStationList
       nearby={nearby}
-      emptyMessage={t('map.noStationsHint')}
       emptyAction={{ label: t('map.showCityCenter'), onPress: showCityCenter }}
       onSelect={openDepartures}
     />
