@@ -1,0 +1,26 @@
+"""Replaces the sample rides with new ones around the current time."""
+
+from typing import Any
+
+from django.core.management import BaseCommand
+from django.db import connection
+
+from dev.rides.seeds import seed_rides
+from pendlo.common.errors import ApiError
+from pendlo.region.active import get_active_region
+
+
+class Command(BaseCommand):
+    help = __doc__
+    requires_system_checks = []
+
+    def run_from_argv(self, argv: list[str]) -> None:
+        super().run_from_argv(argv)
+        # Left to the garbage collector at exit, the pool waits 20 s for its threads.
+        connection.close_pool()  # type: ignore[attr-defined]
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        try:
+            seed_rides(get_active_region())
+        except ApiError as error:
+            self.stderr.write(f"The sample rides do not fit the active region: {error}")

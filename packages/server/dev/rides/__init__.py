@@ -1,0 +1,1 @@
+"""Sample rides and the simulated drivers who bring them to life."""
