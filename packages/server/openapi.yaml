@@ -1788,8 +1788,8 @@ components:
       type: string
     BestDurations:
       type: object
-      description: Each mode's shortest duration in minutes, selected or not; null
-        where it has no route.
+      description: Each mode's shortest duration in minutes, or null. Only `ride`
+        must be selected for one.
       properties:
         walk:
           type: integer
@@ -1913,6 +1913,16 @@ components:
       - role
       - state
       - trip
+    BookingChange:
+      enum:
+      - requested
+      - confirmed
+      - declined
+      - cancelled
+      - completed
+      - rescheduled
+      - droppedOff
+      type: string
     BookingDetail:
       type: object
       properties:
@@ -2003,6 +2013,45 @@ components:
       - cancelled
       - completed
       type: string
+    BookingStateEvent:
+      type: object
+      properties:
+        bookingId:
+          type: string
+          format: uuid
+        offerId:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/BookingState'
+        endReason:
+          allOf:
+          - $ref: '#/components/schemas/BookingEndReason'
+          nullable: true
+        change:
+          $ref: '#/components/schemas/BookingChange'
+        role:
+          allOf:
+          - $ref: '#/components/schemas/RideRole'
+          description: The recipient's role.
+        isOwnAction:
+          type: boolean
+          description: The recipient caused the change.
+        counterpartName:
+          type: string
+        pickupAt:
+          type: string
+          format: date-time
+      required:
+      - bookingId
+      - change
+      - counterpartName
+      - endReason
+      - isOwnAction
+      - offerId
+      - pickupAt
+      - role
+      - state
     ChatMessage:
       type: object
       properties:
@@ -2381,8 +2430,18 @@ components:
       - degraded
       - unavailable
       type: string
+    HeartbeatEvent:
+      type: object
+      properties:
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - serverTime
     IntermediateStop:
       type: object
+      description: Reads every field as a plain attribute, several times faster than
+        DRF's general lookup.
       properties:
         name:
           type: string
@@ -2399,6 +2458,8 @@ components:
       type: string
     Leg:
       type: object
+      description: Reads every field as a plain attribute, several times faster than
+        DRF's general lookup.
       properties:
         mode:
           $ref: '#/components/schemas/Mode'
@@ -2474,6 +2535,43 @@ components:
       - toPoint
       - transit
       - tripId
+    LocationAckEvent:
+      type: object
+      properties:
+        offerId:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - offerId
+    LocationUpdateRequest:
+      type: object
+      description: Reads every field as a plain attribute, several times faster than
+        DRF's general lookup.
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        heading:
+          type: number
+          format: double
+          maximum: 360
+          minimum: -1
+          nullable: true
+          description: Degrees from north. Null or -1 where the device has none.
+      required:
+      - lat
+      - lon
     Mode:
       enum:
       - walk
@@ -2484,6 +2582,8 @@ components:
       type: string
     NamedPoint:
       type: object
+      description: Reads every field as a plain attribute, several times faster than
+        DRF's general lookup.
       properties:
         lat:
           type: number
@@ -2504,6 +2604,8 @@ components:
       - name
     NamedPointRequest:
       type: object
+      description: Reads every field as a plain attribute, several times faster than
+        DRF's general lookup.
       properties:
         lat:
           type: number
@@ -3079,6 +3181,20 @@ components:
       - completed
       - cancelled
       type: string
+    OfferStateEvent:
+      type: object
+      properties:
+        offerId:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/OfferState'
+        seatsLeft:
+          type: integer
+      required:
+      - offerId
+      - seatsLeft
+      - state
     OfferSubscription:
       type: object
       properties:
@@ -3470,6 +3586,8 @@ components:
       - pois
     Point:
       type: object
+      description: Reads every field as a plain attribute, several times faster than
+        DRF's general lookup.
       properties:
         lat:
           type: number
@@ -3486,6 +3604,8 @@ components:
       - lon
     PointRequest:
       type: object
+      description: Reads every field as a plain attribute, several times faster than
+        DRF's general lookup.
       properties:
         lat:
           type: number
@@ -3531,6 +3651,8 @@ components:
       - version
     RideDetails:
       type: object
+      description: Reads every field as a plain attribute, several times faster than
+        DRF's general lookup.
       properties:
         driverName:
           type: string
@@ -3777,6 +3899,8 @@ components:
       - isColleague
     Route:
       type: object
+      description: Reads every field as a plain attribute, several times faster than
+        DRF's general lookup.
       properties:
         id:
           type: string
@@ -3924,6 +4048,22 @@ components:
           description: 'One of APP_REDIRECT_URIS. Default: the first.'
       required:
       - email
+    SocketErrorEvent:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        clientMessageId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Names the `chat.send` frame that was refused.
+      required:
+      - clientMessageId
+      - code
+      - message
     Stop:
       type: object
       properties:
@@ -3954,6 +4094,28 @@ components:
             $ref: '#/components/schemas/Stop'
       required:
       - stops
+    SubscriptionMatchEvent:
+      type: object
+      properties:
+        subscriptionId:
+          type: string
+          format: uuid
+        offerId:
+          type: string
+          format: uuid
+        driverName:
+          type: string
+        pickupName:
+          type: string
+        pickupAt:
+          type: string
+          format: date-time
+      required:
+      - driverName
+      - offerId
+      - pickupAt
+      - pickupName
+      - subscriptionId
     SupportHours:
       type: object
       properties:
@@ -4037,6 +4199,8 @@ components:
       type: string
     TransitDetails:
       type: object
+      description: Reads every field as a plain attribute, several times faster than
+        DRF's general lookup.
       properties:
         vehicleKind:
           $ref: '#/components/schemas/VehicleKind'

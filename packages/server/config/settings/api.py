@@ -11,7 +11,7 @@ JSON_CAMEL_CASE = {"JSON_UNDERSCOREIZE": {"no_underscore_before_number": True}}
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["pendlo.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["pendlo.common.camel_case.CamelCaseRenderer"],
     "DEFAULT_PARSER_CLASSES": ["config.parsers.BoundedJSONParser"],
     "DEFAULT_PAGINATION_CLASS": "pendlo.common.pagination.NewestFirstPagination",
     "DEFAULT_SCHEMA_CLASS": "pendlo.common.schema.ApiSchema",
@@ -51,6 +51,7 @@ SPECTACULAR_SETTINGS = {
         **RIDES_ENUM_NAMES,
     },
     "POSTPROCESSING_HOOKS": [
+        "pendlo.rides.websocket.schema.add_socket_components",
         "drf_spectacular.hooks.postprocess_schema_enums",
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
     ],

@@ -18,6 +18,7 @@ INSTALLED_APPS = [
     "rest_framework",
     "django_filters",
     "drf_spectacular",
+    "config",
     "pendlo.mail",
     "pendlo.accounts",
     "pendlo.region",
