@@ -6,6 +6,7 @@ import type {
   KeyValueStorage,
   LinkingAdapter,
 } from '../../src/adapters';
+import { openWebSocket } from '../../src/adapters/socket';
 import { createFakeMap } from '../map/FakeMap';
 import {
   createFakeLocation,
@@ -106,6 +107,7 @@ export function createPreviewAdapters(apiUrl: string): DeviceAdapters {
     imagePicker: fileInputImagePicker,
     connectivity: browserConnectivity,
     linking: createBrowserLinking(launchUrl),
+    openSocket: openWebSocket,
     getLanguageTag: () => navigator.language,
     safeAreaMetrics: null,
   };

@@ -5,6 +5,7 @@ import type { Metrics } from 'react-native-safe-area-context';
 import type { LatLon, LocationAdapter } from './location';
 import type { MapComponent } from './map';
 import type { NotificationsAdapter } from './notifications';
+import type { OpenSocket } from './socket';
 import type { Unsubscribe } from './subscription';
 
 /** Compatible with redux-persist's `storage` option. */
@@ -84,6 +85,7 @@ export interface DeviceAdapters {
   imagePicker: ImagePickerAdapter;
   connectivity: ConnectivityAdapter;
   linking: LinkingAdapter;
+  openSocket: OpenSocket;
   /** The device's BCP 47 language tag, such as `de-AT`. */
   getLanguageTag(): string;
   /** For SafeAreaProvider's `initialMetrics`. */

@@ -12,6 +12,7 @@ import type {
   NotificationPress,
 } from '../../src/adapters';
 import { createEmitter } from '../../src/adapters/subscription';
+import { createFakeSocketServer } from './fakeSocketServer';
 
 export function createMemoryStorage(entries: Record<string, string> = {}) {
   const values = new Map(Object.entries(entries));
@@ -75,6 +76,7 @@ export function createTestAdapters({
   const connectivityChanges = createEmitter<boolean>();
   const urls = createEmitter<string>();
   const presses = createEmitter<NotificationPress>();
+  const socketServer = createFakeSocketServer();
   const mapCamera = { fitToPoints: jest.fn(), centerOnPoint: jest.fn() };
   const createAsyncMock = (result?: unknown) =>
     jest.fn().mockResolvedValue(result);
@@ -110,6 +112,7 @@ export function createTestAdapters({
       openNavigationApp: createAsyncMock(),
       openAppSettings: createAsyncMock(),
     },
+    openSocket: socketServer.openSocket,
     getLanguageTag: () => languageTag,
     safeAreaMetrics: {
       frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -120,6 +123,7 @@ export function createTestAdapters({
   return {
     ...deviceAdapters,
     mapCamera,
+    socketServer,
     openDeepLink: urls.emit,
     pressNotification: presses.emit,
     setConnected(nextIsConnected: boolean) {

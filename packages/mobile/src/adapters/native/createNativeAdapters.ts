@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
+import { openWebSocket } from '../socket';
 import type { DeviceAdapters } from '../types';
 import { GoogleMapView } from './GoogleMapView';
 import { imagePicker } from './imagePicker';
@@ -32,6 +33,7 @@ export function createNativeAdapters(): DeviceAdapters {
         ),
     },
     linking,
+    openSocket: openWebSocket,
     getLanguageTag: () => Intl.DateTimeFormat().resolvedOptions().locale,
     safeAreaMetrics: initialWindowMetrics,
   };
