@@ -1,6 +1,5 @@
 // The long-running processes of the development stack. Each replaces its shell by `exec`, so that
 // the runner sees its exit and not the shell's.
-import { existsSync } from 'node:fs'; // TEMPORARY
 import { fileURLToPath } from 'node:url';
 import type { ConcurrentlyCommandInput } from 'concurrently';
 
@@ -26,20 +25,12 @@ export function listServerProcesses(
     feeds: 'python manage.py run_feed_stub',
     driver: 'python manage.py run_simulated_driver',
   };
-  return Object.entries(commands)
-    .filter(
-      ([, c]) =>
-        !c.includes('manage.py') ||
-        existsSync(
-          `${SERVER_DIRECTORY}/dev/management/commands/${c.split(' ')[2]}.py`
-        )
-    ) // TEMPORARY
-    .map(([name, command]) => ({
-      name,
-      command: `exec ${command}`,
-      cwd: SERVER_DIRECTORY,
-      env: { ...PYTHON_ENVIRONMENT, SYNCHRONIZE_DEV_CLOCK: '1' },
-    }));
+  return Object.entries(commands).map(([name, command]) => ({
+    name,
+    command: `exec ${command}`,
+    cwd: SERVER_DIRECTORY,
+    env: { ...PYTHON_ENVIRONMENT, SYNCHRONIZE_DEV_CLOCK: '1' },
+  }));
 }
 
 /** A built preview loads faster than Vite's dev server, but does not reload on edits. */

@@ -33,10 +33,7 @@ class Command(BaseCommand):
         seed_users()
         self.stdout.write("Warming up the planner.")
         warm_up_planner()
-        if (
-            "seed_rides" in __import__("django.core.management").core.management.get_commands()
-        ):  # TEMPORARY
-            call_command("seed_rides")
+        call_command("seed_rides")
 
 
 def warm_up_planner() -> None:
