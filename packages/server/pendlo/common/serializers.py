@@ -1,9 +1,29 @@
-"""Serializer fields that several apps share."""
+"""Serializers and fields that several apps share."""
 
 import math
+from collections.abc import Callable
+from functools import cached_property
+from operator import attrgetter
 from typing import Any
 
 from rest_framework import serializers
+
+
+class AttributeSerializer(serializers.Serializer[Any]):
+    """Reads every field as a plain attribute, several times faster than DRF's general lookup."""
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        return {
+            name: None if (value := get_value(instance)) is None else represent_value(value)
+            for name, get_value, represent_value in self._accessors
+        }
+
+    @cached_property
+    def _accessors(self) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
+        return [
+            (name, attrgetter(str(field.source)), field.to_representation)
+            for name, field in self.fields.items()
+        ]
 
 
 class FiniteFloatField(serializers.FloatField):
@@ -26,6 +46,6 @@ class LongitudeField(FiniteFloatField):
         super().__init__(min_value=-180, max_value=180, **kwargs)
 
 
-class PointSerializer(serializers.Serializer[Any]):
+class PointSerializer(AttributeSerializer):
     lat = LatitudeField()
     lon = LongitudeField()

@@ -37,11 +37,11 @@ class RoutePlan:
 
 def plan_routes(context: PlanningContext, query: RouteQuery) -> RoutePlan:
     direct_routes = find_direct_routes(context, query)
-    ride_routes = find_ride_routes(context, query)
+    ride_routes = find_ride_routes(context, query) if Mode.RIDE in query.modes else []
     walk_seconds = direct_routes[Mode.WALK].duration_min * 60
     results = find_transit_results(context, query, walk_seconds)
 
-    routes = list(ride_routes) if Mode.RIDE in query.modes else []
+    routes = list(ride_routes)
     if Mode.TRANSIT in query.modes:
         connections = [result.connection for result in results]
         searched_predictions = context.live_data.predictions

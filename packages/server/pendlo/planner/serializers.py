@@ -7,7 +7,7 @@ from typing import Any
 from rest_framework import serializers
 
 from pendlo.common.choices import Mode, VehicleKind
-from pendlo.common.serializers import PointSerializer
+from pendlo.common.serializers import AttributeSerializer, PointSerializer
 from pendlo.common.transit_serializers import AlertSerializer, CoverageNoticeSerializer
 from pendlo.planner.choices import ConnectionStatus
 from pendlo.routing.service_days import TIME_ZONE
@@ -23,12 +23,12 @@ class UnixTimeField(serializers.DateTimeField):
         return _format_unix_time(value)
 
 
-class IntermediateStopSerializer(serializers.Serializer[Any]):
+class IntermediateStopSerializer(AttributeSerializer):
     name = serializers.CharField()
     time = UnixTimeField()
 
 
-class TransitDetailsSerializer(serializers.Serializer[Any]):
+class TransitDetailsSerializer(AttributeSerializer):
     vehicle_kind = serializers.ChoiceField(VehicleKind.choices)
     color = serializers.CharField(allow_null=True, help_text="The feed's line colour, #RRGGBB.")
     text_color = serializers.CharField(allow_null=True)
@@ -46,7 +46,7 @@ class TransitDetailsSerializer(serializers.Serializer[Any]):
     is_cancelled = serializers.BooleanField(help_text="True only in a refreshed route.")
 
 
-class RideDetailsSerializer(serializers.Serializer[Any]):
+class RideDetailsSerializer(AttributeSerializer):
     driver_name = serializers.CharField()
     company_name = serializers.CharField(allow_null=True)
     is_colleague = serializers.BooleanField()
@@ -56,7 +56,7 @@ class RideDetailsSerializer(serializers.Serializer[Any]):
     booking_closes_at = serializers.DateTimeField()
 
 
-class LegSerializer(serializers.Serializer[Any]):
+class LegSerializer(AttributeSerializer):
     mode = serializers.ChoiceField(Mode.choices)
     from_name = serializers.CharField(
         source="origin.name", help_text='"Start" at the point of the `from` parameter.'
@@ -81,7 +81,7 @@ class LegSerializer(serializers.Serializer[Any]):
     ride = RideDetailsSerializer(allow_null=True)
 
 
-class RouteSerializer(serializers.Serializer[Any]):
+class RouteSerializer(AttributeSerializer):
     id = serializers.CharField(help_text="Equal for the same connection in different responses.")
     legs = LegSerializer(many=True)
     depart_at = UnixTimeField()
@@ -95,7 +95,7 @@ class RouteSerializer(serializers.Serializer[Any]):
 
 
 class BestDurationsSerializer(serializers.Serializer[Any]):
-    """Each mode's shortest duration in minutes, selected or not; null where it has no route."""
+    """Each mode's shortest duration in minutes, or null. Only `ride` must be selected for one."""
 
     walk = serializers.IntegerField(allow_null=True)
     transit = serializers.IntegerField(allow_null=True)

@@ -6,13 +6,11 @@ from datetime import datetime
 from functools import lru_cache
 from typing import NamedTuple
 
-import polyline
-
 from pendlo.common.choices import Mode
 from pendlo.planner.query import Location
 from pendlo.planner.routes import Leg
 from pendlo.region.travel_times import apply_peak_factor
-from pendlo.routing.geometry import Point
+from pendlo.routing.geometry import Point, encode_polyline
 from pendlo.routing.streets import Profile, StreetRoute, StreetRouter, compute_walk_seconds
 
 PROFILES = {Mode.WALK: Profile.FOOT, Mode.BIKE: Profile.BIKE, Mode.CAR: Profile.CAR}
@@ -56,7 +54,7 @@ def encode_street_route(route: StreetRoute) -> StreetPath:
     return StreetPath(
         round(route.distance_meters),
         route.duration_seconds,
-        polyline.encode(route.path.tolist()),
+        encode_polyline(route.path),
         route.is_estimated,
     )
 

@@ -3,12 +3,11 @@
 from functools import lru_cache
 
 import numpy as np
-import polyline
 
 from pendlo.common.choices import Mode
 from pendlo.planner.query import Location, PlanningContext
 from pendlo.planner.routes import IntermediateStop, Leg, TransitDetails
-from pendlo.routing.geometry import Point, compute_path_length
+from pendlo.routing.geometry import Point, compute_path_length, encode_polyline
 from pendlo.routing.service_days import get_service_day_start
 from pendlo.routing.timetable import NO_INDEX, BoardingType, Timetable
 from pendlo.routing.transit.search import TripSegment
@@ -117,4 +116,4 @@ def _encode_shape(timetable: Timetable, first_point: int, last_point: int) -> tu
 
 
 def _encode_path(path: np.ndarray) -> tuple[int, str]:
-    return round(compute_path_length(path)), polyline.encode(path.tolist())
+    return round(compute_path_length(path)), encode_polyline(path)

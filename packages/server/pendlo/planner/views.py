@@ -30,6 +30,9 @@ from pendlo.planner.serializers import (
 from pendlo.realtime.live_data import get_live_data
 from pendlo.region.active import get_active_region
 
+# Shared by all requests: a new instance would first copy its sixty nested fields.
+PLAN_SERIALIZER = RoutePlanSerializer()
+
 
 class RouteListView(APIView):
     throttle_scope = "search"
@@ -55,7 +58,7 @@ class RouteListView(APIView):
             modes=frozenset(map(Mode, parameters["modes"] or context.user.default_modes)),
             sort=RouteSort(parameters["sort"] or RouteSort.DURATION),
         )
-        return Response(RoutePlanSerializer(plan_routes(context, query)).data)
+        return Response(PLAN_SERIALIZER.to_representation(plan_routes(context, query)))
 
 
 class RouteRefreshView(APIView):

@@ -1,9 +1,10 @@
-"""Points and great-circle distances."""
+"""Points, paths and great-circle distances."""
 
 from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
+from pypolyline.cutil import encode_coordinates
 
 EARTH_RADIUS_METERS = 6_371_008.8
 
@@ -31,3 +32,8 @@ def compute_distance(start: Point, end: Point) -> float:
 def compute_path_length(path: NDArray[np.float64]) -> float:
     """Returns the length in metres of `path`, an array of (lat, lon) rows."""
     return float(compute_distances(path[:-1, 0], path[:-1, 1], path[1:, 0], path[1:, 1]).sum())
+
+
+def encode_polyline(path: NDArray[np.float64]) -> str:
+    """Returns `path`, an array of (lat, lon) rows, as an encoded polyline with precision 5."""
+    return encode_coordinates(np.ascontiguousarray(path[:, ::-1]).data, 5).decode()

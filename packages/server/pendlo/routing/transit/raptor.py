@@ -28,7 +28,7 @@ class IndexSet(NamedTuple):
 
 
 class SearchState(NamedTuple):
-    """The last axis of each label is the round; a time is the best with up to that many vehicles."""
+    """A label's last axis is the round; a time is the best with up to that many vehicles."""
 
     # Per node.
     arrival: IntColumn
@@ -36,7 +36,7 @@ class SearchState(NamedTuple):
     alighting_call: IntColumn
     ready_time: IntColumn  # The earliest time to board, after the transfer.
     transfer_source: IntColumn
-    # Per stop of a pattern: how many of the pattern's last runs need not be ridden from there again.
+    # Per stop of a pattern: how many of its last runs need not be ridden from there again.
     covered_run_count: IntColumn
     destination_arrival: IntColumn
     min_egress_seconds: int
