@@ -7,7 +7,7 @@ import pytest
 import redis
 from django.conf import settings as django_settings
 
-pytest_plugins = ["tests.helpers.street_grid", "tests.region.fixtures"]
+pytest_plugins = ["tests.helpers.street_grid", "tests.region.fixtures", "tests.stack.fixtures"]
 
 DEFAULT_REAL_DATA_DIRECTORY = Path(__file__).resolve().parents[4] / "shared" / "data"
 
