@@ -4,7 +4,6 @@ from collections.abc import Mapping
 from datetime import datetime, timedelta
 from typing import Any
 
-import polyline
 from django.utils import timezone
 
 from pendlo.common.errors import InvalidInputError
@@ -13,7 +12,7 @@ from pendlo.region.travel_times import apply_peak_factor
 from pendlo.rides import limits
 from pendlo.rides.matching.plans import require_ride_distance
 from pendlo.rides.models import OfferDetails, RideOffer
-from pendlo.routing.geometry import Point
+from pendlo.routing.geometry import Point, encode_polyline
 from pendlo.routing.streets import Profile, StreetRoute
 
 
@@ -57,7 +56,7 @@ def apply_route(offer: RideOffer, route: StreetRoute) -> None:
     seconds = apply_peak_factor(route.duration_seconds, offer.depart_at)
     offer.direct_arrive_at = offer.depart_at + timedelta(seconds=seconds)
     offer.distance_meters = round(route.distance_meters)
-    offer.polyline = polyline.encode(route.path.tolist())
+    offer.polyline = encode_polyline(route.path)
 
 
 def assign_changes(details: OfferDetails, values: Mapping[str, Any]) -> dict[str, Any]:

@@ -6,9 +6,9 @@ from collections.abc import Callable
 from typing import Any
 from urllib.parse import parse_qs
 
-from channels.db import DatabaseSyncToAsync
+from asgiref.sync import sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
-from django.db import OperationalError
+from django.db import OperationalError, connection
 from django.utils import timezone
 from redis import RedisError
 from rest_framework import exceptions
@@ -40,8 +40,14 @@ CLOSE_UNAVAILABLE = 4503
 
 async def run_database_call[Result](function: Callable[..., Result], *args: Any) -> Result:
     """Uses the thread pool: by default, all connections would queue for a single thread."""
-    result: Result = await DatabaseSyncToAsync(function, thread_sensitive=False)(*args)
-    return result
+
+    def call_and_release() -> Result:
+        try:
+            return function(*args)
+        finally:
+            connection.close()
+
+    return await sync_to_async(call_and_release, thread_sensitive=False)()
 
 
 class RideConsumer(AsyncWebsocketConsumer):

@@ -1,0 +1,138 @@
+"""Telling a user when a ride appears."""
+
+from datetime import time, timedelta
+
+import pytest
+
+from pendlo.rides import limits, tasks
+from pendlo.rides.models import OfferSubscription
+from pendlo.rides.services.bookings import cancel_booking
+from pendlo.rides.services.offers import update_offer
+from pendlo.rides.services.series import create_series
+from tests.factories import UserFactory
+from tests.rides.helpers import (
+    DEPART_AT,
+    DESTINATION,
+    HILL,
+    NOW,
+    ORIGIN,
+    build_details,
+    create_confirmed_booking,
+    create_offer,
+    get_error,
+    list_emails,
+)
+
+
+@pytest.fixture
+def subscribe(passenger_client):
+    def post_subscription(start=ORIGIN, time=DEPART_AT):
+        body = {"start": start._asdict(), "end": DESTINATION._asdict(), "time": time.isoformat()}
+        return passenger_client.post("/offer-subscriptions", body, format="json")
+
+    return post_subscription
+
+
+@pytest.fixture
+def list_notified_offer_ids(passenger, capture_events):
+    def run_job():
+        frames = capture_events(tasks.notify_subscribers).get(passenger.id, [])
+        return [frame["data"]["offerId"] for frame in frames]
+
+    return run_job
+
+
+@pytest.mark.parametrize("start", [ORIGIN, HILL])
+def test_matching_offer_is_announced(subscribe, list_notified_offer_ids, passenger, start):
+    subscribe(start)
+    offer = create_offer()
+
+    assert list_notified_offer_ids() == [str(offer.id)]
+    assert f"Pickup: {start.name}" in list_emails(passenger)[0].body
+
+
+def test_offer_is_announced_once_despite_edits_and_overlapping_subscriptions(
+    region, subscribe, list_notified_offer_ids, offer
+):
+    subscribe()
+    subscribe(time=DEPART_AT + timedelta(minutes=10))
+    assert len(list_notified_offer_ids()) == 1
+
+    update_offer(region, offer.driver, offer.id, note="Red car")
+
+    assert list_notified_offer_ids() == []
+
+
+def test_other_offers_are_not_announced(subscribe, list_notified_offer_ids, passenger):
+    subscribe()
+    create_offer(depart_at=DEPART_AT + timedelta(hours=1))
+    create_offer(origin=DESTINATION, destination=ORIGIN)
+    create_offer(passenger)
+
+    assert list_notified_offer_ids() == []
+
+
+def test_company_only_offer_is_announced_to_colleagues_only(
+    subscribe, list_notified_offer_ids, passenger
+):
+    subscribe()
+    create_offer(company_only=True)
+    of_colleague = create_offer(UserFactory(company=passenger.company), company_only=True)
+
+    assert list_notified_offer_ids() == [str(of_colleague.id)]
+
+
+def test_freed_seat_is_announced(subscribe, list_notified_offer_ids):
+    subscribe()
+    booking = create_confirmed_booking(create_offer(seats_total=1))
+    assert list_notified_offer_ids() == []
+
+    cancel_booking(booking.passenger, booking.id)
+
+    assert list_notified_offer_ids() == [str(booking.offer_id)]
+
+
+def test_series_announces_only_the_subscribed_day(
+    region, subscribe, list_notified_offer_ids, driver
+):
+    subscribe()
+    create_series(region, driver, **build_details(), weekdays=[1, 2, 3], depart_time=time(12))
+
+    assert len(list_notified_offer_ids()) == 1
+
+
+def test_removed_subscription_announces_nothing(
+    subscribe, list_notified_offer_ids, passenger_client
+):
+    passenger_client.delete(f"/offer-subscriptions/{subscribe().json()['id']}")
+    create_offer()
+
+    assert list_notified_offer_ids() == []
+
+
+def test_same_search_is_saved_once(subscribe, passenger_client):
+    subscribe()
+    expected = subscribe().json()
+
+    assert passenger_client.get("/offer-subscriptions").json() == [expected]
+
+
+def test_time_that_no_offer_can_match_is_refused(subscribe):
+    assert get_error(subscribe(time=NOW + timedelta(minutes=15))) == (400, "time_not_bookable")
+
+
+def test_subscription_count_is_limited(subscribe, monkeypatch):
+    monkeypatch.setattr(limits, "MAX_SUBSCRIPTION_COUNT", 1)
+    subscribe()
+
+    assert get_error(subscribe(HILL)) == (409, "too_many_subscriptions")
+    assert OfferSubscription.objects.count() == 1
+
+
+def test_expired_subscription_is_deleted(clock, subscribe):
+    subscribe()
+    clock.move_to(DEPART_AT, tick=False)
+
+    tasks.delete_expired_subscriptions()
+
+    assert not OfferSubscription.objects.exists()
