@@ -2,7 +2,6 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import {
-  zMode,
   zPatchedUserUpdateRequest,
   zPlace,
 } from '../services/generated/zod.gen';
@@ -31,8 +30,4 @@ export function createDisplayNameSchema(t: TFunction) {
 
 export function createPlaceLabelSchema(t: TFunction) {
   return createNameSchema(t, zPlace.shape.label.maxLength!);
-}
-
-export function createModesSchema(t: TFunction) {
-  return z.array(zMode).min(1, t('profile.modes.required'));
 }

@@ -8,7 +8,8 @@ import { useDeviceAdapters } from '../adapters';
 import type { PlaceLocation } from '../helpers/savedPlace';
 import { profileApi } from '../services/profileApi';
 import type { User } from '../services/generated';
-import { createDisplayNameSchema, createModesSchema } from './formSchemas';
+import { zMode } from '../services/generated/zod.gen';
+import { createDisplayNameSchema } from './formSchemas';
 
 export const ONBOARDING_STEPS = [
   'name',
@@ -28,7 +29,7 @@ export function useOnboarding(user: User) {
     displayName: createDisplayNameSchema(t),
     home: z.custom<PlaceLocation | null>(),
     work: z.custom<PlaceLocation | null>(),
-    defaultModes: createModesSchema(t),
+    defaultModes: z.array(zMode),
   });
   const form = useForm({
     resolver: zodResolver(schema),
@@ -73,9 +74,7 @@ export function useOnboarding(user: User) {
     isSaving: form.formState.isSubmitting,
     goBack: stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined,
     async goForward(): Promise<void> {
-      if (
-        await form.trigger(step === 'modes' ? 'defaultModes' : 'displayName')
-      ) {
+      if (await form.trigger('displayName')) {
         setStepIndex(stepIndex + 1);
       }
     },

@@ -1,4 +1,5 @@
 // Endpoints for the signed-in user and their saved places.
+import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 import { api } from './api';
 import { callApi } from './callApi';
 import {
@@ -39,29 +40,39 @@ export function createProfileCacheAction(user: User) {
   ]);
 }
 
+function createProfilePatchAction(changes: PatchedUserUpdateRequest) {
+  return profileQueries.util.updateQueryData('getProfile', undefined, user => {
+    Object.assign(user, changes);
+  });
+}
+
+async function saveProfile(
+  body: PatchedUserUpdateRequest,
+  context: BaseQueryApi
+) {
+  const result = await callApi(context, options =>
+    updateProfile({ ...options, body })
+  );
+  if ('data' in result) {
+    // A refetch that started before the update would overwrite the cache with the former values.
+    await context.dispatch(
+      profileQueries.util.getRunningQueryThunk('getProfile', undefined)
+    );
+    context.dispatch(createProfilePatchAction(body));
+  }
+  return result;
+}
+
 export const profileApi = profileQueries.injectEndpoints({
   endpoints: build => ({
     updateProfile: build.mutation<User, PatchedUserUpdateRequest>({
-      async queryFn(body, context) {
-        const result = await callApi(context, options =>
-          updateProfile({ ...options, body })
-        );
-        if ('data' in result) {
-          context.dispatch(createProfileCacheAction(result.data));
-        }
-        return result;
-      },
+      queryFn: saveProfile,
     }),
     /** Like `updateProfile`, but optimistic: a switch moves at once, and back on failure. */
     updatePreferences: build.mutation<User, PatchedUserUpdateRequest>({
-      queryFn: (body, context) =>
-        callApi(context, options => updateProfile({ ...options, body })),
+      queryFn: saveProfile,
       async onQueryStarted(changes, { dispatch, queryFulfilled }) {
-        const patch = dispatch(
-          profileQueries.util.updateQueryData('getProfile', undefined, user => {
-            Object.assign(user, changes);
-          })
-        );
+        const patch = dispatch(createProfilePatchAction(changes));
         await queryFulfilled.catch(patch.undo);
       },
     }),

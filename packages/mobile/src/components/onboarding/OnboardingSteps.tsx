@@ -1,7 +1,7 @@
 // The content of each onboarding step.
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toPlaceLocation } from '../../helpers/savedPlace';
@@ -22,6 +22,7 @@ import {
 import { PlaceSearchModal } from '../placeSearch/PlaceSearchModal';
 import { waypointIcons } from '../placeSearch/waypointIcons';
 import { ModeChecklist } from '../profile/ModeChecklist';
+import { PlacePreview } from '../profile/PlacePreview';
 
 interface StepProps {
   control: OnboardingForm['control'];
@@ -96,29 +97,25 @@ function PlaceField({ control, name }: StepProps & { name: 'home' | 'work' }) {
 
 export function PlacesStep({ control }: StepProps) {
   const { t } = useTranslation();
+  const [home, work] = useWatch({ control, name: ['home', 'work'] });
   return (
     <Column gap="md">
       <Card style={styles.places}>
         <PlaceField control={control} name="home" />
         <PlaceField control={control} name="work" />
       </Card>
+      <PlacePreview home={home} work={work} />
       <Banner icon={Lock} message={t('onboarding.places.privacy')} />
     </Column>
   );
 }
 
 export function ModesStep({ control }: StepProps) {
-  const { field, fieldState } = useController({
+  const { field } = useController({
     control,
     name: 'defaultModes',
   });
-  return (
-    <ModeChecklist
-      modes={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
+  return <ModeChecklist modes={field.value} onChange={field.onChange} />;
 }
 
 const LOCATION_BENEFITS = [

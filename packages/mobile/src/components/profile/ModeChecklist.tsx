@@ -19,10 +19,9 @@ const MODES: Mode[] = ['walk', 'transit', 'bike', 'car', 'ride'];
 interface ModeChecklistProps {
   modes: Mode[];
   onChange: (modes: Mode[]) => void;
-  error?: string;
 }
 
-export function ModeChecklist({ modes, onChange, error }: ModeChecklistProps) {
+export function ModeChecklist({ modes, onChange }: ModeChecklistProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const toggleMode = (toggled: Mode): void =>
@@ -58,11 +57,6 @@ export function ModeChecklist({ modes, onChange, error }: ModeChecklistProps) {
           </Touchable>
         );
       })}
-      {!!error && (
-        <Text variant="secondary" color="error" role="alert">
-          {error}
-        </Text>
-      )}
     </Column>
   );
 }

@@ -1,45 +1,52 @@
-// A small map with one place, to confirm that a search result is the intended one.
+// A small map that confirms that the chosen search results are the intended places.
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { PlaceLocation } from '../../helpers/savedPlace';
 import { createStyles, floatingShadow, radii, spacing } from '../../theme';
-import { Icon, ThemedMap, type IconComponent } from '../common';
+import { Icon, ThemedMap } from '../common';
+import { waypointIcons } from '../placeSearch/waypointIcons';
 
-export function PlacePreview({
-  location,
-  icon,
-}: {
-  location: PlaceLocation;
-  icon: IconComponent;
-}) {
+const PLACE_KINDS = ['home', 'work', 'saved'] as const;
+
+type PlacePreviewProps = Partial<
+  Record<(typeof PLACE_KINDS)[number], PlaceLocation | null>
+>;
+
+export function PlacePreview(places: PlacePreviewProps) {
   const styles = useStyles();
-  const { lat, lon, address } = location;
-  const points = useMemo(() => [{ lat, lon }], [lat, lon]);
-  const content = (
-    <View style={styles.marker}>
-      <Icon icon={icon} size={18} color="onPrimary" />
-    </View>
+  const { home, work, saved } = places;
+  const points = useMemo(
+    () => [home, work, saved].filter(place => !!place),
+    [home, work, saved]
   );
-  return (
-    <View style={styles.frame}>
-      <ThemedMap
-        fitPoints={points}
-        markers={[
+  const markers = PLACE_KINDS.flatMap(kind => {
+    const place = places[kind];
+    const content = (
+      <View style={styles.marker}>
+        <Icon icon={waypointIcons[kind]} size={18} color="onPrimary" />
+      </View>
+    );
+    return place
+      ? [
           {
-            id: 'place',
-            position: { lat, lon },
-            accessibilityLabel: address,
+            id: kind,
+            position: place,
+            accessibilityLabel: place.address,
             content,
           },
-        ]}
-      />
+        ]
+      : [];
+  });
+  return (
+    <View style={styles.frame}>
+      <ThemedMap fitPoints={points} markers={markers} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   frame: {
-    height: 200,
+    height: 220,
     overflow: 'hidden',
     pointerEvents: 'none',
     borderRadius: radii.lg,

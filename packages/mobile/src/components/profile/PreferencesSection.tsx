@@ -23,13 +23,9 @@ function DefaultModesForm({ defaultModes, onSaveModes }: DefaultModesProps) {
   const isEmpty = modes.length === 0;
   return (
     <>
-      <ModeChecklist
-        modes={modes}
-        onChange={setModes}
-        error={isEmpty ? t('profile.modes.required') : undefined}
-      />
+      <ModeChecklist modes={modes} onChange={setModes} />
       <Button
-        label={t('common.save')}
+        label={t(isEmpty ? 'profile.modes.required' : 'common.save')}
         disabled={isEmpty}
         onPress={() => onSaveModes(modes)}
       />

@@ -1,7 +1,11 @@
 // One ticket with its status. A tap expands a long text.
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
+import Hash from 'lucide-react-native/icons/hash';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -16,8 +20,12 @@ import {
   Text,
   type IconComponent,
 } from '../common';
-import { categoryIcons } from './categoryIcons';
 
+const CATEGORY_ICONS = {
+  question: CircleQuestionMark,
+  suggestion: Lightbulb,
+  problem: TriangleAlert,
+};
 const COLLAPSED_LINE_COUNT = 4;
 
 function TicketNote({ icon, text }: { icon: IconComponent; text: string }) {
@@ -43,13 +51,13 @@ export function TicketCard({ ticket }: { ticket: SupportTicket }) {
       onPress={() => setIsExpanded(!isExpanded)}
     >
       <Row gap="md">
-        <IconCircle icon={categoryIcons[ticket.category]} />
+        <IconCircle icon={CATEGORY_ICONS[ticket.category]} />
         <Column gap="none" fill>
           <Text variant="headline">
             {t(`support.categories.${ticket.category}`)}
           </Text>
           <Text variant="secondary" tabular>
-            {formatDayAndTime(ticket.createdAt)} · {ticket.reference}
+            {formatDayAndTime(ticket.createdAt)}
           </Text>
         </Column>
         <Badge
@@ -60,13 +68,24 @@ export function TicketCard({ ticket }: { ticket: SupportTicket }) {
       <Text numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
         {ticket.text}
       </Text>
-      {ticket.attachmentUri !== null && (
-        <TicketNote icon={Paperclip} text={t('support.screenshot.attached')} />
-      )}
-      {isOpen && ticket.isOutsideSupportHours && (
-        <TicketNote icon={Clock} text={t('support.nextBusinessDay')} />
-      )}
-      {!isOpen && <TicketNote icon={MailCheck} text={t('support.answered')} />}
+      <Column>
+        <TicketNote
+          icon={Hash}
+          text={t('support.reference', { reference: ticket.reference })}
+        />
+        {ticket.attachmentUri !== null && (
+          <TicketNote
+            icon={Paperclip}
+            text={t('support.screenshot.attached')}
+          />
+        )}
+        {isOpen && ticket.isOutsideSupportHours && (
+          <TicketNote icon={Clock} text={t('support.nextBusinessDay')} />
+        )}
+        {!isOpen && (
+          <TicketNote icon={MailCheck} text={t('support.answered')} />
+        )}
+      </Column>
     </Card>
   );
 }

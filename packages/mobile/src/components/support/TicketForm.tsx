@@ -19,7 +19,6 @@ import {
   Text,
   TextField,
 } from '../common';
-import { categoryIcons } from './categoryIcons';
 
 function ScreenshotField({ form }: { form: TicketFormState }) {
   const { t } = useTranslation();
@@ -79,12 +78,11 @@ export function TicketForm({ form }: { form: TicketFormState }) {
     <Column gap="md">
       <Column gap="xs">
         <Text variant="label">{t('support.category')}</Text>
-        <Row wrap role="radiogroup" style={styles.categories}>
+        <Row wrap role="radiogroup">
           {TICKET_CATEGORIES.map(value => (
             <Chip
               key={value}
               role="radio"
-              icon={categoryIcons[value]}
               label={t(`support.categories.${value}`)}
               selected={category.value === value}
               onPress={() => category.onChange(value)}
@@ -109,7 +107,6 @@ export function TicketForm({ form }: { form: TicketFormState }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  categories: { rowGap: 0 },
   text: { minHeight: 140, maxHeight: 220 },
   addButton: { alignSelf: 'flex-start' },
   thumbnail: {

@@ -15,7 +15,7 @@ export const onboarding: typeof english = {
     title: 'Dein Arbeitsweg',
     message:
       'Speichere Zuhause und Arbeit, dann planst du deinen täglichen Weg mit einem Tipp.',
-    privacy: 'Andere sehen deine Wohnadresse nie.',
+    privacy: 'Andere sehen deine gespeicherten Orte nicht.',
   },
   modes: {
     title: 'Wie bist du unterwegs?',

@@ -22,7 +22,7 @@ export const profile: typeof english = {
   },
   modes: {
     title: 'Verkehrsmittel',
-    required: 'Wähle mindestens eines.',
+    required: 'Wähle mindestens eines',
     walk: 'Für kurze Wege',
     transit: 'Bim, Bus und Zug, mit Echtzeit',
     bike: 'Von Tür zu Tür mit dem eigenen Rad',

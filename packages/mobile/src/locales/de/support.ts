@@ -35,6 +35,7 @@ export const support: typeof english = {
     openFailed:
       'Dafür gibt es auf diesem Handy keine App. Du erreichst uns unter {{contact}}.',
   },
+  reference: 'Referenz {{reference}}',
   states: { open: 'Offen', answered: 'Beantwortet' },
   nextBusinessDay: 'Antwort per E-Mail bis zum nächsten Arbeitstag',
   answered: 'Unsere Antwort ist in deinem E-Mail-Postfach',

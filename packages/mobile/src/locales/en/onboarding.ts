@@ -12,7 +12,7 @@ export const onboarding = {
   places: {
     title: 'Your commute',
     message: 'Save home and work, and your daily trip is one tap away.',
-    privacy: 'Other people never see your home address.',
+    privacy: 'Other people don’t see your saved places.',
   },
   modes: {
     title: 'How do you travel?',

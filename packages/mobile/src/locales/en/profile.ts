@@ -20,7 +20,7 @@ export const profile = {
   },
   modes: {
     title: 'Default modes',
-    required: 'Choose at least one.',
+    required: 'Choose at least one',
     walk: 'For short distances',
     transit: 'Tram, bus and train, with live times',
     bike: 'Door to door on your own bike',
@@ -47,7 +47,7 @@ export const profile = {
     ridesHint: 'Requests, answers and changes',
     chat: 'Chat messages',
     emails: 'Ride updates by e-mail',
-    emailsHint: 'Reach you while the app is closed',
+    emailsHint: 'Also when the app is closed',
     blocked: 'Notifications for Pendlo are turned off on this phone.',
   },
   about: 'Help and information',

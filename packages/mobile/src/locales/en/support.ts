@@ -30,6 +30,7 @@ export const support = {
     email: 'E-mail',
     openFailed: 'No app on this phone can do that. Reach us at {{contact}}.',
   },
+  reference: 'Reference {{reference}}',
   states: { open: 'Open', answered: 'Answered' },
   nextBusinessDay: 'Reply by e-mail by next business day',
   answered: 'Our reply is in your e-mail inbox',

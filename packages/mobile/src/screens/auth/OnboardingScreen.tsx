@@ -28,7 +28,10 @@ export function OnboardingScreen({ user }: { user: User }) {
     saveError,
   } = useOnboarding(user);
   const { control } = form;
-  const [home, work] = useWatch({ control, name: ['home', 'work'] });
+  const [home, work, modes] = useWatch({
+    control,
+    name: ['home', 'work', 'defaultModes'],
+  });
   const isSkipping = step === 'places' && !home && !work;
   useHardwareBack(goBack);
 
@@ -50,6 +53,12 @@ export function OnboardingScreen({ user }: { user: User }) {
           onPress={() => void finishOnboarding({ requestsLocation: false })}
         />
       </>
+    ) : modes.length === 0 ? (
+      <Button
+        disabled
+        label={t('profile.modes.required')}
+        onPress={() => void goForward()}
+      />
     ) : (
       <Button
         label={t(isSkipping ? 'onboarding.skip' : 'onboarding.continue')}

@@ -82,10 +82,7 @@ export function SavedPlaceScreen({
         />
       )}
       <Column>
-        <PlacePreview
-          location={form.location}
-          icon={waypointIcons[role ?? 'saved']}
-        />
+        <PlacePreview {...{ [role ?? 'saved']: form.location }} />
         <ListRow
           icon={waypointIcons.address}
           title={form.location.address}
