@@ -12,6 +12,7 @@ from pendlo.realtime.propagation import MergedObservation, merge_observations, p
 from pendlo.realtime.snapshots import Snapshot, TripObservation, TripState
 from pendlo.realtime.sources import get_station_source_key
 from pendlo.realtime.timetable_lookup import get_timetable_lookup
+from pendlo.realtime.trip_copies import get_trip_copy_index
 from pendlo.routing.predictions import NO_PREDICTIONS, Predictions
 from pendlo.routing.service_days import TripRun, get_service_day_start
 from pendlo.routing.timetable import Timetable
@@ -46,7 +47,11 @@ class LiveData:
         offset = int(self.timetable.trips.offsets[trip_run.trip_index])
         first, last = offset + from_position, offset + to_position
         platform_indexes = {int(stop_times.platform_index[row]) for row in (first, last)}
-        alerts = self.alert_index.find_trip_alerts(trip_run, platform_indexes)
+        alerts = [
+            alert
+            for copy in get_trip_copy_index(self.timetable).list_copies(trip_run)
+            for alert in self.alert_index.find_trip_alerts(copy, platform_indexes)
+        ]
         if not alerts:
             return []
         prediction = self.predictions.by_trip_run.get(trip_run)

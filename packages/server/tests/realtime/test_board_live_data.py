@@ -228,17 +228,6 @@ def test_filter_applies_to_extra_vehicles(line_region, feed_server, get_rows):
     assert list_delays(get_rows(lines="1")) == [("t", None)]
 
 
-@pytest.mark.parametrize("trip_id", ["first", "second"])
-def test_trip_listed_twice_has_one_row_with_its_delay(
-    activate_region, feed_server, get_rows, trip_id
-):
-    feed = FeedBuilder().add_trip("A 08:00, B 08:10", trip_id="first")
-    activate_region(feed.add_trip("A 08:00, B 08:10", trip_id="second"))
-    feed_server.publish_entities(build_trip_update(trip_id, delay=120))
-
-    assert list_delays(get_rows()) == [(trip_id, 120)]
-
-
 def test_rows_of_a_neighbouring_station_are_ignored(line_region, feed_server, get_rows):
     feed_server.efa_rows["A"] = [build_efa_row("08:00", 5, gid="B")]
 

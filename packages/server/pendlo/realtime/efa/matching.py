@@ -15,6 +15,7 @@ from pendlo.realtime.snapshots import (
     UnmatchedDeparture,
 )
 from pendlo.realtime.timetable_lookup import ScheduledCall, get_timetable_lookup
+from pendlo.realtime.trip_copies import apply_to_copies, get_trip_copy_index
 from pendlo.routing.service_days import DAY_SECONDS, TripRun
 from pendlo.routing.timetable import Timetable
 
@@ -34,15 +35,10 @@ def match_rows(
         and abs(row.scheduled - observed_at) <= MAX_ROW_DISTANCE_SECONDS
     }
     candidates = _find_candidates(timetable, station_index, list(distinct_rows.values()))
-    claim_counts = Counter(call for calls in candidates.values() for call in calls)
-    matches = {
-        row: calls[0]
-        for row, calls in candidates.items()
-        if len(calls) == 1 and claim_counts[calls[0]] == 1
-    }
+    matches = _select_matches(timetable, candidates)
     return Snapshot(
         observed_at=observed_at,
-        trips=_build_observations(matches, observed_at),
+        trips=apply_to_copies(timetable, _build_observations(matches, observed_at).items()),
         alerts=tuple(_build_alerts(timetable, matches)),
         unmatched_departures=tuple(
             _build_unmatched_departure(row, calls)
@@ -86,18 +82,35 @@ def _find_candidates(
     }
 
 
+def _select_matches(
+    timetable: Timetable, candidates: Mapping[EfaRow, list[ScheduledCall]]
+) -> dict[EfaRow, ScheduledCall]:
+    """Matches a row whose candidates are copies of one call, unless the rows outnumber them."""
+    list_copies = get_trip_copy_index(timetable).list_copies
+    claim_counts = Counter(call for calls in candidates.values() for call in calls)
+    return {
+        row: calls[0]
+        for row, calls in candidates.items()
+        if len({(list_copies(call.trip_run), call.position) for call in calls}) == 1
+        and claim_counts[calls[0]] <= len(calls)
+    }
+
+
 def _build_observations(
     matches: Mapping[EfaRow, ScheduledCall], observed_at: float
 ) -> dict[TripRun, TripObservation]:
+    # Of the rows for the copies of one call, a running vehicle's comes last and counts.
+    ordered = sorted(matches.items(), key=lambda match: _rank_row(match[0]))
+    rows_by_call = {call: row for row, call in ordered}
     # A loop line calls twice at a station, so one trip run can have several rows.
     stops_by_run = defaultdict(list)
-    for row, call in matches.items():
+    for call, row in rows_by_call.items():
         if row.is_cancelled:
             stops_by_run[call.trip_run].append(StopObservation(call.position, StopState.SKIPPED))
         elif (delay := row.delay_seconds) is not None:
             stop = StopObservation(call.position, StopState.PREDICTED, delay, delay)
             stops_by_run[call.trip_run].append(stop)
-    cancelled_runs = {call.trip_run for row, call in matches.items() if row.is_trip_cancelled}
+    cancelled_runs = {call.trip_run for call, row in rows_by_call.items() if row.is_trip_cancelled}
     return {
         trip_run: TripObservation(
             observed_at,
@@ -106,6 +119,10 @@ def _build_observations(
         )
         for trip_run, stops in stops_by_run.items()
     }
+
+
+def _rank_row(row: EfaRow) -> tuple[bool, bool]:
+    return row.delay_seconds is not None and not row.is_cancelled, row.is_cancelled
 
 
 def _build_alerts(

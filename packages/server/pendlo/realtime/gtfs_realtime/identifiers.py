@@ -9,6 +9,7 @@ import numpy as np
 from google.transit.gtfs_realtime_pb2 import TripDescriptor
 
 from pendlo.realtime.timetable_lookup import get_stop_time_range, get_timetable_lookup
+from pendlo.realtime.trip_copies import get_trip_copy_index
 from pendlo.region.region import Region
 from pendlo.routing.service_days import (
     DAY_SECONDS,
@@ -60,7 +61,8 @@ class IdResolver:
             ]
         ]
         if descriptor.start_date:
-            return runs[0] if len(runs) == 1 else None
+            list_copies = get_trip_copy_index(self.timetable).list_copies
+            return runs[0] if len(set(map(list_copies, runs))) == 1 else None
         return min(runs, key=lambda run: self._compute_time_distance(run, now), default=None)
 
     def get_station_index(self, stop_id: str) -> int | None:

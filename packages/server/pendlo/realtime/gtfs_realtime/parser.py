@@ -8,6 +8,7 @@ from pendlo.realtime.gtfs_realtime.identifiers import IdResolver
 from pendlo.realtime.gtfs_realtime.service_alerts import read_alert
 from pendlo.realtime.gtfs_realtime.trip_updates import read_trip_update
 from pendlo.realtime.snapshots import Snapshot, is_live
+from pendlo.realtime.trip_copies import apply_to_copies
 
 MAX_RESPONSE_BYTES = 16 * 1024 * 1024
 MAX_ENTITY_COUNT = 50_000
@@ -30,7 +31,7 @@ def parse_feed(body: bytes, resolver: IdResolver, now: float) -> Snapshot:
     trips = (read_trip_update(update, resolver, generated_at) for update in updates)
     return Snapshot(
         observed_at=now,
-        trips=dict(filter(None, trips)),
+        trips=apply_to_copies(resolver.timetable, dict(filter(None, trips)).items()),
         alerts=tuple(filter(None, (read_alert(alert, resolver) for alert in alerts))),
     )
 
