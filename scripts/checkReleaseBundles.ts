@@ -20,6 +20,7 @@ function buildBundle(platform: string, bundlePath: string): string[] {
       '--dev=false',
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
+      `--assets-dest=${bundlePath}.assets`,
       `--sourcemap-output=${sourceMapPath}`,
     ],
     { cwd: MOBILE_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] }

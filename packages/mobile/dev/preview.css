@@ -111,6 +111,7 @@ div:has(> input[role='switch']) > div:first-child {
 }
 
 div:has(> input[role='switch']) > div:nth-child(2) {
+  top: 2px !important;
   left: 2px !important;
   width: 27px !important;
   height: 27px !important;

@@ -166,6 +166,19 @@ test('"Set as start" fills the start in Plan', async () => {
   ).toBeVisible();
 });
 
+test('a car park can be set as the destination under its own name', async () => {
+  await renderMap();
+  await fireMapEvent('regionChange', REGION);
+  await press(screen.getByRole('checkbox', { name: 'Parking' }));
+  await press(screen.getByLabelText('Car park Tiefgarage Promenade'));
+
+  await press(screen.getByText('Set as destination'));
+
+  expect(
+    screen.getByLabelText('Destination: Tiefgarage Promenade')
+  ).toBeVisible();
+});
+
 test('a point outside the service area offers no trip', async () => {
   fakeApi
     .onGet('/geocode/reverse')

@@ -77,7 +77,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
       pin,
       nearbyStops: nearby.stops ?? [],
       visibleStops: stops,
-      pois,
+      pois: pois.filter(({ id }) => id !== pin?.poi?.id),
       onStopPress: openDepartures,
       onPoiPress: poi => setPin({ lat: poi.lat, lon: poi.lon, poi }),
     },
