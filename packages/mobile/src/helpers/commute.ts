@@ -3,7 +3,6 @@ import type { LatLon } from '../adapters';
 import type { Route } from '../services/generated';
 import { getDistanceMeters } from './geo';
 import { isScheduled } from './routeList';
-import type { SearchTime } from './routeSearch';
 import { getMinutesBetween, toEpochMs } from './time';
 
 export type CommuteDirection = 'toWork' | 'toHome';
@@ -24,27 +23,41 @@ export function getCommuteDirection(
   return isNearWork ? 'toHome' : 'toWork';
 }
 
-/**
- * Returns the route that arrives first, or for `timeKind` arrive the one that leaves last.
- * Scheduled routes come first, since theirs are the times that a commuter has to look up.
- */
+/** A booked ride comes first, then transit, whose times a commuter has to look up. */
+function getPriority(route: Route): number {
+  if (route.legs.some(leg => leg.mode === 'ride')) {
+    return 0;
+  }
+  return isScheduled(route) ? 1 : 2;
+}
+
+/** Returns the usable route that arrives first, or with `arriveBy` the one that leaves last. */
 export function selectCommuteRoute(
   routes: Route[],
-  timeKind: SearchTime['kind'],
-  now: number
+  now: number,
+  arriveBy?: string
 ): Route | undefined {
+  const isUsable = (route: Route): boolean => {
+    const needsBooking = route.legs.some(
+      leg => leg.ride && !leg.ride.isConfirmed
+    );
+    const hasDeparted = getMinutesBetween(now, route.departAt) < 0;
+    if (arriveBy) {
+      return (
+        !needsBooking &&
+        !hasDeparted &&
+        getMinutesBetween(route.arriveAt, arriveBy) >= 0
+      );
+    }
+    return !needsBooking && !(hasDeparted && isScheduled(route));
+  };
   const getRank = (route: Route): number =>
-    timeKind === 'arrive'
-      ? -toEpochMs(route.departAt)
-      : toEpochMs(route.arriveAt);
-  const canBeReached = (route: Route): boolean =>
-    getMinutesBetween(now, route.departAt) >= 0 ||
-    (timeKind === 'depart' && !isScheduled(route));
+    arriveBy ? -toEpochMs(route.departAt) : toEpochMs(route.arriveAt);
   return routes
-    .filter(canBeReached)
+    .filter(isUsable)
     .sort(
       (first, second) =>
-        Number(isScheduled(second)) - Number(isScheduled(first)) ||
+        getPriority(first) - getPriority(second) ||
         getRank(first) - getRank(second)
     )[0];
 }

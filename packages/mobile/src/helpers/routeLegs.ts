@@ -9,6 +9,8 @@ export interface LegStatus {
   delayMin: number;
 }
 
+const MIN_SUMMARY_WALK_MIN = 2;
+const MIN_SUMMARY_TRANSFER_WALK_MIN = 5;
 const STATES_BY_SEVERITY: LiveState[] = [
   'cancelled',
   'delayed',
@@ -28,6 +30,22 @@ export function getVisibleLegs({ legs }: Route): Leg[] {
       toEpochMs(leg.end) - toEpochMs(leg.start) >= MINUTE_MS
   );
   return visibleLegs.length > 0 ? visibleLegs : legs;
+}
+
+/** Returns the legs for a one-line summary, which leaves short walks to the timeline. */
+export function getSummaryLegs(route: Route): Leg[] {
+  const legs = getVisibleLegs(route);
+  return legs.filter((leg, index) => {
+    const isTransfer = index > 0 && index < legs.length - 1;
+    const minMinutes = isTransfer
+      ? MIN_SUMMARY_TRANSFER_WALK_MIN
+      : MIN_SUMMARY_WALK_MIN;
+    return (
+      leg.mode !== 'walk' ||
+      legs.length === 1 ||
+      getLegMinutes(leg) >= minMinutes
+    );
+  });
 }
 
 export function getLegKind(leg: Leg) {

@@ -2,7 +2,7 @@
 import type { Route } from '../services/generated';
 import { isScheduledLeg } from './routeLegs';
 import type { RouteSort, SearchTime } from './routeSearch';
-import { MINUTE_MS, toEpochMs } from './time';
+import { getMinutesBetween, MINUTE_MS, toEpochMs } from './time';
 
 export type RouteTag = 'fastest' | 'greenest';
 export type PageDirection = 'earlier' | 'later';
@@ -88,4 +88,16 @@ export function getPageTime(
     kind: 'depart',
     at: new Date(lastDeparture + MINUTE_MS).toISOString(),
   };
+}
+
+/** Returns by how many minutes a route misses `time`, else 0. Rides match within 30 min of it. */
+export function getTimeDeviationMin(
+  route: Route,
+  { kind, at }: SearchTime
+): number {
+  const minutes =
+    kind === 'arrive'
+      ? getMinutesBetween(at, route.arriveAt)
+      : getMinutesBetween(route.departAt, at);
+  return route.legs.some(leg => leg.mode === 'ride') ? Math.max(0, minutes) : 0;
 }

@@ -33,11 +33,7 @@ function useNextRoute(search: RouteSearch | null, now: number) {
     }
   );
   return {
-    route: selectCommuteRoute(
-      currentData?.routes ?? [],
-      search?.time?.kind ?? 'depart',
-      now
-    ),
+    route: selectCommuteRoute(currentData?.routes ?? [], now, search?.time?.at),
     receivedAt: currentData?.receivedAt,
     error,
     retry: () => void refetch(),

@@ -1,15 +1,20 @@
 // The commute card on the Plan tab.
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getCommuteDirection } from '../../src/helpers/commute';
+import {
+  getCommuteDirection,
+  selectCommuteRoute,
+} from '../../src/helpers/commute';
 import {
   advanceTime,
   fakeApi,
+  NOW,
   renderApp,
 } from '../support/renderWithProviders';
 import {
   buildRoute,
   buildRoutePlan,
   buildTransitLeg,
+  RIDE_LEG,
   toTimestamp,
 } from '../support/routeFixtures';
 import { HOME_PLACE, WORK_PLACE } from '../support/userFixtures';
@@ -39,6 +44,19 @@ it('shows the first arrival at work with a countdown and live status', async () 
   expect(await screen.findByText('07:10 – 07:40')).toBeOnTheScreen();
   expect(screen.getByText('Leave in 10 min')).toBeOnTheScreen();
   expect(screen.getByText('on time')).toBeOnTheScreen();
+});
+
+it('lists a trip with a reminder until it has arrived', async () => {
+  await renderApp();
+  fireEvent.press(await screen.findByTestId('commute-route'));
+  await pressButton('Remind me to leave');
+  await pressButton('Back');
+  expect(screen.getByText('Leave 07:10')).toBeOnTheScreen();
+
+  jest.setSystemTime(new Date(toTimestamp('07:41')));
+  await advanceTime(10_000);
+
+  expect(screen.queryByText('Leave 07:10')).not.toBeOnTheScreen();
 });
 
 it('switches to the way home', async () => {
@@ -91,4 +109,35 @@ it.each([
   expect(getCommuteDirection(position, HOME_PLACE, WORK_PLACE)).toBe(
     expectedDirection
   );
+});
+
+describe('choice of route', () => {
+  const bookedRide = buildRoute([
+    { ...RIDE_LEG, ride: { ...RIDE_LEG.ride!, isConfirmed: true } },
+  ]);
+
+  it('prefers a booked ride', () => {
+    expect(
+      selectCommuteRoute([DIRECT_ROUTE, bookedRide], Date.parse(NOW))
+    ).toBe(bookedRide);
+  });
+
+  it('skips a ride that is not booked', () => {
+    expect(
+      selectCommuteRoute(
+        [DIRECT_ROUTE, buildRoute([RIDE_LEG])],
+        Date.parse(NOW)
+      )
+    ).toBe(DIRECT_ROUTE);
+  });
+
+  it('skips a ride that arrives after the arrive-by time', () => {
+    expect(
+      selectCommuteRoute(
+        [DIRECT_ROUTE, bookedRide],
+        Date.parse(NOW),
+        toTimestamp('08:30')
+      )
+    ).toBe(DIRECT_ROUTE);
+  });
 });

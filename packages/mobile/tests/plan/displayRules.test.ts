@@ -1,5 +1,9 @@
 // The pure rules behind result cards and the timeline.
-import { getRouteStatus, getVisibleLegs } from '../../src/helpers/routeLegs';
+import {
+  getRouteStatus,
+  getSummaryLegs,
+  getVisibleLegs,
+} from '../../src/helpers/routeLegs';
 import { getRouteTags, sortRoutes } from '../../src/helpers/routeList';
 import { buildTimeline } from '../../src/helpers/timeline';
 import type { Leg } from '../../src/services/generated';
@@ -65,6 +69,21 @@ describe('route list', () => {
     expect(getRouteTags([EARLY_ROUTE, LATE_ROUTE], DEPART_AT_SEVEN).size).toBe(
       0
     );
+  });
+
+  it('leaves a short transfer walk out of the summary', () => {
+    const legs = [
+      buildLeg('walk', '07:07', '07:10'),
+      ...EARLY_ROUTE.legs,
+      buildLeg('walk', '07:30', '07:33'),
+      buildTransitLeg('2', '07:38', '07:50'),
+    ];
+
+    expect(getSummaryLegs(buildRoute(legs)).map(leg => leg.mode)).toEqual([
+      'walk',
+      'transit',
+      'transit',
+    ]);
   });
 
   it('hides a zero-minute walk', () => {

@@ -6,6 +6,8 @@ import {
   buildRoute,
   buildRoutePlan,
   buildTransitLeg,
+  RIDE_LEG,
+  toTimestamp,
 } from '../support/routeFixtures';
 import { TEST_USER } from '../support/userFixtures';
 import {
@@ -118,6 +120,25 @@ it('searches by arrival time', async () => {
     time: '2026-10-14T06:00:00.000Z',
   });
   expect(screen.getByText('Arrive by Wed 08:00')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Depart at', 'Leaves 10 min earlier'],
+  ['Arrive by', 'Arrives 10 min late'],
+])('points out a ride that misses "%s"', async (timeKind, expectedText) => {
+  replyWithRoutes(buildRoute([RIDE_LEG]));
+  await searchRouteToWork();
+
+  await pressButton('Leave now');
+  await pressButton(timeKind, 'tab');
+  fireEvent(
+    screen.getByTestId('date-time-picker'),
+    'change',
+    new Date(toTimestamp('08:40'))
+  );
+  await pressButton('Done');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 describe('mode filter', () => {

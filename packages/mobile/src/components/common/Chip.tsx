@@ -69,6 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
   touchArea: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   pill: {

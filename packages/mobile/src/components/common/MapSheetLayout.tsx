@@ -13,6 +13,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles, floatingShadow, radii, spacing } from '../../theme';
 import { ThemedMap, type ThemedMapProps } from './ThemedMap';
 import { Touchable } from './Touchable';
@@ -27,7 +28,7 @@ interface MapSheetLayoutProps {
   contentKey?: string;
   /** The share of the height that the sheet covers in its middle position. */
   middleHeightRatio?: number;
-  /** Stays at the top of the sheet while its content scrolls. */
+  /** Stays at the top of the sheet, except with large text, where it would leave no room. */
   header?: ReactNode;
   children: ReactNode;
 }
@@ -49,6 +50,7 @@ export function MapSheetLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isLargeText = useIsLargeText();
   const sheetRef = useRef<BottomSheet>(null);
   const [height, setHeight] = useState(
     useWindowDimensions().height - (tabBarHeight ?? 0)
@@ -101,6 +103,7 @@ export function MapSheetLayout({
     [isExpanded, styles, t]
   );
 
+  const headerView = !!header && <View style={styles.header}>{header}</View>;
   const paddingBottom =
     spacing.xl + (tabBarHeight === undefined ? insets.bottom : 0);
   return (
@@ -139,11 +142,12 @@ export function MapSheetLayout({
         backgroundStyle={styles.sheet}
         handleComponent={renderHandle}
       >
-        {!!header && <View style={styles.header}>{header}</View>}
+        {!isLargeText && headerView}
         <BottomSheetScrollView
           key={contentKey}
           keyboardShouldPersistTaps="handled"
         >
+          {isLargeText && headerView}
           <View style={[styles.content, { paddingBottom }]}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import {
   getLegKind,
   getLegMinutes,
-  getVisibleLegs,
+  getSummaryLegs,
 } from '../../helpers/routeLegs';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Leg, Route } from '../../services/generated';
@@ -55,7 +55,7 @@ export function LegChain({
   route: Route;
   children?: ReactNode;
 }) {
-  const legs = getVisibleLegs(route);
+  const legs = getSummaryLegs(route);
   return (
     <Row wrap gap="none" style={styles.chain}>
       {legs.map((leg, index) => (

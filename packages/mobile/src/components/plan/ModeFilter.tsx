@@ -2,8 +2,9 @@
 import { useTranslation } from 'react-i18next';
 import { ALL_MODES, toggleMode } from '../../helpers/routeSearch';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { BestDurations, Mode } from '../../services/generated';
-import { createStyles, radii } from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 import { Icon, modeIcons, Row, Text, Touchable } from '../common';
 
 interface ModeFilterProps {
@@ -27,41 +28,60 @@ export function ModeFilter({
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const styles = useStyles();
-  const placeholder = bestDurations ? '–' : '…';
+  const isLargeText = useIsLargeText();
+
+  const describeBestTime = (
+    mode: Mode
+  ): { text: string; spokenText?: string } => {
+    const minutes = bestDurations?.[mode];
+    if (typeof minutes === 'number') {
+      return {
+        text: formatShortDuration(minutes),
+        spokenText: formatDuration(minutes),
+      };
+    }
+    // The server searches for rides only while they are selected.
+    if (mode === 'ride' && !modes.includes(mode)) {
+      return { text: t('plan.rideMode') };
+    }
+    return bestDurations
+      ? { text: '–', spokenText: t('plan.noRouteForMode') }
+      : { text: '…' };
+  };
+
   return (
-    <Row gap="none" style={styles.row}>
+    <Row wrap={isLargeText} gap="none" style={styles.row}>
       {ALL_MODES.map(mode => {
         const isSelected = modes.includes(mode);
         const color = isSelected ? 'primary' : 'secondaryText';
-        const minutes = bestDurations?.[mode];
-        const duration =
-          typeof minutes === 'number' ? formatDuration(minutes) : undefined;
-        const description = bestDurations
-          ? `, ${duration ?? t('plan.noRouteForMode')}`
-          : '';
+        const name = t(`common.modes.${mode}`);
+        const { text, spokenText } = describeBestTime(mode);
         return (
           <Touchable
             key={mode}
             role="checkbox"
             aria-checked={isSelected}
-            aria-label={t(`common.modes.${mode}`) + description}
+            aria-label={spokenText ? `${name}, ${spokenText}` : name}
             accessibilityHint={t('plan.modeHint')}
             onPress={() => onChange(toggleMode(modes, mode))}
             onLongPress={() => onChange([mode])}
-            style={[styles.tile, isSelected && styles.selected]}
+            style={[
+              styles.tile,
+              isLargeText && styles.wideTile,
+              isSelected && styles.selected,
+            ]}
           >
             <Icon icon={modeIcons[mode]} color={color} />
             <Text
               variant="caption"
               color={color}
               tabular
-              centered
-              maxFontSizeMultiplier={1.4}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+
               style={styles.duration}
             >
-              {typeof minutes === 'number'
-                ? formatShortDuration(minutes)
-                : placeholder}
+              {text}
             </Text>
           </Touchable>
         );
@@ -72,8 +92,10 @@ export function ModeFilter({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { alignItems: 'stretch', gap: 6 },
+  wideTile: { flexBasis: '30%', paddingVertical: spacing.xs },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,22 +1,19 @@
 // The sheet before a search: Home and Work, the commute, upcoming trips and recent destinations.
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PlannedTrip, RouteSearch } from '../../helpers/routeSearch';
 import type { Waypoint } from '../../helpers/waypoint';
 import type { Commute } from '../../hooks/useCommute';
 import { useIsOffline } from '../../hooks/useConnection';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRecentPlaces } from '../../hooks/useRecentPlaces';
-import { useReminders } from '../../hooks/useReminders';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import {
   Button,
   Column,
   IconCircle,
-  ListRow,
   OfflineBanner,
   Row,
   Section,
@@ -26,6 +23,7 @@ import {
 import { waypointIcons } from '../placeSearch/waypointIcons';
 import { WaypointList } from '../placeSearch/WaypointList';
 import { CommuteCard } from './CommuteCard';
+import { UpcomingTrips } from './UpcomingTrips';
 
 interface PlanOverviewProps {
   commute?: Commute;
@@ -70,33 +68,6 @@ function PlaceShortcut({
   );
 }
 
-function UpcomingTrips({ onOpenTrip }: Pick<PlanOverviewProps, 'onOpenTrip'>) {
-  const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const { remindedTrips } = useReminders();
-  if (remindedTrips.length === 0) {
-    return null;
-  }
-  return (
-    <Section title={t('plan.upcoming')}>
-      {remindedTrips.map(trip => (
-        <ListRow
-          key={trip.route.id}
-          icon={Bell}
-          iconTone="primary"
-          title={trip.to.name}
-          subtitle={t('plan.remindedTrip', {
-            time: formatTime(trip.route.departAt),
-          })}
-          chevron
-          divider={false}
-          onPress={() => onOpenTrip(trip)}
-        />
-      ))}
-    </Section>
-  );
-}
-
 export function PlanOverview({
   commute,
   onSearch,
@@ -105,14 +76,15 @@ export function PlanOverview({
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { recentPlaces, clearRecentPlaces } = useRecentPlaces();
+  const ShortcutStack = useIsLargeText() ? Column : Row;
   const searchRouteTo = (to: Waypoint): void => onSearch({ to });
   return (
     <>
       {isOffline && <OfflineBanner updatedAt={commute?.trip?.receivedAt} />}
-      <Row gap="md">
+      <ShortcutStack gap="md">
         <PlaceShortcut kind="home" onSelect={searchRouteTo} />
         <PlaceShortcut kind="work" onSelect={searchRouteTo} />
-      </Row>
+      </ShortcutStack>
       {commute && (
         <CommuteCard
           commute={commute}

@@ -156,6 +156,7 @@ export function RouteList(props: RouteListProps) {
           <RouteSummary
             route={route}
             receivedAt={receivedAt}
+            searchTime={search.time}
             tags={results.tagsByRouteId.get(route.id)}
           />
         </Card>

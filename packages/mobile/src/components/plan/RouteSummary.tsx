@@ -3,7 +3,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getRouteStatus } from '../../helpers/routeLegs';
-import { isScheduled, type RouteTag } from '../../helpers/routeList';
+import {
+  getTimeDeviationMin,
+  isScheduled,
+  type RouteTag,
+} from '../../helpers/routeList';
+import type { SearchTime } from '../../helpers/routeSearch';
 import { formatClockTime, getDayOffset } from '../../helpers/time';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLive } from '../../hooks/useIsLive';
@@ -16,14 +21,33 @@ interface RouteSummaryProps {
   route: Route;
   receivedAt: number;
   tags?: RouteTag[];
+  /** The time that was searched for, to point out a ride that misses it. */
+  searchTime?: SearchTime | null;
 }
 
 const TAG_TONES = { fastest: 'primary', greenest: 'success' } as const;
+
+function WarningLine({ text }: { text: string }) {
+  return (
+    <Row gap="xs">
+      <Icon icon={TriangleAlert} size={14} color="warning" />
+      <Text
+        variant="secondary"
+        color="warning"
+        numberOfLines={2}
+        style={styles.shrinking}
+      >
+        {text}
+      </Text>
+    </Row>
+  );
+}
 
 export function RouteSummary({
   route,
   receivedAt,
   tags = [],
+  searchTime,
 }: RouteSummaryProps) {
   const { t } = useTranslation();
   const { formatTime, formatDuration, formatMass } = useFormatters();
@@ -37,11 +61,12 @@ export function RouteSummary({
       ? t('plan.direct')
       : t('plan.transfers', { count: route.transfers });
   const emissions = t('plan.co2', { mass: formatMass(route.co2Grams) });
+  const deviationMin = searchTime ? getTimeDeviationMin(route, searchTime) : 0;
   const alert = route.legs.flatMap(leg => leg.alerts)[0];
 
   return (
     <Column gap="none" style={styles.summary}>
-      <Row spread>
+      <Row spread wrap gap="xs">
         <Text
           variant="headline"
           tabular
@@ -76,19 +101,14 @@ export function RouteSummary({
           <Badge label={t('plan.rideBooked')} tone="success" />
         )}
       </Row>
-      {alert && (
-        <Row gap="xs">
-          <Icon icon={TriangleAlert} size={14} color="warning" />
-          <Text
-            variant="secondary"
-            color="warning"
-            numberOfLines={1}
-            style={styles.shrinking}
-          >
-            {alert.title || alert.text}
-          </Text>
-        </Row>
+      {searchTime && deviationMin > 0 && (
+        <WarningLine
+          text={t(`plan.time.deviation.${searchTime.kind}`, {
+            duration: formatDuration(deviationMin),
+          })}
+        />
       )}
+      {alert && <WarningLine text={alert.title || alert.text} />}
     </Column>
   );
 }

@@ -6,7 +6,6 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { RouteSort, SearchTime } from '../../helpers/routeSearch';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Chip, OptionSheet, Row } from '../common';
@@ -35,7 +34,7 @@ export function SearchControls({
   const [isSortOpen, setIsSortOpen] = useState(false);
   const sortLabel = t(`plan.sort.${sort}`);
   return (
-    <Row spread>
+    <Row spread wrap gap="xs">
       <Chip
         dropdown
         icon={Clock}
@@ -47,14 +46,12 @@ export function SearchControls({
             : t('plan.time.now')
         }
         onPress={onEditTime}
-        style={styles.timeChip}
       />
       <Chip
         icon={ArrowDownNarrowWide}
         label={sortLabel}
         aria-label={`${t('plan.sort.title')}: ${sortLabel}`}
         onPress={() => setIsSortOpen(true)}
-        style={styles.sortChip}
       />
       <OptionSheet
         visible={isSortOpen}
@@ -71,8 +68,3 @@ export function SearchControls({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  timeChip: { flexShrink: 1 },
-  sortChip: { flexShrink: 3, marginLeft: 'auto' },
-});

@@ -1,7 +1,7 @@
 // A ride leg in Route detail: the driver, the free seats and the way to book one.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { LatLon } from '../../adapters';
+import type { PlannedTrip } from '../../helpers/routeSearch';
 import { toEpochMs } from '../../helpers/time';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -11,26 +11,29 @@ import { Avatar, Badge, Button, Card, Column, Row, Text } from '../common';
 
 interface RideLegCardProps {
   leg: Leg;
-  from: LatLon;
-  to: LatLon;
+  trip: PlannedTrip;
 }
 
-export function RideLegCard({
-  leg: { ride, rideOfferId },
-  from,
-  to,
-}: RideLegCardProps) {
+export function RideLegCard({ leg, trip }: RideLegCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormatters();
   const isOffline = useIsOffline();
   const now = useNow();
+  const { ride, rideOfferId } = leg;
   if (!ride || !rideOfferId) {
     return null;
   }
 
   const openRide = (): void =>
-    navigation.navigate('RideDetail', { offerId: rideOfferId, from, to });
+    navigation.navigate('RideDetail', {
+      offerId: rideOfferId,
+      from: trip.from,
+      to: trip.to,
+      arriveBy: trip.route.arriveAt,
+      pickup: { ...leg.fromPoint, name: leg.fromName },
+      dropoff: { ...leg.toPoint, name: leg.toName },
+    });
   const isClosed = now >= toEpochMs(ride.bookingClosesAt);
   return (
     <Card>

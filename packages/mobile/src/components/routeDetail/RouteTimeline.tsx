@@ -65,7 +65,7 @@ export function RouteTimeline({ trip }: { trip: PlannedTrip }) {
       <TimelineRow line={getLineStyle(segment)}>
         <Column style={styles.vehicle}>
           {leg.mode === 'ride' ? (
-            <RideLegCard leg={leg} from={trip.from} to={trip.to} />
+            <RideLegCard leg={leg} trip={trip} />
           ) : (
             <OwnVehicleDetails
               leg={leg}

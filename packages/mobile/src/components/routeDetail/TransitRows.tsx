@@ -123,7 +123,11 @@ export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
 const styles = StyleSheet.create({
   details: { paddingTop: spacing.md },
   headsign: { flex: 1 },
-  footer: { minHeight: MIN_TOUCH_SIZE, marginBottom: spacing.sm },
+  footer: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignContent: 'center',
+    marginBottom: spacing.sm,
+  },
   toggle: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -17,6 +17,10 @@ export const plan: typeof english = {
     now: 'Jetzt los',
     depart: 'Abfahrt um',
     arrive: 'Ankunft bis',
+    deviation: {
+      depart: 'Startet {{duration}} früher',
+      arrive: 'Kommt {{duration}} später an',
+    },
     selected: { depart: 'Ab {{time}}', arrive: 'An {{time}}' },
   },
   sort: {
@@ -31,6 +35,7 @@ export const plan: typeof english = {
     },
   },
   modeHint: 'Halten, um nur dieses Verkehrsmittel zu zeigen',
+  rideMode: 'Mitfahrt',
   noRouteForMode: 'keine Route',
   tags: { fastest: 'Schnellste', greenest: 'Grünste' },
   direct: 'Direkt',
@@ -65,5 +70,10 @@ export const plan: typeof english = {
     clearArrival: 'Immer die nächste Verbindung zeigen',
   },
   upcoming: 'Demnächst',
+  bookedRide: {
+    passenger: 'Mitfahrt mit {{name}}',
+    driver: '{{name}} abholen',
+    underWay: 'Unterwegs',
+  },
   remindedTrip: 'Los um {{time}}',
 };

@@ -15,6 +15,10 @@ export const plan = {
     now: 'Leave now',
     depart: 'Depart at',
     arrive: 'Arrive by',
+    deviation: {
+      depart: 'Leaves {{duration}} earlier',
+      arrive: 'Arrives {{duration}} late',
+    },
     selected: { depart: 'Depart {{time}}', arrive: 'Arrive by {{time}}' },
   },
   sort: {
@@ -29,6 +33,7 @@ export const plan = {
     },
   },
   modeHint: 'Hold to show only this mode',
+  rideMode: 'Ride',
   noRouteForMode: 'no route',
   tags: { fastest: 'Fastest', greenest: 'Greenest' },
   direct: 'No transfers',
@@ -62,5 +67,10 @@ export const plan = {
     clearArrival: 'Always show the next connection',
   },
   upcoming: 'Coming up',
+  bookedRide: {
+    passenger: 'Ride with {{name}}',
+    driver: 'Pick up {{name}}',
+    underWay: 'Under way',
+  },
   remindedTrip: 'Leave {{time}}',
 };
