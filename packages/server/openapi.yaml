@@ -4105,6 +4105,18 @@ components:
           format: uuid
         driverName:
           type: string
+        start:
+          allOf:
+          - $ref: '#/components/schemas/NamedPoint'
+          description: The subscription's.
+        end:
+          allOf:
+          - $ref: '#/components/schemas/NamedPoint'
+          description: The subscription's.
+        pickup:
+          $ref: '#/components/schemas/NamedPoint'
+        dropoff:
+          $ref: '#/components/schemas/NamedPoint'
         pickupName:
           type: string
         pickupAt:
@@ -4112,9 +4124,13 @@ components:
           format: date-time
       required:
       - driverName
+      - dropoff
+      - end
       - offerId
+      - pickup
       - pickupAt
       - pickupName
+      - start
       - subscriptionId
     SupportHours:
       type: object

@@ -84,7 +84,10 @@ def announce_subscription_match(subscription: OfferSubscription, match: RideMatc
         "subscription_id": subscription.id,
         "offer_id": match.offer.id,
         "driver_name": match.offer.driver.display_name,
-        "pickup_name": match.plan.pickup.name,
+        "start": subscription.start,
+        "end": subscription.end,
+        "pickup": match.plan.pickup,
+        "dropoff": match.plan.dropoff,
         "pickup_at": match.plan.pickup_at,
     }
     data = SubscriptionMatchEventSerializer(event).data

@@ -11,6 +11,7 @@ from pendlo.rides.choices import (
     OfferState,
     RideRole,
 )
+from pendlo.rides.serializers.fields import NamedPointSerializer
 
 
 class BookingStateEventSerializer(serializers.Serializer[Any]):
@@ -35,7 +36,11 @@ class SubscriptionMatchEventSerializer(serializers.Serializer[Any]):
     subscription_id = serializers.UUIDField()
     offer_id = serializers.UUIDField()
     driver_name = serializers.CharField()
-    pickup_name = serializers.CharField()
+    start = NamedPointSerializer(help_text="The subscription's.")
+    end = NamedPointSerializer(help_text="The subscription's.")
+    pickup = NamedPointSerializer()
+    dropoff = NamedPointSerializer()
+    pickup_name = serializers.CharField(source="pickup.name")
     pickup_at = serializers.DateTimeField()
 
 
