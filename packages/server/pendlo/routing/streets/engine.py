@@ -7,6 +7,7 @@ from typing import Any, Literal, NamedTuple
 import numpy as np
 import osrm
 from numpy.typing import NDArray
+from pypolyline.cutil import decode_polyline
 
 from pendlo.routing.geometry import Point
 
@@ -63,7 +64,7 @@ class Engine:
     def find_route(self, start: Point, end: Point) -> EngineRoute | None:
         parameters = osrm.RouteParameters(
             coordinates=[(start.lon, start.lat), (end.lon, end.lat)],
-            geometries="geojson",
+            geometries="polyline6",
             overview="full",
             generate_hints=False,
         )
@@ -71,7 +72,7 @@ class Engine:
         if response is None:
             return None
         route, waypoints = response["routes"][0], response["waypoints"]
-        path = np.array([(pair[1], pair[0]) for pair in route["geometry"]["coordinates"]])
+        path = np.array(decode_polyline(route["geometry"], 6))[:, ::-1]
         snap_meters = (waypoints[0]["distance"], waypoints[1]["distance"])
         return EngineRoute(route["distance"], route["duration"], path, snap_meters)
 
