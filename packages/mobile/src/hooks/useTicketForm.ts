@@ -41,11 +41,10 @@ export function useTicketForm(onSent: () => void) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { imagePicker } = useDeviceAdapters();
-  const [
-    createTicket,
-    { isLoading, error, originalArgs: failedTicket, reset: resetRequest },
-  ] = supportApi.useCreateSupportTicketMutation();
-  const [screenshotError, setScreenshotError] = useState<string>();
+  const [createTicket, { isLoading, error, originalArgs }] =
+    supportApi.useCreateSupportTicketMutation();
+  const failedTicket = error && originalArgs;
+  const [pickerError, setPickerError] = useState<string>();
   const form = useForm({
     resolver: zodResolver(createSchema(t)),
     defaultValues: { category: 'question', text: '', screenshot: null },
@@ -58,7 +57,7 @@ export function useTicketForm(onSent: () => void) {
   const setScreenshot = (image: PickedImage | null): void => {
     const isTooLarge = image !== null && image.sizeBytes > MAX_SCREENSHOT_BYTES;
     form.setValue('screenshot', isTooLarge ? null : image);
-    setScreenshotError(
+    setPickerError(
       isTooLarge ? t('support.errors.payload_too_large') : undefined
     );
   };
@@ -77,29 +76,29 @@ export function useTicketForm(onSent: () => void) {
     });
     if (!result.error) {
       form.reset();
-      resetRequest();
-      setScreenshotError(undefined);
+      setPickerError(undefined);
       onSent();
-    } else if (isScreenshotError(result.error)) {
-      resetRequest();
-      setScreenshotError(getErrorMessage(result.error));
     }
   });
+
+  const isScreenshotRefused =
+    isScreenshotError(error) &&
+    failedTicket?.screenshot?.uri === screenshot?.uri;
 
   return {
     control: form.control,
     screenshot,
-    screenshotError,
+    screenshotError: isScreenshotRefused ? getErrorMessage(error) : pickerError,
     pickScreenshot: () =>
       void imagePicker
         .pickImage()
         .then(setScreenshot, () =>
-          setScreenshotError(t('support.screenshot.pickerFailed'))
+          setPickerError(t('support.screenshot.pickerFailed'))
         ),
     removeScreenshot: () => setScreenshot(null),
     sendTicket: () => void sendTicket(),
     isSending: isLoading,
-    sendError: error,
+    sendError: isScreenshotError(error) ? undefined : error,
     hasInput: text.trim() !== '' || screenshot !== null,
   };
 }

@@ -97,6 +97,17 @@ test('text that was edited after a failure gets a new idempotency key', async ()
   expect(new Set(getSentValues('idempotencyKey')).size).toBe(2);
 });
 
+test('the same text sent twice on purpose makes two tickets', async () => {
+  await openSupport(TICKET.text);
+  await pressButton('Send message');
+  fireEvent.press(screen.getByRole('tab', { name: 'New message' }));
+  await enterText('Your message', TICKET.text);
+
+  await pressButton('Send message');
+
+  expect(new Set(getSentValues('idempotencyKey')).size).toBe(2);
+});
+
 test('refuses a screenshot over 10 MB before uploading it', async () => {
   const { imagePicker } = await openSupport();
   imagePicker.pickImage.mockResolvedValue({

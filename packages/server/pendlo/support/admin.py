@@ -1,12 +1,13 @@
 """Back office: support agents read and answer tickets."""
 
-from datetime import date
 from typing import Any
 from uuid import UUID
 
 from django import forms
 from django.contrib import admin, messages
 from django.core.exceptions import PermissionDenied
+from django.db.models import F
+from django.db.models.lookups import IsNull
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404
 from django.urls import URLPattern, path, reverse
@@ -34,8 +35,8 @@ class SupportTicketAdmin(admin.ModelAdmin[SupportTicket]):
     list_select_related = ["user"]
     list_filter = ["state", "category"]
     search_fields = ["id__istartswith", "user__email", "text"]
-    # Open tickets first, the oldest on top.
-    ordering = ["-state", "created_at"]
+    # Answerable tickets first, the oldest on top.
+    ordering = [IsNull(F("user"), True).asc(), "-state", "created_at"]
     readonly_fields = [
         "get_sender",
         "created_at",
@@ -86,8 +87,8 @@ class SupportTicketAdmin(admin.ModelAdmin[SupportTicket]):
         return f"{ticket.user.display_name} <{ticket.user.email}>"
 
     @admin.display(description="Reply by")
-    def get_due_date(self, ticket: SupportTicket) -> date:
-        return get_reply_due_date(ticket.created_at)
+    def get_due_date(self, ticket: SupportTicket) -> str:
+        return f"{get_reply_due_date(ticket.created_at):%a %d %b %Y}"
 
     @admin.display(description="Screenshot")
     def render_screenshot(self, ticket: SupportTicket) -> str:

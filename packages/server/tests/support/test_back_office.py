@@ -5,6 +5,7 @@ from django.contrib.auth.models import Group
 
 from pendlo.accounts.models import User
 from pendlo.mail.models import OutgoingEmail
+from pendlo.support.models import SupportTicket
 from tests.support.ticket_requests import encode_image, submit_ticket
 
 
@@ -33,6 +34,16 @@ def test_agent_reads_the_escaped_text_and_the_screenshot(agent_client, ticket_ur
     assert "&lt;platform&gt;" in page
     assert f'<img src="{ticket_url}/screenshot"' in page
     assert agent_client.get(f"{ticket_url}/screenshot")["Content-Type"] == "image/jpeg"
+
+
+def test_answerable_tickets_are_listed_first(agent_client, user):
+    anonymized = SupportTicket.objects.create(user=None)
+    answered = SupportTicket.objects.create(user=user, state="answered")
+    answerable = SupportTicket.objects.create(user=user)
+
+    response = agent_client.get("/admin/support/supportticket/")
+
+    assert list(response.context["cl"].result_list) == [answerable, answered, anonymized]
 
 
 def test_agent_finds_a_ticket_by_its_reference(agent_client, api_client, ticket_url):
