@@ -39,6 +39,8 @@ export class ApiClient {
       method,
       headers: {
         'Content-Type': 'application/json',
+        // A clock jump expires Daphne's idle timeout, which closes a kept-alive connection.
+        Connection: 'close',
         ...(this.token && { Authorization: `Bearer ${this.token}` }),
       },
       body: body && JSON.stringify(body),
