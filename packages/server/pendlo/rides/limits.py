@@ -16,6 +16,8 @@ DEFAULT_DETOUR_MIN = 5
 MATCH_RADIUS_METERS = 2000
 MATCH_TIME_WINDOW = timedelta(minutes=30)
 MAX_MATCH_TIME_WINDOW = MATCH_TIME_WINDOW + timedelta(minutes=MAX_FLEX_MIN)
+# A generous bound on how much straight-line distance a free-flow minute of detour adds.
+DETOUR_METERS_PER_MINUTE = 1000
 MIN_RIDE_DISTANCE_METERS = 500
 ARRIVAL_RADIUS_METERS = 200
 

@@ -2,8 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from typing import Self
+
+import numpy as np
+from numpy.typing import ArrayLike, NDArray
 
 from pendlo.common.choices import TimeKind
 from pendlo.region.active import Region
@@ -53,10 +56,18 @@ class TimeWindow:
         window = limits.MATCH_TIME_WINDOW
         return cls(time - window, time + window, time_kind, adds_flex=True)
 
-    def contains(self, offer: RideOffer, plan: RidePlan) -> bool:
-        flex = timedelta(minutes=offer.flex_min if self.adds_flex else 0)
-        time = plan.pickup_at if self.time_kind == TimeKind.DEPART else plan.dropoff_at
-        return self.earliest <= time + flex and time - flex <= self.latest
+    def contains_plan(self, offer: RideOffer, plan: RidePlan) -> bool:
+        times = (plan.pickup_at.timestamp(), plan.dropoff_at.timestamp())
+        return bool(self.contains_times(offer.flex_min, *times))
+
+    def contains_times(
+        self, flex_min: ArrayLike, pickup_times: ArrayLike, dropoff_times: ArrayLike
+    ) -> NDArray[np.bool_]:
+        """Takes Unix times. The arguments broadcast against each other."""
+        flex_seconds = np.asarray(flex_min) * (60 if self.adds_flex else 0)
+        times = np.asarray(pickup_times if self.time_kind == TimeKind.DEPART else dropoff_times)
+        is_late_enough = times + flex_seconds >= self.earliest.timestamp()
+        return np.asarray(is_late_enough & (times - flex_seconds <= self.latest.timestamp()))
 
 
 @dataclass(frozen=True)

@@ -1,34 +1,27 @@
 """Matches offers against search criteria: by their own ends first, then with a detour."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache, partial
 from itertools import product
 from uuid import UUID
 
+import numpy as np
 from django.db.models import QuerySet
 
 from pendlo.accounts.models import User
 from pendlo.region.active import Region
 from pendlo.rides import limits
 from pendlo.rides.choices import Availability
-from pendlo.rides.matching.candidates import (
-    build_ends_filter,
-    build_time_filter,
-    list_detour_candidate_ids,
-)
+from pendlo.rides.matching.candidates import find_active_bookings, list_candidates
 from pendlo.rides.matching.criteria import Criteria, TripEnd
-from pendlo.rides.matching.plans import DetourTable, RidePlan
-from pendlo.rides.models import RideOffer
-from pendlo.rides.selectors.offers import (
-    are_colleagues,
-    build_booked_filter,
-    find_active_booking,
-    get_availability,
-    prefetch_bookings,
-)
-from pendlo.routing.geometry import Point, compute_distance, compute_distances
+from pendlo.rides.matching.plans import DetourTable, RidePlan, get_peak_factor
+from pendlo.rides.matching.stop_options import StopOptions
+from pendlo.rides.models import Booking, RideOffer
+from pendlo.rides.selectors.offers import are_colleagues, derive_availability
+from pendlo.routing.geometry import Point, compute_distance
 
+# Bounds the two router tables of one search.
+MAX_DETOUR_CANDIDATE_COUNT = 50
 # When choosing among stops, a minute of the driver's time weighs as much as a minute's walk.
 WALK_METERS_PER_MINUTE = 80
 
@@ -57,89 +50,126 @@ class RideMatch:
         return self.availability in (Availability.BOOKABLE, Availability.CONFIRMED)
 
 
-def match_offers(
-    region: Region, user: User, offers: QuerySet[RideOffer], criteria: Criteria
-) -> list[RideMatch]:
-    """Returns at most one match per offer, start and end, in no particular order."""
-    offers = offers.filter(build_time_filter(criteria.window))
-    is_booked = build_booked_filter(user)
-    nearby_offers = list(offers.filter(build_ends_filter(criteria) | is_booked))
-    prefetch_bookings(user, nearby_offers)
-    matches = list(_match_own_ends(user, nearby_offers, criteria))
+# The offer's id, the start's index and the end's index.
+type MatchKey = tuple[UUID, int, int]
 
-    offers = offers.exclude(is_booked)
-    if len(criteria.starts) == len(criteria.ends) == 1:
-        offers = offers.exclude(id__in=[match.offer.id for match in matches])
-    candidate_ids = list_detour_candidate_ids(offers, criteria)
-    if candidate_ids:
-        detour_offers = list(offers.filter(id__in=candidate_ids))
-        prefetch_bookings(user, detour_offers)
-        matched_keys = {_get_key(match) for match in matches}
-        detours = _match_detours(region, user, detour_offers, criteria)
-        matches += [match for match in detours if _get_key(match) not in matched_keys]
-    return matches
+
+def match_offers(
+    region: Region, user: User, queryset: QuerySet[RideOffer], criteria: Criteria
+) -> list[RideMatch]:
+    """Returns at most one match per offer, start and end. Its offer has `MATCHED_FIELDS` only."""
+    offers = list_candidates(queryset, criteria)
+    if not offers:
+        return []
+    bookings = find_active_bookings(user, offers)
+    options = StopOptions.measure(offers, criteria)
+    plans = dict(_match_own_ends(offers, options, criteria, bookings))
+    plans.update(_match_bookings(bookings, criteria))
+
+    is_door_to_door = len(criteria.starts) == len(criteria.ends) == 1
+    settled_ids = {*bookings, *(key[0] for key in plans if is_door_to_door)}
+    if indexes := _choose_detour_candidates(offers, options, settled_ids):
+        candidates = [offers[index] for index in indexes]
+        detours = _match_detours(region, candidates, options.select_offers(indexes), criteria)
+        plans = dict(detours) | plans
+
+    offers_by_id = {offer.id: offer for offer in offers}
+    return [
+        _build_match(user, offers_by_id[offer_id], bookings.get(offer_id), plan, *end_indexes)
+        for (offer_id, *end_indexes), plan in plans.items()
+    ]
 
 
 def _match_own_ends(
-    user: User, offers: Sequence[RideOffer], criteria: Criteria
-) -> Iterator[RideMatch]:
-    """Applies the radius rule to the offer's ends, or to the stops of the user's own booking."""
-    for offer in offers:
-        booking = find_active_booking(offer, user)
-        plan = RidePlan.from_booking(booking) if booking else RidePlan.from_offer(offer)
-        if criteria.window.contains(offer, plan):
+    offers: Sequence[RideOffer],
+    options: StopOptions,
+    criteria: Criteria,
+    bookings: Mapping[UUID, Booking],
+) -> Iterator[tuple[MatchKey, RidePlan]]:
+    walks = options.walks_to_pickups[:, 0, :, None] + options.walks_from_dropoffs[:, 0, None, :]
+    for offer_index, start_index, end_index in np.argwhere(np.isfinite(walks)).tolist():
+        offer = offers[offer_index]
+        plan = RidePlan.from_offer(offer)
+        if offer.id not in bookings and criteria.window.contains_plan(offer, plan):
+            yield (offer.id, start_index, end_index), plan
+
+
+def _match_bookings(
+    bookings: Mapping[UUID, Booking], criteria: Criteria
+) -> Iterator[tuple[MatchKey, RidePlan]]:
+    """An offer that the user has booked matches by the stops of that booking."""
+    for offer_id, booking in bookings.items():
+        plan = RidePlan.from_booking(booking)
+        if criteria.window.contains_plan(booking.offer, plan):
             start_indexes = _find_ends_in_radius(criteria.starts, plan.pickup.point)
             end_indexes = _find_ends_in_radius(criteria.ends, plan.dropoff.point)
             for start_index, end_index in product(start_indexes, end_indexes):
-                yield _build_match(user, offer, plan, start_index, end_index)
+                yield (offer_id, start_index, end_index), plan
+
+
+def _choose_detour_candidates(
+    offers: Sequence[RideOffer], options: StopOptions, settled_ids: set[UUID]
+) -> list[int]:
+    """Returns the offers with the smallest straight-line detour that their minutes could cover."""
+    drives = options.compute_shortest_detour_drives()
+    indexes = [
+        index
+        for index, (offer, meters) in enumerate(zip(offers, drives.tolist(), strict=True))
+        if offer.max_detour_min > 0 and offer.id not in settled_ids and _can_cover(offer, meters)
+    ]
+    extra_meters = drives - options.drives[:, 0, 0]
+    return sorted(indexes, key=extra_meters.__getitem__)[:MAX_DETOUR_CANDIDATE_COUNT]
+
+
+def _can_cover(offer: RideOffer, drive_meters: float) -> bool:
+    free_flow_minutes = offer.detour_min_left / get_peak_factor(offer)
+    extra_meters = free_flow_minutes * limits.DETOUR_METERS_PER_MINUTE
+    return drive_meters <= offer.distance_meters + extra_meters
 
 
 def _match_detours(
-    region: Region, user: User, offers: Sequence[RideOffer], criteria: Criteria
-) -> list[RideMatch]:
+    region: Region, offers: Sequence[RideOffer], options: StopOptions, criteria: Criteria
+) -> Iterator[tuple[MatchKey, RidePlan]]:
     """Keeps, per offer, start and end, the stops with the least walking and detour."""
-    if not offers:
-        return []
     pickups = [stop for start in criteria.starts for stop in start.stops]
     dropoffs = [stop for end in criteria.ends for stop in end.stops]
     table = DetourTable(region, offers, pickups, dropoffs)
-    measure_meters = cache(compute_distance)
-    find_starts = cache(partial(_find_ends_in_radius, criteria.starts))
-    find_ends = cache(partial(_find_ends_in_radius, criteria.ends))
+    flex_min, minutes_left = np.array([(o.flex_min, o.detour_min_left) for o in offers]).T
+    is_feasible = table.detour_min <= minutes_left[:, None, None]
+    is_feasible &= criteria.window.contains_times(
+        flex_min[:, None, None], table.pickup_times, table.dropoff_times
+    )
+    is_feasible[:, 0, 0] = False
+    detour_costs = np.where(is_feasible, table.detour_min * WALK_METERS_PER_MINUTE, np.inf)
 
-    best: dict[tuple[UUID, int, int], tuple[float, RideMatch]] = {}
-    for offer_index, pickup_index, dropoff_index in table.iterate_feasible_indexes():
-        offer = offers[offer_index]
-        plan = table.build_plan(offer_index, pickup_index, dropoff_index)
-        if not criteria.window.contains(offer, plan):
-            continue
-        pickup, dropoff = plan.pickup.point, plan.dropoff.point
-        ride_meters = measure_meters(pickup, dropoff)
-        for start_index, end_index in product(find_starts(pickup), find_ends(dropoff)):
-            walk_meters = measure_meters(criteria.starts[start_index].point, pickup)
-            walk_meters += measure_meters(dropoff, criteria.ends[end_index].point)
-            if ride_meters < max(walk_meters, limits.MIN_RIDE_DISTANCE_METERS):
-                continue
-            cost = walk_meters + plan.detour_min * WALK_METERS_PER_MINUTE
-            key = (offer.id, start_index, end_index)
-            if key not in best or cost < best[key][0]:
-                best[key] = (cost, _build_match(user, offer, plan, start_index, end_index))
-    return [match for _, match in best.values()]
+    costs = options.compute_useful_walks() + detour_costs[..., None, None]
+    # Axes: offer, pair of stops, start, end.
+    costs = costs.reshape(len(offers), -1, len(criteria.starts), len(criteria.ends))
+    best_pairs = costs.argmin(axis=1)
+    for offer_index, start_index, end_index in np.argwhere(np.isfinite(costs.min(axis=1))).tolist():
+        stop_indexes = divmod(
+            int(best_pairs[offer_index, start_index, end_index]), len(dropoffs) + 1
+        )
+        key = (offers[offer_index].id, start_index, end_index)
+        yield key, table.build_plan(offer_index, *stop_indexes)
 
 
 def _find_ends_in_radius(ends: Sequence[TripEnd], point: Point) -> list[int]:
-    lats, lons = zip(*(end.point for end in ends), strict=True)
-    distances = compute_distances(lats, lons, point.lat, point.lon)
-    return [index for index, end in enumerate(ends) if distances[index] <= end.radius_meters]
+    return [
+        index
+        for index, end in enumerate(ends)
+        if compute_distance(end.point, point) <= end.radius_meters
+    ]
 
 
 def _build_match(
-    user: User, offer: RideOffer, plan: RidePlan, start_index: int, end_index: int
+    user: User,
+    offer: RideOffer,
+    booking: Booking | None,
+    plan: RidePlan,
+    start_index: int,
+    end_index: int,
 ) -> RideMatch:
+    availability = derive_availability(offer, booking)
     is_colleague = are_colleagues(user, offer.driver)
-    availability = get_availability(offer, user)
     return RideMatch(offer, plan, availability, is_colleague, start_index, end_index)
-
-
-def _get_key(match: RideMatch) -> tuple[UUID, int, int]:
-    return (match.offer.id, match.start_index, match.end_index)

@@ -1,7 +1,7 @@
 """Where and when an offer picks one passenger up and drops them off."""
 
 import math
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Self
@@ -14,9 +14,9 @@ from pendlo.region.active import Region
 from pendlo.region.travel_times import apply_peak_factor
 from pendlo.rides import limits
 from pendlo.rides.locations import NamedPoint
+from pendlo.rides.matching.driving_times import get_driving_times
 from pendlo.rides.models import Booking, RideOffer
 from pendlo.routing.geometry import Point, compute_distance
-from pendlo.routing.streets import Profile, StreetRoute
 
 # A requested stop this close to the offer's own end is that end.
 SAME_STOP_METERS = 25
@@ -74,14 +74,14 @@ class DetourTable:
     ) -> None:
         self._offers, self._pickups, self._dropoffs = offers, pickups, dropoffs
         offer_count, pickup_count = len(offers), len(pickups)
-        stops = [_snap_to_street(region, stop.point) for stop in (*pickups, *dropoffs)]
+        times = get_driving_times(region)
+        stops = [times.snap_stop(stop.point) for stop in (*pickups, *dropoffs)]
         origins = [offer.origin.point for offer in offers]
         destinations = [offer.destination.point for offer in offers]
-        measure = region.streets.measure_durations
-        to_stops = measure(Profile.CAR, origins + stops[:pickup_count], stops)
-        to_destinations = measure(Profile.CAR, stops, destinations).T
+        to_stops = times.measure_seconds(origins + stops[:pickup_count], stops)
+        to_destinations = times.measure_seconds(stops, destinations).T
 
-        factors = np.array([[apply_peak_factor(3600, offer.depart_at) / 3600] for offer in offers])
+        factors = np.array([[get_peak_factor(offer)] for offer in offers])
         from_origins, to_destinations = to_stops[:offer_count] * factors, to_destinations * factors
         direct = np.array([(o.direct_arrive_at - o.depart_at).total_seconds() for o in offers])
 
@@ -97,22 +97,19 @@ class DetourTable:
         # The pickup is nearer to the origin, and the drop-off nearer to the destination.
         is_forward = (before < ride[:, :1, :]) & (after < ride[:, :, :1])
 
-        self._before, self._ride = before, ride
         self.detour_min = np.where(is_forward, np.ceil(np.rint(extra).clip(0) / 60), np.inf)
-
-    def iterate_feasible_indexes(self) -> Iterator[tuple[int, int, int]]:
-        """Yields the (offer, pickup, drop-off) detours that fit what each offer has left."""
-        budgets = np.array([offer.detour_min_left for offer in self._offers])
-        is_feasible = self.detour_min <= budgets[:, None, None]
-        is_feasible[:, 0, 0] = False
-        yield from map(tuple, np.argwhere(is_feasible).tolist())
+        self._before, self._ride = np.rint(before), np.rint(ride)
+        departures = np.array([offer.depart_at.timestamp() for offer in offers])
+        delays = np.array([offer.confirmed_detour_min * 60 for offer in offers])
+        # The Unix times of `build_plan`'s pickup_at and dropoff_at.
+        self.pickup_times = departures[:, None, None] + self._before
+        self.dropoff_times = self.pickup_times + self._ride + delays[:, None, None]
 
     def build_plan(self, offer_index: int, pickup_index: int, dropoff_index: int) -> RidePlan:
         offer = self._offers[offer_index]
         index = (offer_index, pickup_index, dropoff_index)
-        before_seconds = round(self._before[offer_index, pickup_index, 0])
-        pickup_at = offer.depart_at + timedelta(seconds=before_seconds)
-        dropoff_at = pickup_at + timedelta(seconds=round(self._ride[index]))
+        pickup_at = offer.depart_at + timedelta(seconds=self._before[offer_index, pickup_index, 0])
+        dropoff_at = pickup_at + timedelta(seconds=self._ride[index])
         return RidePlan(
             pickup=self._pickups[pickup_index - 1] if pickup_index else offer.origin,
             pickup_at=pickup_at,
@@ -176,20 +173,14 @@ def require_ride_distance(start: Point, end: Point, field: str) -> None:
         )
 
 
-def find_ride_route(region: Region, plan: RidePlan) -> StreetRoute | None:
-    """Returns the passenger's street path and distance. Take the times from `plan`."""
-    return region.streets.find_route(Profile.CAR, plan.pickup.point, plan.dropoff.point)
+def get_peak_factor(offer: RideOffer) -> float:
+    return apply_peak_factor(3600, offer.depart_at) / 3600
 
 
 def _list_own_stop(stop: NamedPoint | None, offer_end: NamedPoint) -> list[NamedPoint]:
     if stop is None or compute_distance(stop.point, offer_end.point) <= SAME_STOP_METERS:
         return []
     return [stop]
-
-
-def _snap_to_street(region: Region, point: Point) -> Point:
-    """The passenger's walk to the street is not the driver's detour."""
-    return region.streets.snap_to_street(Profile.CAR, point) or point
 
 
 def _prepend_zero_column(values: NDArray[np.float64]) -> NDArray[np.float64]:

@@ -1,7 +1,7 @@
 """The ride searches behind "Find a ride" and the route planner."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 
 from django.db.models import Q, QuerySet
@@ -16,7 +16,12 @@ from pendlo.rides.locations import NamedPoint
 from pendlo.rides.matching.criteria import Criteria, TimeWindow, TripEnd
 from pendlo.rides.matching.matcher import RideMatch, match_offers
 from pendlo.rides.models import RideOffer
-from pendlo.rides.selectors.offers import build_booked_filter, get_offers_of_others
+from pendlo.rides.selectors.offers import (
+    build_booked_filter,
+    get_offers_of_others,
+    get_visible_offers,
+    prefetch_bookings,
+)
 from pendlo.routing.geometry import Point
 from pendlo.routing.streets import compute_walk_seconds
 
@@ -36,6 +41,9 @@ def list_matches(
     matches = match_offers(region, user, get_offers_of_others(user), criteria)
     if not matches:
         return []
+    offers = get_visible_offers(user).in_bulk([match.offer.id for match in matches])
+    prefetch_bookings(user, list(offers.values()))
+    matches = [replace(m, offer=offers[m.offer.id]) for m in matches if m.offer.id in offers]
     matches.sort(
         key=lambda match: (
             match.availability in (Availability.CLOSED, Availability.FULL),

@@ -404,7 +404,7 @@ class Migration(migrations.Migration):
             model_name="rideoffer",
             index=models.Index(
                 condition=models.Q(("state__in", ("open", "full", "started"))),
-                fields=["depart_at", "origin_lat", "origin_lon", "dest_lat", "dest_lon"],
+                fields=["depart_at"],
                 name="rideoffer_matching",
             ),
         ),

@@ -101,7 +101,7 @@ class RideOffer(OfferDetails):
         indexes = [
             models.Index(
                 name="rideoffer_matching",
-                fields=["depart_at", "origin_lat", "origin_lon", "dest_lat", "dest_lon"],
+                fields=["depart_at"],
                 condition=Q(state__in=ACTIVE_OFFER_STATES),
             ),
             models.Index(name="rideoffer_driver_departure", fields=["driver", "depart_at"]),

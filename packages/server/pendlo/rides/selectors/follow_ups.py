@@ -10,7 +10,6 @@ from pendlo.common.errors import ApiError
 from pendlo.region.active import Region
 from pendlo.rides import limits
 from pendlo.rides.choices import Availability, FollowUpKind
-from pendlo.rides.matching.candidates import build_area_filter
 from pendlo.rides.matching.plans import RidePlan, plan_ride
 from pendlo.rides.models import Booking, RideOffer
 from pendlo.rides.selectors.offers import (
@@ -69,11 +68,8 @@ def _find_follow_up_offer(user: User, booking: Booking, kind: FollowUpKind) -> R
         offers = offers.filter(depart_at__lte=previous.depart_at + MAX_RETURN_DELAY)
     # The two areas of a short ride would overlap and admit the opposite direction.
     radius_meters = min(limits.MATCH_RADIUS_METERS, compute_distance(start, end) / 3)
-    return (
-        offers.filter(
-            build_area_filter("origin", [start], radius_meters),
-            build_area_filter("dest", [end], radius_meters),
-        )
-        .order_by("depart_at")
-        .first()
-    )
+    for offer in offers.order_by("depart_at"):
+        ends = ((offer.origin.point, start), (offer.destination.point, end))
+        if all(compute_distance(*pair) <= radius_meters for pair in ends):
+            return offer
+    return None

@@ -102,7 +102,11 @@ def get_availability(offer: RideOffer, user: User) -> Availability:
     """Requires `prefetch_bookings`."""
     if offer.driver_id == user.id:
         return Availability.OWN
-    booking = find_active_booking(offer, user)
+    return derive_availability(offer, find_active_booking(offer, user))
+
+
+def derive_availability(offer: RideOffer, booking: Booking | None) -> Availability:
+    """Returns the availability for a passenger whose active booking is `booking`."""
     if booking is None:
         return get_public_availability(offer)
     is_confirmed = booking.state == BookingState.CONFIRMED
