@@ -108,6 +108,14 @@ def test_night_shift_returns_the_next_morning(post_series):
     assert list_departures()[:2] == ["10-14 21:30", "10-15 06:15"]
 
 
+def test_return_moves_to_the_next_day_when_the_departure_passes_it(post_series, patch_series):
+    post_series(returnTime="16:30")
+
+    patch_series(departTime="21:30")
+
+    assert list_departures()[:2] == ["10-14 21:30", "10-15 16:30"]
+
+
 def test_job_extends_the_series_without_duplicates(clock, post_series):
     post_series()
     clock.shift(timedelta(days=1))

@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Iterator, Mapping
+from copy import copy
 from datetime import date, datetime, timedelta
 from functools import cache, partial
 from typing import Any
@@ -66,12 +67,13 @@ def create_series(region: Region, driver: User, **values: Any) -> OfferSeries:
 def update_series(region: Region, driver: User, series_id: UUID, **values: Any) -> OfferSeries:
     """Applies the changed fields to every occurrence that is still open for booking."""
     series = _lock_own_series(driver, series_id)
+    previous = copy(series)
     changes = offer_rules.assign_changes(series, values)
     _validate_series(region, series)
     series.save()
     offers = series.offers.filter(depart_at__gt=timezone.now() + limits.BOOKING_CUTOFF)
     for offer in lock_offers(offers):
-        _update_occurrence(region, series, offer, changes)
+        _update_occurrence(region, offer, previous, series, changes)
     _publish_occurrences(region, series)
     return series
 
@@ -162,7 +164,11 @@ def _get_departure(series: OfferSeries, day: date, is_return: bool) -> datetime 
 
 
 def _update_occurrence(
-    region: Region, series: OfferSeries, offer: RideOffer, changes: Mapping[str, Any]
+    region: Region,
+    offer: RideOffer,
+    previous: OfferSeries,
+    series: OfferSeries,
+    changes: Mapping[str, Any],
 ) -> None:
     assert offer.series_date is not None
     depart_at = _get_departure(series, offer.series_date, offer.is_return)
@@ -170,7 +176,7 @@ def _update_occurrence(
         _remove_occurrence(offer)
         return
     values = _select_offer_values(changes, offer.is_return)
-    is_time_changed = ("return_time" if offer.is_return else "depart_time") in changes
+    is_time_changed = depart_at != _get_departure(previous, offer.series_date, offer.is_return)
     if is_time_changed and offer_rules.is_departure_allowed(depart_at):
         values["depart_at"] = depart_at
     if values and offer.state != OfferState.CANCELLED:
