@@ -1,5 +1,6 @@
 // The root stack: Sign-in, Onboarding, or the tabs and the screens that open above them.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { RideSocketProvider } from '../hooks/useRideSocket';
 import { useSession } from '../hooks/useSession';
 import { useSignedInUser } from '../hooks/useSignedInUser';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
@@ -8,6 +9,9 @@ import { RouteDetailScreen } from '../screens/plan/RouteDetailScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { SavedPlaceScreen } from '../screens/profile/SavedPlaceScreen';
 import { SupportScreen } from '../screens/profile/SupportScreen';
+import { ChatScreen } from '../screens/rides/ChatScreen';
+import { OfferRideScreen } from '../screens/rides/OfferRideScreen';
+import { RideDetailScreen } from '../screens/rides/RideDetailScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -22,28 +26,41 @@ export function RootNavigator() {
   // The tabs do not wait for the profile: sign-in delivers it, and it is cached from then on.
   const needsOnboarding = user?.isOnboarded === false;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {!isSignedIn && (
-        <Stack.Screen
-          name="SignIn"
-          component={SignInScreen}
-          options={{ animationTypeForReplace: 'pop' }}
-        />
-      )}
-      {isSignedIn && needsOnboarding && (
-        <Stack.Screen name="Onboarding">
-          {() => <OnboardingScreen user={user} />}
-        </Stack.Screen>
-      )}
-      {isSignedIn && !needsOnboarding && (
-        <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
-          <Stack.Screen name="Profile" component={ProfileScreen} />
-          <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
-          <Stack.Screen name="Support" component={SupportScreen} />
-        </>
-      )}
-    </Stack.Navigator>
+    <RideSocketProvider>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {!isSignedIn && (
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScreen}
+            options={{ animationTypeForReplace: 'pop' }}
+          />
+        )}
+        {isSignedIn && needsOnboarding && (
+          <Stack.Screen name="Onboarding">
+            {() => <OnboardingScreen user={user} />}
+          </Stack.Screen>
+        )}
+        {isSignedIn && !needsOnboarding && (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+            <Stack.Screen
+              name="RideDetail"
+              component={RideDetailScreen}
+              getId={({ params }) => params.offerId}
+            />
+            <Stack.Screen name="OfferRide" component={OfferRideScreen} />
+            <Stack.Screen
+              name="Chat"
+              component={ChatScreen}
+              getId={({ params }) => params.bookingId}
+            />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
+            <Stack.Screen name="Support" component={SupportScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </RideSocketProvider>
   );
 }

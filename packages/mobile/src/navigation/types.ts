@@ -5,9 +5,10 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { LatLon } from '../adapters';
+import type { RideTarget } from '../helpers/rides';
 import type { PlannedTrip, RouteSearch } from '../helpers/routeSearch';
 import type { Waypoint } from '../helpers/waypoint';
+import type { OfferFormSource } from '../hooks/useOfferForm';
 
 /** Values that replace those of the current search. */
 export type PlanPreset = Partial<RouteSearch>;
@@ -18,11 +19,13 @@ export interface OfferPrefill {
   departAt: string;
 }
 
+export type RidesSection = 'find' | 'bookings' | 'offers';
+
 export type TabParamList = {
   Plan: PlanPreset | undefined;
   Map: undefined;
   Departures: { stopId: string; stopName?: string } | undefined;
-  Rides: { section: 'find' | 'bookings' | 'offers' } | undefined;
+  Rides: { section: RidesSection } | undefined;
 };
 
 export type RootStackParamList = {
@@ -33,16 +36,8 @@ export type RootStackParamList = {
   Profile: undefined;
   SavedPlace: { placeId?: string; role?: 'home' | 'work' };
   Support: undefined;
-  /** `from` and `to` are the passenger's whole trip, `pickup` and `dropoff` the ends of its ride leg. */
-  RideDetail: {
-    offerId: string;
-    from?: LatLon;
-    to?: LatLon;
-    pickup?: LatLon & { name: string };
-    dropoff?: LatLon & { name: string };
-  };
-  /** `offerId` edits an existing offer. */
-  OfferRide: { offerId?: string; prefill?: OfferPrefill } | undefined;
+  RideDetail: RideTarget;
+  OfferRide: OfferFormSource | undefined;
   Chat: { bookingId: string };
 };
 

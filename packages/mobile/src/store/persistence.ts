@@ -8,6 +8,7 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
   'recentPlaces',
   'plan',
   'departures',
+  'rides',
   'responseSnapshots',
 ];
 

@@ -3,9 +3,11 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { connectionSlice } from './connectionSlice';
 import { departuresSlice } from './departuresSlice';
+import { liveTripSlice } from './liveTripSlice';
 import { locationSlice } from './locationSlice';
 import { planSlice } from './planSlice';
 import { recentPlacesSlice } from './recentPlacesSlice';
+import { ridesSlice } from './ridesSlice';
 import { routeSearchSlice } from './routeSearchSlice';
 import { responseSnapshotsSlice } from './responseSnapshotsSlice';
 import { sessionSlice, signedIn, signedOut } from './sessionSlice';
@@ -15,9 +17,11 @@ const combinedReducer = combineSlices(
   api,
   connectionSlice,
   departuresSlice,
+  liveTripSlice,
   locationSlice,
   planSlice,
   recentPlacesSlice,
+  ridesSlice,
   routeSearchSlice,
   responseSnapshotsSlice,
   sessionSlice,

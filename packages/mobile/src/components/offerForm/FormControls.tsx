@@ -1,0 +1,149 @@
+// The offer form's small inputs, each bound to one field.
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ComponentProps } from 'react';
+import { useController, type FieldPathByValue } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { OfferFormValues } from '../../helpers/offerForm';
+import {
+  MAX_SEAT_COUNT,
+  MIN_SEAT_COUNT,
+  type OfferFormState,
+} from '../../hooks/useOfferForm';
+import {
+  Chip,
+  Column,
+  IconButton,
+  Row,
+  SwitchRow,
+  Text,
+  TextField,
+} from '../common';
+
+export interface ControlProps {
+  control: OfferFormState['control'];
+}
+
+type FieldProps<Value> = ControlProps & {
+  name: FieldPathByValue<OfferFormValues, Value>;
+};
+
+const MINUTE_OPTIONS = [0, 5, 10, 15];
+
+export function FieldError({ message }: { message: string | undefined }) {
+  return (
+    !!message && (
+      <Text variant="secondary" color="error" role="alert">
+        {message}
+      </Text>
+    )
+  );
+}
+
+export function MinutesField({
+  control,
+  name,
+  zeroLabel,
+}: ControlProps & { name: 'flexMin' | 'maxDetourMin'; zeroLabel: string }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name });
+  const label = t(`offerForm.${name}`);
+  // The API accepts any number of minutes, so a saved value may lie between the options.
+  const options = [...new Set([...MINUTE_OPTIONS, field.value])].sort(
+    (first, second) => first - second
+  );
+  return (
+    <Column gap="xs">
+      <Text variant="label">{label}</Text>
+      <Row
+        wrap
+        gap="none"
+        role="radiogroup"
+        aria-label={label}
+        style={styles.options}
+      >
+        {options.map(minutes => (
+          <Chip
+            key={minutes}
+            role="radio"
+            label={minutes ? t('offerForm.minutes', { minutes }) : zeroLabel}
+            selected={minutes === field.value}
+            onPress={() => field.onChange(minutes)}
+            style={styles.option}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+export function SeatStepper({ control }: ControlProps) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'seatsTotal' });
+  return (
+    <Row spread>
+      <Text variant="listItem">{t('offerForm.seats')}</Text>
+      <Row gap="lg">
+        <IconButton
+          variant="tinted"
+          icon={Minus}
+          label={t('offerForm.fewerSeats')}
+          disabled={field.value <= MIN_SEAT_COUNT}
+          onPress={() => field.onChange(field.value - 1)}
+        />
+        <Text variant="title" tabular aria-live="polite" testID="seat-count">
+          {field.value}
+        </Text>
+        <IconButton
+          variant="tinted"
+          icon={Plus}
+          label={t('offerForm.moreSeats')}
+          disabled={field.value >= MAX_SEAT_COUNT}
+          onPress={() => field.onChange(field.value + 1)}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+export function SwitchField({
+  control,
+  name,
+  ...rowProps
+}: FieldProps<boolean> & { title: string; subtitle?: string }) {
+  const { field } = useController({ control, name });
+  return (
+    <SwitchRow
+      {...rowProps}
+      divider={false}
+      value={field.value}
+      onValueChange={field.onChange}
+    />
+  );
+}
+
+export function TextInputField({
+  control,
+  name,
+  ...inputProps
+}: ControlProps & { name: 'carText' | 'note' } & ComponentProps<
+    typeof TextField
+  >) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      {...inputProps}
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { columnGap: 6 },
+  option: { flexGrow: 1 },
+});

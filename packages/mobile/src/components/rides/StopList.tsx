@@ -1,0 +1,67 @@
+// A ride's stops as a timeline: times, dots joined by a line, and names.
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { getShortName } from '../../helpers/rides';
+import { formatClockTime } from '../../helpers/time';
+import { createStyles, spacing } from '../../theme';
+import { Column, Skeleton, Text } from '../common';
+import { EndpointDot } from '../plan/EndpointDot';
+
+export interface ListedStop {
+  name: string;
+  /** Undefined while it loads, null when there is none. */
+  at: string | null | undefined;
+  note?: string;
+  action?: ReactNode;
+}
+
+const TIME_WIDTH = 48;
+const MAX_FONT_SCALE = 2;
+
+export function StopList({ stops }: { stops: ListedStop[] }) {
+  const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return (
+    <View>
+      {stops.map(({ name, at, note, action }, index) => {
+        const isLast = index === stops.length - 1;
+        return (
+          <View key={index} testID="ride-stop" style={styles.stop}>
+            <View style={{ minWidth: TIME_WIDTH * fontScale }}>
+              {at === undefined ? (
+                <Skeleton width={44} height={20} />
+              ) : (
+                <Text variant="bodyStrong" tabular>
+                  {at ? formatClockTime(at) : '–'}
+                </Text>
+              )}
+            </View>
+            <View style={styles.rail}>
+              <EndpointDot endpoint={isLast ? 'to' : 'from'} />
+              {!isLast && <View style={styles.line} />}
+            </View>
+            <Column gap="none" fill style={!isLast && styles.spaced}>
+              <Text>{getShortName(name)}</Text>
+              {!!note && <Text variant="secondary">{note}</Text>}
+            </Column>
+            {!!action && <View style={styles.action}>{action}</View>}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  stop: { flexDirection: 'row', gap: spacing.sm },
+  rail: { alignItems: 'center', paddingTop: spacing.xs, marginRight: 2 },
+  line: {
+    flex: 1,
+    width: 2,
+    marginBottom: -spacing.xs,
+    backgroundColor: colors.strongBorder,
+  },
+  spaced: { paddingBottom: spacing.md },
+  // Centres a 44 pt button on the first line without making the row taller.
+  action: { marginVertical: -11, marginRight: -spacing.sm },
+}));

@@ -1,0 +1,48 @@
+// German texts of the offer form.
+import type { offerForm as english } from '../en/offerForm';
+
+export const offerForm: typeof english = {
+  titles: {
+    create: 'Fahrt anbieten',
+    offer: 'Fahrt bearbeiten',
+    series: 'Serie bearbeiten',
+  },
+  publish: 'Angebot veröffentlichen',
+  route: 'Strecke',
+  origin: 'Treffpunkt',
+  destination: 'Ziel',
+  choose: 'Ort wählen',
+  swap: 'Treffpunkt und Ziel tauschen',
+  privacy:
+    'Andere sehen diese Orte. Wähle statt deines Zuhauses einen öffentlichen.',
+  when: 'Wann',
+  departure: 'Abfahrt',
+  firstDeparture: 'Erste Abfahrt',
+  flexMin: 'Flexibel um',
+  exact: 'Fix',
+  minutes: '{{minutes}} min',
+  isWeekly: 'Jede Woche',
+  isWeeklyHint: 'Die nächsten zwei Wochen bleiben veröffentlicht',
+  hasReturn: 'Auch die Rückfahrt anbieten',
+  returnAt: 'Rückfahrt',
+  skipsHolidays: 'Feiertage auslassen',
+  passengers: 'Mitfahrende',
+  seats: 'Plätze',
+  fewerSeats: 'Weniger Plätze',
+  moreSeats: 'Mehr Plätze',
+  maxDetourMin: 'Umweg zum Abholen',
+  noDetour: 'Keiner',
+  companyOnly: 'Nur eigene Firma',
+  companyOnlyHint: 'Nur Leute von {{company}} sehen diese Fahrt',
+  details: 'Details',
+  carText: 'Auto',
+  carTextPlaceholder: 'Blauer Škoda Octavia',
+  note: 'Notiz',
+  notePlaceholder: 'Wo genau du wartest, Platz für Gepäck …',
+  tooLong: 'Verwende höchstens {{limit}} Zeichen.',
+  required: {
+    origin: 'Wähle einen Treffpunkt.',
+    destination: 'Wähle ein Ziel.',
+    weekdays: 'Wähle mindestens einen Tag.',
+  },
+};

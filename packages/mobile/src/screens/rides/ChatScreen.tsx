@@ -1,0 +1,61 @@
+// Chat: the thread between the driver and the passenger of one booking.
+import CarFront from 'lucide-react-native/icons/car-front';
+import { useTranslation } from 'react-i18next';
+import { Composer } from '../../components/chat/Composer';
+import { MessageList } from '../../components/chat/MessageList';
+import { IconButton, Screen } from '../../components/common';
+import {
+  getCounterpart,
+  getFirstName,
+  getShortName,
+} from '../../helpers/rides';
+import { useChat } from '../../hooks/useChat';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RootScreenProps } from '../../navigation/types';
+
+export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const chat = useChat(route.params.bookingId);
+  const { booking } = chat;
+  const counterpartName = booking && getCounterpart(booking).displayName;
+
+  return (
+    <Screen
+      scroll={false}
+      title={counterpartName ?? t('chat.title')}
+      subtitle={
+        booking &&
+        `${formatDayAndTime(booking.pickupAt)} · ${getShortName(booking.pickup.name)}`
+      }
+      onBack={navigation.goBack}
+      headerRight={
+        booking && (
+          <IconButton
+            variant="tinted"
+            color="primary"
+            icon={CarFront}
+            label={t('chat.openRide')}
+            onPress={() =>
+              navigation.navigate(
+                'RideDetail',
+                { offerId: booking.offerId },
+                { pop: true, merge: true }
+              )
+            }
+          />
+        )
+      }
+      footer={
+        chat.history.items && (
+          <Composer blocker={chat.sendingBlocker} onSend={chat.sendMessage} />
+        )
+      }
+    >
+      <MessageList
+        chat={chat}
+        counterpartName={getFirstName(counterpartName ?? '')}
+      />
+    </Screen>
+  );
+}

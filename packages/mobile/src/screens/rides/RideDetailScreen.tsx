@@ -1,0 +1,44 @@
+// Ride detail: loads an offer and shows it to its driver or to a passenger.
+import { useTranslation } from 'react-i18next';
+import {
+  ErrorState,
+  Screen,
+  SkeletonGroup,
+  Skeleton,
+} from '../../components/common';
+import { DriverView } from '../../components/rideDetail/DriverView';
+import { PassengerView } from '../../components/rideDetail/PassengerView';
+import { RideSkeleton } from '../../components/rides/RideList';
+import { getErrorCode } from '../../helpers/apiError';
+import { useOffer } from '../../hooks/useRide';
+import type { RootScreenProps } from '../../navigation/types';
+import { radii } from '../../theme';
+
+export function RideDetailScreen({
+  navigation,
+  route: { params },
+}: RootScreenProps<'RideDetail'>) {
+  const { t } = useTranslation();
+  const { offer, error, reload } = useOffer(params.offerId);
+
+  if (!offer || getErrorCode(error) === 'not_found') {
+    return (
+      <Screen title={t('rideDetail.title')} onBack={navigation.goBack}>
+        {error ? (
+          <ErrorState error={error} onRetry={reload} />
+        ) : (
+          <SkeletonGroup>
+            <Skeleton height={240} radius={radii.lg} />
+            <Skeleton width="50%" height={24} />
+            <RideSkeleton />
+          </SkeletonGroup>
+        )}
+      </Screen>
+    );
+  }
+  return offer.availability === 'own' ? (
+    <DriverView offer={offer} />
+  ) : (
+    <PassengerView offer={offer} target={params} />
+  );
+}

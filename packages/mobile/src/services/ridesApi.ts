@@ -1,0 +1,31 @@
+// What all ride endpoints share: their cache tags and cursor pagination.
+import { parseQuery } from '../helpers/queryString';
+import { rideSummaryApi } from './rideSummaryApi';
+
+export const ridesApi = rideSummaryApi.enhanceEndpoints({
+  addTagTypes: ['Rides', 'Matches', 'Messages', 'LiveCar', 'Subscriptions'],
+});
+
+/** The queries that carry an unread count. */
+export const UNREAD_COUNT_TAGS = ['Rides', 'RideSummary'] as const;
+
+/** The queries that a change of an offer or a booking can affect. */
+export const RIDE_CHANGE_TAGS = [
+  ...UNREAD_COUNT_TAGS,
+  'Matches',
+  'Routes',
+] as const;
+
+/** The queries that socket events keep current. */
+export const SOCKET_TAGS = [
+  ...UNREAD_COUNT_TAGS,
+  'Matches',
+  'Messages',
+  'LiveCar',
+] as const;
+
+export const CURSOR_PAGINATION = {
+  initialPageParam: '',
+  getNextPageParam: ({ next }: { next?: string | null }) =>
+    next ? parseQuery(next).get('cursor') : null,
+};
