@@ -1,5 +1,7 @@
 """Django's own settings."""
 
+from typing import Any
+
 import django_stubs_ext
 
 from config.settings.environment import REDIS_KEY_PREFIX, REDIS_URL, SERVER_DIRECTORY, env
@@ -57,7 +59,12 @@ DATABASES = {
                 "min_size": 1,
                 "max_size": env.int("DATABASE_POOL_SIZE", default=10),
                 "timeout": 5,
-            }
+                # By default the pool's back-off grows to minutes, and outlasts the outage.
+                "reconnect_timeout": 3,
+            },
+            "connect_timeout": 5,
+            # Fails a query to a host that has vanished after 10 s instead of 15 minutes.
+            "tcp_user_timeout": 10_000,
         },
     }
 }
@@ -71,10 +78,11 @@ CACHES = {
 }
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # The default layer takes eight round trips per message, and drops messages once 100 are
+        # waiting for one process.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
-            # redis-py's default socket_timeout of 5 s would close every idle WebSocket.
-            "hosts": [{"address": REDIS_URL, "socket_timeout": 30, "socket_connect_timeout": 1}],
+            "hosts": [{"address": REDIS_URL, "socket_timeout": 5, "socket_connect_timeout": 5}],
             "prefix": f"{REDIS_KEY_PREFIX}:channels",
         },
     }
@@ -110,12 +118,16 @@ STORAGES: dict[str, dict[str, object]] = {
 TIME_ZONE = "Europe/Vienna"
 USE_TZ = True
 
-LOGGING = {
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
-    # At INFO, HTTP clients log URLs, which hold coordinates and keys.
+    "formatters": {"default": {"()": "config.log_format.RedactingFormatter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "WARNING"}, "pendlo": {"level": "INFO"}},
+    "loggers": {
+        "django": {"handlers": [], "level": "WARNING"},
+        # Celery's --loglevel sets the root's level. At INFO, httpx logs URLs, which can hold keys.
+        "httpx": {"level": "WARNING"},
+        "pendlo": {"level": "INFO"},
+    },
 }

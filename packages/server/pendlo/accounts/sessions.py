@@ -1,21 +1,15 @@
 """Issues, resolves and ends sessions."""
 
-import logging
 from datetime import timedelta
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
-from django.db import transaction
 from django.db.models import Q, QuerySet
 from django.utils import timezone
-from redis import RedisError
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import Token
 
 from pendlo.accounts.models import Session, User
-
-logger = logging.getLogger(__name__)
+from pendlo.common.channel_groups import publish_after_commit
 
 SESSION_LIFETIME = timedelta(days=30)
 
@@ -54,6 +48,10 @@ def find_active_session(raw_token: str) -> Session | None:
         return None
 
 
+def is_session_active(session_id: UUID) -> bool:
+    return get_active_sessions().filter(id=session_id).exists()
+
+
 def get_session_group_name(session_id: UUID) -> str:
     """Names the channel-layer group that receives `{"type": "session.ended"}`."""
     return f"session.{session_id}"
@@ -63,16 +61,5 @@ def end_sessions(sessions: QuerySet[Session]) -> None:
     """Invalidates the tokens of `sessions` and closes their sockets after commit."""
     session_ids = list(sessions.values_list("id", flat=True))
     Session.objects.filter(id__in=session_ids).delete()
-    transaction.on_commit(lambda: async_to_sync(_publish_session_ends)(session_ids))
-
-
-async def _publish_session_ends(session_ids: list[UUID]) -> None:
-    channel_layer = get_channel_layer()
-    assert channel_layer is not None
-    try:
-        for session_id in session_ids:
-            await channel_layer.group_send(
-                get_session_group_name(session_id), {"type": "session.ended"}
-            )
-    except RedisError:
-        logger.warning("Redis is unreachable: session.ended was not published.")
+    for session_id in session_ids:
+        publish_after_commit(get_session_group_name(session_id), {"type": "session.ended"})

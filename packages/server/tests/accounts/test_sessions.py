@@ -6,7 +6,7 @@ from datetime import timedelta
 import jwt
 import pytest
 import time_machine
-from asgiref.sync import async_to_sync
+from asgiref.sync import async_to_sync, sync_to_async
 from channels.layers import get_channel_layer
 from django.utils import timezone
 
@@ -51,13 +51,18 @@ def test_sign_out_notifies_the_sockets_of_the_session(django_capture_on_commit_c
     api_client = create_api_client(UserFactory())
     layer = get_channel_layer()
     group_name = get_session_group_name(Session.objects.get().id)
-    async_to_sync(layer.group_add)(group_name, "socket")
 
-    with django_capture_on_commit_callbacks(execute=True):
-        api_client.post("/auth/sign-out")
+    def sign_out():
+        with django_capture_on_commit_callbacks(execute=True):
+            api_client.post("/auth/sign-out")
 
-    message = asyncio.run(asyncio.wait_for(layer.receive("socket"), timeout=10))
-    assert message == {"type": "session.ended"}
+    async def receive_after_sign_out():
+        channel_name = await layer.new_channel()
+        await layer.group_add(group_name, channel_name)
+        await sync_to_async(sign_out)()
+        return await asyncio.wait_for(layer.receive(channel_name), timeout=10)
+
+    assert async_to_sync(receive_after_sign_out)() == {"type": "session.ended"}
 
 
 @pytest.mark.parametrize(("elapsed_days", "expected_status"), [(29, 200), (30, 401)])

@@ -2,10 +2,11 @@
 
 import json
 from collections import defaultdict
+from uuid import UUID
 
 import pytest
 
-from pendlo.rides.notifications import events
+from pendlo.common import channel_groups
 from tests.factories import UserFactory, create_api_client
 from tests.region.builders import FeedBuilder
 from tests.rides.helpers import NOW, STATIONS, create_offer
@@ -57,10 +58,11 @@ def capture_events(monkeypatch, django_capture_on_commit_callbacks):
     def run_action(action, *args, **kwargs):
         frames = defaultdict(list)
 
-        async def record_frame(user_id, frame):
-            frames[user_id].append(json.loads(frame))
+        async def record_frame(group_name, message):
+            if group_name.startswith("user."):
+                frames[UUID(group_name.removeprefix("user."))].append(json.loads(message["frame"]))
 
-        monkeypatch.setattr(events, "_send_frame", record_frame)
+        monkeypatch.setattr(channel_groups, "_send_to_group", record_frame)
         with django_capture_on_commit_callbacks(execute=True):
             action(*args, **kwargs)
         return dict(frames)

@@ -6,7 +6,6 @@ import uuid
 from datetime import timedelta
 
 import pytest
-from channels.layers import channel_layers
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
@@ -61,9 +60,6 @@ async def open_socket():
     yield connect
     for socket in sockets:
         await socket.disconnect(timeout=TIMEOUT_SECONDS)
-    # The layer's locks and connections belong to this test's event loop.
-    await channel_layers["default"].close_pools()
-    channel_layers.backends.clear()
 
 
 @pytest.mark.parametrize("token", ["", "not-a-token", "%00%ff"])

@@ -1,12 +1,13 @@
 """One app's WebSocket connection: authentication, limits and relaying."""
 
 import asyncio
-import logging
 from collections.abc import Callable
+from contextlib import suppress
 from typing import Any
 from urllib.parse import parse_qs
 
 from asgiref.sync import sync_to_async
+from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import OperationalError, connection
 from django.utils import timezone
@@ -16,17 +17,16 @@ from rest_framework import exceptions
 from pendlo.accounts.models import Session
 from pendlo.accounts.sessions import (
     find_active_session,
-    get_active_sessions,
     get_session_group_name,
+    is_session_active,
 )
+from pendlo.common.channel_groups import ConnectionWatch
 from pendlo.common.errors import ServiceUnavailableError
 from pendlo.rides.notifications.events import encode_frame, get_user_group_name
 from pendlo.rides.serializers.events import HeartbeatEventSerializer
 from pendlo.rides.websocket.frames import ClientFrame, parse_frame
 from pendlo.rides.websocket.handlers import SYSTEM_CHANNEL, encode_error, handle_frame
 from pendlo.rides.websocket.rate_limit import SlidingWindowCounter
-
-logger = logging.getLogger(__name__)
 
 HEARTBEAT_INTERVAL_SECONDS = 30.0
 RATE_WINDOW_SECONDS = 10.0
@@ -36,6 +36,8 @@ FLOOD_FRAMES_PER_WINDOW = 100
 CLOSE_SESSION_ENDED = 4401
 CLOSE_FLOOD = 4429
 CLOSE_UNAVAILABLE = 4503
+
+_connection_watch = ConnectionWatch()
 
 
 async def run_database_call[Result](function: Callable[..., Result], *args: Any) -> Result:
@@ -50,28 +52,42 @@ async def run_database_call[Result](function: Callable[..., Result], *args: Any)
     return await sync_to_async(call_and_release, thread_sensitive=False)()
 
 
+async def _wait_for_event(event: asyncio.Event, timeout_seconds: float) -> bool:
+    with suppress(TimeoutError):
+        await asyncio.wait_for(event.wait(), timeout_seconds)
+    return event.is_set()
+
+
 class RideConsumer(AsyncWebsocketConsumer):
     def __init__(self) -> None:
         super().__init__()
         # None before authentication and after closing.
         self._session: Session | None = None
+        self._is_accepted = False
         self._group_names: list[str] = []
         self._heartbeat_task: asyncio.Task[None] | None = None
         self._frame_counter = SlidingWindowCounter(RATE_WINDOW_SECONDS)
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        self._redis_loss_event = _connection_watch.get_loss_event()
         try:
             await super().__call__(scope, receive, send)
         except RedisError:
-            logger.warning("Redis is unreachable: closing a socket.")
-            await self.close(CLOSE_UNAVAILABLE)
+            if not self._is_accepted:
+                await send({"type": "websocket.accept"})
+            await send({"type": "websocket.close", "code": CLOSE_UNAVAILABLE})
         finally:
             if self._heartbeat_task is not None:
                 self._heartbeat_task.cancel()
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        """Omits Channels' thread switch per message to close connections that are never open."""
+        await getattr(self, get_handler_name(message))(message)
+
     async def connect(self) -> None:
         # A refusal before `accept` would look like a network failure to the app.
         await self.accept()
+        self._is_accepted = True
         query = parse_qs(self.scope["query_string"].decode("latin-1"))
         try:
             session = await run_database_call(find_active_session, query.get("token", [""])[0])
@@ -86,6 +102,11 @@ class RideConsumer(AsyncWebsocketConsumer):
             get_user_group_name(session.user_id),
             get_session_group_name(session.id),
         ]
+        for group_name in self._group_names:
+            if self._redis_loss_event.is_set():
+                await self._close_connection(CLOSE_UNAVAILABLE)
+                return
+            await self.channel_layer.group_add(group_name, self.channel_name)
         await self._send_heartbeat()
         self._heartbeat_task = asyncio.create_task(self._run_heartbeats(session))
 
@@ -123,21 +144,15 @@ class RideConsumer(AsyncWebsocketConsumer):
 
     async def _run_heartbeats(self, session: Session) -> None:
         """Also ends a session that expired, or whose `session.ended` message was lost."""
-        close_code = CLOSE_SESSION_ENDED
-        try:
-            while True:
-                await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
-                if not await run_database_call(get_active_sessions().filter(id=session.id).exists):
-                    break
+        with suppress(OperationalError):
+            while not await _wait_for_event(self._redis_loss_event, HEARTBEAT_INTERVAL_SECONDS):
+                if not await run_database_call(is_session_active, session.id):
+                    await self._close_connection(CLOSE_SESSION_ENDED)
+                    return
                 await self._send_heartbeat()
-        except (OperationalError, RedisError):
-            close_code = CLOSE_UNAVAILABLE
-        await self._close_connection(close_code)
+        await self._close_connection(CLOSE_UNAVAILABLE)
 
     async def _send_heartbeat(self) -> None:
-        # Group membership expires, and a restart of Redis loses it.
-        for group_name in self._group_names:
-            await self.channel_layer.group_add(group_name, self.channel_name)
         data = HeartbeatEventSerializer({"server_time": timezone.now()}).data
         await self.send(encode_frame(SYSTEM_CHANNEL, "heartbeat", data))
 
