@@ -6,6 +6,8 @@ from django.core.exceptions import ValidationError
 from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
 
+from pendlo.common.errors import InvalidInputError
+
 
 class NewestFirstPagination(CursorPagination):
     page_size = 50
@@ -14,6 +16,7 @@ class NewestFirstPagination(CursorPagination):
     def paginate_queryset(self, *args: Any, **kwargs: Any) -> list[Any] | None:
         try:
             return super().paginate_queryset(*args, **kwargs)
-        except (ValidationError, ValueError, OverflowError):
-            # The cursor decodes, but its position is no value of the ordering field.
-            raise NotFound(self.invalid_cursor_message) from None
+        except (NotFound, ValidationError, ValueError, OverflowError):
+            # The cursor does not decode, or its position is no value of the ordering field.
+            message = "cursor was not issued by this server."
+            raise InvalidInputError("invalid_input", message, field="cursor") from None

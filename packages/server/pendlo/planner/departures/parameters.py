@@ -3,8 +3,7 @@
 import django_filters
 
 from pendlo.common.choices import VehicleKind
-from pendlo.common.query_parameters import QueryParameters, TimestampFilter
-from pendlo.planner.parameters import ChoiceListFilter
+from pendlo.common.query_parameters import ChoiceListFilter, QueryParameters, TimestampFilter
 
 
 class DepartureParameters(QueryParameters):
