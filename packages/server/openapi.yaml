@@ -1338,6 +1338,32 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
   /places/{place_id}:
+    get:
+      operationId: getPlace
+      parameters:
+      - in: path
+        name: place_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - places
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Place'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
     patch:
       operationId: updatePlace
       parameters:
@@ -2440,8 +2466,6 @@ components:
       - serverTime
     IntermediateStop:
       type: object
-      description: Reads every field as a plain attribute, several times faster than
-        DRF's general lookup.
       properties:
         name:
           type: string
@@ -2458,8 +2482,6 @@ components:
       type: string
     Leg:
       type: object
-      description: Reads every field as a plain attribute, several times faster than
-        DRF's general lookup.
       properties:
         mode:
           $ref: '#/components/schemas/Mode'
@@ -2549,8 +2571,6 @@ components:
       - offerId
     LocationUpdateRequest:
       type: object
-      description: Reads every field as a plain attribute, several times faster than
-        DRF's general lookup.
       properties:
         lat:
           type: number
@@ -2582,8 +2602,6 @@ components:
       type: string
     NamedPoint:
       type: object
-      description: Reads every field as a plain attribute, several times faster than
-        DRF's general lookup.
       properties:
         lat:
           type: number
@@ -2604,8 +2622,6 @@ components:
       - name
     NamedPointRequest:
       type: object
-      description: Reads every field as a plain attribute, several times faster than
-        DRF's general lookup.
       properties:
         lat:
           type: number
@@ -2926,6 +2942,7 @@ components:
         screenshot:
           type: string
           format: binary
+          nullable: true
           description: JPEG, PNG, WebP or GIF up to 10 MB.
         idempotencyKey:
           type: string
@@ -3477,6 +3494,16 @@ components:
           type: string
           minLength: 1
           maxLength: 60
+        homePlaceId:
+          type: string
+          format: uuid
+          nullable: true
+          description: One of the user's places.
+        workPlaceId:
+          type: string
+          format: uuid
+          nullable: true
+          description: One of the user's places.
         defaultModes:
           type: array
           items:
@@ -3586,8 +3613,6 @@ components:
       - pois
     Point:
       type: object
-      description: Reads every field as a plain attribute, several times faster than
-        DRF's general lookup.
       properties:
         lat:
           type: number
@@ -3604,8 +3629,6 @@ components:
       - lon
     PointRequest:
       type: object
-      description: Reads every field as a plain attribute, several times faster than
-        DRF's general lookup.
       properties:
         lat:
           type: number
@@ -3651,8 +3674,6 @@ components:
       - version
     RideDetails:
       type: object
-      description: Reads every field as a plain attribute, several times faster than
-        DRF's general lookup.
       properties:
         driverName:
           type: string
@@ -3899,8 +3920,6 @@ components:
       - isColleague
     Route:
       type: object
-      description: Reads every field as a plain attribute, several times faster than
-        DRF's general lookup.
       properties:
         id:
           type: string
@@ -4215,8 +4234,6 @@ components:
       type: string
     TransitDetails:
       type: object
-      description: Reads every field as a plain attribute, several times faster than
-        DRF's general lookup.
       properties:
         vehicleKind:
           $ref: '#/components/schemas/VehicleKind'

@@ -12,6 +12,9 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 
 from pendlo.common.choices import Mode
+from pendlo.routing.geometry import Point
+
+MAX_DISPLAY_NAME_LENGTH = 60
 
 
 class Language(models.TextChoices):
@@ -72,7 +75,7 @@ class User(AbstractBaseUser, PermissionsMixin):
     auth_issuer = models.CharField(max_length=200, blank=True)
     auth_subject = models.CharField(max_length=255, blank=True)
     email = models.EmailField(blank=True)
-    display_name = models.CharField(max_length=60, blank=True)
+    display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, blank=True)
     company = models.ForeignKey(
         Company, models.PROTECT, null=True, blank=True, related_name="users"
     )
@@ -132,6 +135,10 @@ class Place(models.Model):
 
     def __str__(self) -> str:
         return self.label
+
+    @property
+    def point(self) -> Point:
+        return Point(self.lat, self.lon)
 
 
 class Session(models.Model):

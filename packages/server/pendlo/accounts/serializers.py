@@ -4,7 +4,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from pendlo.accounts.models import Company, Language, Place, User
+from pendlo.accounts.models import MAX_DISPLAY_NAME_LENGTH, Company, Language, Place, User
 from pendlo.accounts.services import PlaceRole
 from pendlo.common.choices import Mode
 from pendlo.common.serializers import LatitudeField, LongitudeField
@@ -42,15 +42,19 @@ class SingleLineField(serializers.CharField):
 
 
 class UserUpdateSerializer(serializers.ModelSerializer[User]):
-    display_name = SingleLineField(max_length=60)
+    display_name = SingleLineField(max_length=MAX_DISPLAY_NAME_LENGTH)
     default_modes = serializers.ListField(
         child=serializers.ChoiceField(Mode.choices), min_length=1, max_length=len(Mode)
     )
+    home_place_id = serializers.UUIDField(allow_null=True, help_text="One of the user's places.")
+    work_place_id = serializers.UUIDField(allow_null=True, help_text="One of the user's places.")
 
     class Meta:
         model = User
         fields = [
             "display_name",
+            "home_place_id",
+            "work_place_id",
             "default_modes",
             "language",
             "ride_emails_enabled",
@@ -61,12 +65,6 @@ class UserUpdateSerializer(serializers.ModelSerializer[User]):
 
     def validate_default_modes(self, modes: list[str]) -> list[str]:
         return [mode for mode in Mode.values if mode in modes]
-
-    def update(self, instance: User, validated_data: dict[str, Any]) -> User:
-        # Writing only the given columns preserves a concurrent change, such as a deactivation.
-        User.objects.filter(id=instance.id).update(**validated_data)
-        instance.refresh_from_db()
-        return instance
 
 
 class PlaceSerializer(serializers.ModelSerializer[Place]):

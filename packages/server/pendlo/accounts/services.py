@@ -1,12 +1,17 @@
-"""Rules for saved places and account deletion."""
+"""Rules for the profile, saved places and account deletion."""
+
+from typing import Any
+from uuid import UUID
 
 from django.contrib.admin.models import LogEntry
 from django.db import models, transaction
+from django.shortcuts import get_object_or_404
 
+from pendlo.accounts.locking import lock_user
 from pendlo.accounts.models import Place, User
 from pendlo.accounts.sessions import end_sessions
 from pendlo.accounts.signals import account_deleting
-from pendlo.common.errors import ConflictError
+from pendlo.common.errors import ConflictError, InvalidInputError
 from pendlo.mail.services import discard_queued_emails
 
 MAX_PLACE_COUNT = 50
@@ -18,11 +23,23 @@ class PlaceRole(models.TextChoices):
 
 
 @transaction.atomic
+def update_profile(user: User, **values: Any) -> None:
+    """`values` are model fields. The other columns keep a concurrent change."""
+    lock_user(user)
+    for name, field in (("home_place_id", "homePlaceId"), ("work_place_id", "workPlaceId")):
+        if values.get(name) and not user.places.filter(id=values[name]).exists():
+            message = f"{field} names none of the user's places."
+            raise InvalidInputError("invalid_input", message, field=field)
+    User.objects.filter(id=user.id).update(**values)
+    user.refresh_from_db()
+
+
+@transaction.atomic
 def save_place(
     user: User, *, label: str, address: str, lat: float, lon: float, role: str | None = None
 ) -> Place:
     """Adds a place. With a `role`, it replaces the user's home or work place."""
-    user = User.objects.select_for_update(no_key=True).get(id=user.id)
+    lock_user(user)
     values = {"label": label, "address": address, "lat": lat, "lon": lon}
     if role is None:
         # A request that is repeated after a timeout adds nothing.
@@ -30,13 +47,25 @@ def save_place(
         return place or _create_place(user, values)
 
     field_name = "home_place" if role == PlaceRole.HOME else "work_place"
+    user.refresh_from_db(fields=["home_place", "work_place"])
     place = getattr(user, field_name)
-    if place is None:
+    # One place can be both home and work.
+    if place is None or user.home_place_id == user.work_place_id:
         place = _create_place(user, values)
         User.objects.filter(id=user.id).update(**{field_name: place})
     else:
         user.places.filter(id=place.id).update(**values)
         place.refresh_from_db()
+    return place
+
+
+@transaction.atomic
+def update_place(user: User, place_id: UUID, **values: Any) -> Place:
+    """The row lock keeps a concurrent deletion from being undone by the save."""
+    place = get_object_or_404(user.places.select_for_update(no_key=True), id=place_id)
+    for name, value in values.items():
+        setattr(place, name, value)
+    place.save()
     return place
 
 

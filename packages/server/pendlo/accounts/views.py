@@ -16,7 +16,8 @@ from pendlo.accounts.serializers import (
     UserSerializer,
     UserUpdateSerializer,
 )
-from pendlo.accounts.services import delete_account, save_place
+from pendlo.accounts.services import delete_account, save_place, update_place, update_profile
+from pendlo.common.serializers import validate_input
 
 
 class ProfileView(APIView):
@@ -28,9 +29,9 @@ class ProfileView(APIView):
         operation_id="updateProfile", request=UserUpdateSerializer, responses=UserSerializer
     )
     def patch(self, request: Request) -> Response:
-        serializer = UserUpdateSerializer(get_request_user(request), request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
-        return Response(UserSerializer(serializer.save()).data)
+        user = get_request_user(request)
+        update_profile(user, **validate_input(UserUpdateSerializer, request.data, partial=True))
+        return Response(UserSerializer(user).data)
 
     @extend_schema(operation_id="deleteAccount", responses={204: None})
     def delete(self, request: Request) -> Response:
@@ -48,20 +49,22 @@ class PlaceListView(APIView):
         operation_id="createPlace", request=NewPlaceSerializer, responses={201: PlaceSerializer}
     )
     def post(self, request: Request) -> Response:
-        serializer = NewPlaceSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        place = save_place(get_request_user(request), **serializer.validated_data)
+        values = validate_input(NewPlaceSerializer, request.data)
+        place = save_place(get_request_user(request), **values)
         return Response(PlaceSerializer(place).data, status.HTTP_201_CREATED)
 
 
 class PlaceDetailView(APIView):
+    @extend_schema(operation_id="getPlace", responses=PlaceSerializer)
+    def get(self, request: Request, place_id: UUID) -> Response:
+        place = get_object_or_404(get_request_user(request).places, id=place_id)
+        return Response(PlaceSerializer(place).data)
+
     @extend_schema(operation_id="updatePlace", request=PlaceSerializer, responses=PlaceSerializer)
     def patch(self, request: Request, place_id: UUID) -> Response:
-        place = get_object_or_404(get_request_user(request).places, id=place_id)
-        serializer = PlaceSerializer(place, request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
-        serializer.save()
-        return Response(serializer.data)
+        values = validate_input(PlaceSerializer, request.data, partial=True)
+        place = update_place(get_request_user(request), place_id, **values)
+        return Response(PlaceSerializer(place).data)
 
     @extend_schema(operation_id="deletePlace", responses={204: None})
     def delete(self, request: Request, place_id: UUID) -> Response:

@@ -9,9 +9,18 @@ from typing import Any
 from rest_framework import serializers
 
 
-class AttributeSerializer(serializers.Serializer[Any]):
-    """Reads every field as a plain attribute, several times faster than DRF's general lookup."""
+def validate_input(
+    serializer_class: type[serializers.Serializer[Any]], data: Any, partial: bool = False
+) -> dict[str, Any]:
+    """Returns the validated values of `data`, or raises ValidationError."""
+    serializer = serializer_class(data=data, partial=partial)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
 
+
+# Reads every field as a plain attribute, several times faster than DRF's general lookup.
+# A docstring would become the OpenAPI description of every subclass.
+class AttributeSerializer(serializers.Serializer[Any]):
     def to_representation(self, instance: Any) -> dict[str, Any]:
         return {
             name: None if (value := get_value(instance)) is None else represent_value(value)

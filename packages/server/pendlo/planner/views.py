@@ -11,6 +11,7 @@ from rest_framework.views import APIView
 
 from pendlo.accounts.authentication import get_request_user
 from pendlo.common.choices import Mode, TimeKind
+from pendlo.common.serializers import validate_input
 from pendlo.planner.choices import RouteSort
 from pendlo.planner.parameters import RouteParameters
 from pendlo.planner.planning import plan_routes
@@ -70,11 +71,8 @@ class RouteRefreshView(APIView):
         responses=RouteRefreshSerializer,
     )
     def post(self, request: Request) -> Response:
-        serializer = RouteRefreshInputSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        refresh = refresh_route(
-            _create_context(request), serializer.validated_data["refresh_token"]
-        )
+        values = validate_input(RouteRefreshInputSerializer, request.data)
+        refresh = refresh_route(_create_context(request), values["refresh_token"])
         return Response(RouteRefreshSerializer(refresh).data)
 
 

@@ -4,6 +4,7 @@ from typing import NamedTuple
 
 from django.db import transaction
 
+from pendlo.accounts.locking import lock_user
 from pendlo.accounts.models import User
 from pendlo.common.errors import ConflictError
 from pendlo.region.models import FavoriteStop
@@ -31,8 +32,7 @@ def list_favorites(region: Region, user: User) -> list[Favorite]:
 @transaction.atomic
 def save_favorite(region: Region, user: User, favorite: Favorite) -> None:
     """Adds the station, or replaces its filters."""
-    # The lock makes concurrent requests of one user count each other's rows.
-    User.objects.select_for_update().filter(id=user.id).exists()
+    lock_user(user)
     stop_ids = {existing.stop.id for existing in list_favorites(region, user)}
     if len(stop_ids | {favorite.stop.id}) > MAX_FAVORITE_COUNT:
         raise ConflictError(

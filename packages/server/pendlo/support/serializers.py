@@ -21,7 +21,10 @@ class NewTicketSerializer(serializers.Serializer[Any]):
     category = serializers.ChoiceField(TicketCategory.choices)
     text = MultilineField(min_length=10, max_length=2000)
     screenshot = serializers.FileField(
-        required=False, allow_empty_file=True, help_text="JPEG, PNG, WebP or GIF up to 10 MB."
+        required=False,
+        allow_null=True,
+        allow_empty_file=True,
+        help_text="JPEG, PNG, WebP or GIF up to 10 MB.",
     )
     idempotency_key = serializers.CharField(
         required=False, max_length=64, help_text="A retry with the same key creates no ticket."

@@ -17,6 +17,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from pendlo.accounts.authentication import get_request_user
+from pendlo.common.serializers import validate_input
 from pendlo.support.hours import CLOSES_AT, OPENS_AT, is_within_support_hours
 from pendlo.support.models import SupportTicket
 from pendlo.support.serializers import (
@@ -43,9 +44,8 @@ class TicketListView(ListAPIView[SupportTicket]):
         responses={201: SupportTicketSerializer},
     )
     def post(self, request: Request) -> Response:
-        serializer = NewTicketSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        ticket = create_ticket(get_request_user(request), **serializer.validated_data)
+        values = validate_input(NewTicketSerializer, request.data)
+        ticket = create_ticket(get_request_user(request), **values)
         return Response(SupportTicketSerializer(ticket).data, status.HTTP_201_CREATED)
 
 

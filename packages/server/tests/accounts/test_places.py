@@ -78,3 +78,39 @@ def test_place_count_is_limited(api_client, user):
     PlaceFactory.create_batch(MAX_PLACE_COUNT, user=user)
 
     assert save_place(api_client, label="Pool").json()["code"] == "too_many_places"
+
+
+def test_place_is_read_by_its_id(api_client):
+    place = save_place(api_client).json()
+
+    assert api_client.get(f"/places/{place['id']}").json() == place
+
+
+def test_place_of_another_user_is_not_read(api_client):
+    assert api_client.get(f"/places/{PlaceFactory().id}").status_code == 404
+
+
+@pytest.mark.parametrize("field", ["homePlaceId", "workPlaceId"])
+def test_saved_place_becomes_home_or_work_by_its_id(api_client, field):
+    place = save_place(api_client).json()
+
+    api_client.patch("/me", {field: place["id"]}, format="json")
+
+    assert api_client.get("/me").json()[field] == place["id"]
+
+
+@pytest.mark.parametrize("field", ["homePlaceId", "workPlaceId"])
+def test_place_of_another_user_cannot_become_home_or_work(api_client, field):
+    response = api_client.patch("/me", {field: PlaceFactory().id}, format="json")
+
+    assert response.status_code == 400
+    assert api_client.get("/me").json()[field] is None
+
+
+def test_replacing_home_keeps_a_work_place_with_the_same_id(api_client):
+    place = save_place(api_client, role="home").json()
+    api_client.patch("/me", {"workPlaceId": place["id"]}, format="json")
+
+    save_place(api_client, role="home", address="Hauptplatz 1")
+
+    assert api_client.get(f"/places/{place['id']}").json() == place

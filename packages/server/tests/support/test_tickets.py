@@ -132,3 +132,9 @@ def test_account_deletion_anonymizes_tickets(
     assert (ticket.user, ticket.reply, ticket.screenshot.name) == (None, "", "")
     assert list(storage_directory.rglob("*.jpg")) == []
     assert not OutgoingEmail.objects.exists()
+
+
+def test_null_screenshot_means_no_attachment(api_client):
+    body = {"category": "question", "text": TEXT, "screenshot": None}
+
+    assert api_client.post("/support", body, format="json").json()["attachmentUri"] is None

@@ -10,13 +10,12 @@ from django.db import transaction
 from django.utils import timezone
 from rest_framework import serializers
 
-from pendlo.accounts.models import Company, SignInRequest, User
+from pendlo.accounts.models import MAX_DISPLAY_NAME_LENGTH, Company, SignInRequest, User
 from pendlo.accounts.sign_in.errors import SignInError, SignInFailure
 from pendlo.accounts.sign_in.provider import Claims, discover_endpoints
 
 REQUEST_LIFETIME = timedelta(minutes=15)
 CODE_LIFETIME = timedelta(seconds=60)
-MAX_DISPLAY_NAME_LENGTH = 60
 
 
 class IdentityClaimsSerializer(serializers.Serializer[Any]):

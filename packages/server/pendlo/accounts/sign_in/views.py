@@ -17,6 +17,7 @@ from pendlo.accounts.sign_in.serializers import (
     SignInStartSerializer,
 )
 from pendlo.accounts.sign_in.services import create_sign_in_request, redeem_sign_in_code
+from pendlo.common.serializers import validate_input
 
 
 class AnonymousView(APIView):
@@ -32,11 +33,10 @@ class SignInRequestView(AnonymousView):
         responses={201: PendingSignInSerializer},
     )
     def post(self, request: Request) -> Response:
-        serializer = SignInStartSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
+        values = validate_input(SignInStartSerializer, request.data)
         sign_in_request, verifier = create_sign_in_request(
-            serializer.validated_data["email"],
-            serializer.validated_data.get("redirect_uri", settings.APP_REDIRECT_URIS[0]),
+            values["email"],
+            values.get("redirect_uri", settings.APP_REDIRECT_URIS[0]),
         )
         path = reverse("sign-in-authorize", query={"request": str(sign_in_request.id)})
         pending = {"authorization_url": request.build_absolute_uri(path), "verifier": verifier}
@@ -48,9 +48,8 @@ class SessionTokenView(AnonymousView):
         operation_id="createSession", request=SignInCodeSerializer, responses=NewSessionSerializer
     )
     def post(self, request: Request) -> Response:
-        serializer = SignInCodeSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        user = redeem_sign_in_code(**serializer.validated_data)
+        values = validate_input(SignInCodeSerializer, request.data)
+        user = redeem_sign_in_code(**values)
         session = {"token": create_session_token(user), "user": user}
         return Response(NewSessionSerializer(session).data)
 
