@@ -19,7 +19,7 @@ class ProcessClock:
         self._lock = threading.Lock()
         self._travel: time_machine.travel | None = None
 
-    def synchronize(self) -> None:
+    def apply_shared_offset(self) -> None:
         with self._lock:
             offset_seconds = cache.get(OFFSET_CACHE_KEY, 0.0)
             if offset_seconds == self.offset_seconds:
@@ -41,19 +41,19 @@ def set_clock(now: datetime) -> None:
     """Returns once the other processes have had time to follow."""
     real_timestamp = time.time() - process_clock.offset_seconds
     cache.set(OFFSET_CACHE_KEY, now.timestamp() - real_timestamp, timeout=None)
-    process_clock.synchronize()
+    process_clock.apply_shared_offset()
     time.sleep(3 * POLL_INTERVAL_SECONDS)
 
 
 def reset_clock() -> None:
     cache.delete(OFFSET_CACHE_KEY)
-    process_clock.synchronize()
+    process_clock.apply_shared_offset()
 
 
 def start_clock_synchronization() -> None:
     def poll_offset() -> None:
         while True:
             time.sleep(POLL_INTERVAL_SECONDS)
-            process_clock.synchronize()
+            process_clock.apply_shared_offset()
 
     threading.Thread(target=poll_offset, name="dev-clock", daemon=True).start()

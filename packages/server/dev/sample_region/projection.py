@@ -2,15 +2,17 @@
 
 import math
 
+from pendlo.routing.geometry import METERS_PER_DEGREE
+
 type Position = tuple[float, float]
 
 ORIGIN_LAT = 48.3
 ORIGIN_LON = 14.29
-METERS_PER_DEGREE_LAT = 111_195
+METERS_PER_DEGREE_LAT = round(METERS_PER_DEGREE)
 METERS_PER_DEGREE_LON = METERS_PER_DEGREE_LAT * math.cos(math.radians(ORIGIN_LAT))
 
 
-def project(lat: float, lon: float) -> Position:
+def project_to_meters(lat: float, lon: float) -> Position:
     """Returns whole meters east and north of the origin."""
     return (
         round((lon - ORIGIN_LON) * METERS_PER_DEGREE_LON),

@@ -8,7 +8,7 @@ from typing import Any
 from shapely import LineString, Point, Polygon
 
 from dev.sample_region.model import District, Line, Operator, Place, Sources, Station, Way, WayKind
-from dev.sample_region.projection import project
+from dev.sample_region.projection import project_to_meters
 
 SOURCE_DIRECTORY = Path(__file__).parent / "sources"
 PATH_SEPARATOR = " > "
@@ -58,7 +58,7 @@ def _read_stations() -> dict[str, Station]:
 
 
 def _parse_point(lat: str, lon: str) -> Point:
-    return Point(project(float(lat), float(lon)))
+    return Point(project_to_meters(float(lat), float(lon)))
 
 
 def _parse_path(path: str, stations: dict[str, Station]) -> list[Point]:

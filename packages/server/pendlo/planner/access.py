@@ -36,9 +36,9 @@ def get_walk_seconds(walks: PlatformTimes, platform_index: int) -> int:
     return int(walks.seconds[walks.platform_index == platform_index].min())
 
 
-def _measure_platform_walks(region: Region, point: Point, indices: np.ndarray) -> PlatformTimes:
+def _measure_platform_walks(region: Region, point: Point, indexes: np.ndarray) -> PlatformTimes:
     platforms = region.timetable.platforms
-    targets = np.column_stack([platforms.lat[indices], platforms.lon[indices]])
+    targets = np.column_stack([platforms.lat[indexes], platforms.lon[indexes]])
     walk_meters = region.streets.measure_walks(point, targets).tolist()
     seconds = [compute_connecting_walk_seconds(meters) for meters in walk_meters]
-    return PlatformTimes(indices.astype(np.int32), np.array(seconds, dtype=np.int32))
+    return PlatformTimes(indexes.astype(np.int32), np.array(seconds, dtype=np.int32))

@@ -4,10 +4,11 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from pendlo.common.choices import Mode
-from pendlo.planner.query import Location, PlanningContext
+from pendlo.planner.query import PlanningContext
 from pendlo.planner.routes import Leg
 from pendlo.planner.street_legs import build_connecting_walk, measure_connecting_walk, move_leg
 from pendlo.planner.transit_legs import build_transit_leg
+from pendlo.routing.geometry import Location
 from pendlo.routing.transit.search import TripSegment
 
 

@@ -6,10 +6,11 @@ import numpy as np
 
 from pendlo.planner.access import DEFAULT_WALK_SECONDS, find_platform_walks, get_walk_seconds
 from pendlo.planner.connections import Connection, ConnectionEnd
-from pendlo.planner.query import Location, PlanningContext, RouteQuery
+from pendlo.planner.query import PlanningContext, RouteQuery
 from pendlo.planner.routes import Leg
 from pendlo.planner.transit_legs import get_end_platforms
 from pendlo.planner.transit_search import search_window
+from pendlo.routing.geometry import Location
 from pendlo.routing.transit.search import Journey, PlatformTimes
 
 SITE_WALK_SECONDS = 6 * 60

@@ -7,7 +7,7 @@ from dataclasses import replace
 from django.utils import timezone
 
 from pendlo.planner.query import PlanningContext
-from pendlo.planner.transit_legs import get_stop_time_range
+from pendlo.planner.transit_legs import get_segment_rows
 from pendlo.realtime.live_data import (
     LIVE_HORIZON_SECONDS,
     MAX_WAIT_SECONDS,
@@ -31,18 +31,18 @@ def list_boarding_platforms(timetable: Timetable, segments: Iterable[TripSegment
     """Returns the platforms of those boardings that are near enough to have predictions."""
     stop_times, platforms = timetable.stop_times, []
     for segment in segments:
-        row, _ = get_stop_time_range(timetable, segment)
+        row, _ = get_segment_rows(timetable, segment)
         day_start = get_service_day_start(segment.trip_run.service_date)
         if is_live_data_relevant(day_start + int(stop_times.departure[row])):
             platforms.append(int(stop_times.platform_index[row]))
     return platforms
 
 
-def refresh_live_data(context: PlanningContext, platform_indices: list[int]) -> PlanningContext:
+def refresh_live_data(context: PlanningContext, platform_indexes: list[int]) -> PlanningContext:
     """Returns `context` with fresh data for the first stations that the platforms belong to."""
-    if not platform_indices:
+    if not platform_indexes:
         return context
-    stations = context.region.timetable.platforms.station_index[platform_indices].tolist()
+    stations = context.region.timetable.platforms.station_index[platform_indexes].tolist()
     stations = list(dict.fromkeys(stations))[:MAX_REFRESHED_STATIONS]
     refresh_stations(context.region, stations, time.monotonic() + MAX_WAIT_SECONDS)
     return replace(context, live_data=get_live_data(context.region))

@@ -2,24 +2,18 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import NamedTuple
 
 from pendlo.accounts.models import User
 from pendlo.common.choices import Mode, TimeKind
 from pendlo.planner.choices import RouteSort
 from pendlo.realtime.live_data import LiveData
 from pendlo.region.active import Region
-from pendlo.routing.geometry import Point
+from pendlo.routing.geometry import Location
 from pendlo.routing.service_days import TIME_ZONE
 from pendlo.routing.transit.search import Journey
 
 ORIGIN_NAME = "Start"
 DESTINATION_NAME = "Destination"
-
-
-class Location(NamedTuple):
-    name: str
-    point: Point
 
 
 @dataclass(frozen=True)

@@ -14,7 +14,7 @@ from pendlo.planner.query import PlanningContext, RouteQuery
 from pendlo.planner.refresh_tokens import StoredEnd, read_refresh_token
 from pendlo.planner.ride_combinations import find_ride_feeder
 from pendlo.planner.routes import Leg, Route
-from pendlo.planner.transit_legs import get_stop_time_range
+from pendlo.planner.transit_legs import get_segment_rows
 from pendlo.planner.vehicle_combinations import build_vehicle_feeder
 from pendlo.routing.transit.search import TripSegment
 from pendlo.routing.transit.transfers import MIN_TRANSFER_SECONDS
@@ -66,7 +66,7 @@ def _check_connection(
     context: PlanningContext, segments: tuple[TripSegment, ...], legs: list[Leg]
 ) -> tuple[ConnectionStatus, int]:
     """Returns the status and the index of the first leg that cannot be taken."""
-    transit_indices = [index for index, leg in enumerate(legs) if leg.transit]
+    transit_indexes = [index for index, leg in enumerate(legs) if leg.transit]
     failures = [
         (ConnectionStatus.TRIP_CANCELLED, index)
         for index, leg in enumerate(legs)
@@ -78,7 +78,7 @@ def _check_connection(
         if leg.is_boarded and previous_leg.end > leg.start
     ]
     for (previous, segment), (previous_index, index) in zip(
-        pairwise(segments), pairwise(transit_indices), strict=True
+        pairwise(segments), pairwise(transit_indexes), strict=True
     ):
         gap_seconds = legs[index].start - legs[previous_index].end
         if not segment.stays_on_board and gap_seconds < _get_transfer_seconds(
@@ -92,8 +92,8 @@ def _get_transfer_seconds(
     context: PlanningContext, previous: TripSegment, following: TripSegment
 ) -> int:
     index = context.region.transit_index
-    _, alighting_row = get_stop_time_range(context.region.timetable, previous)
-    boarding_row, _ = get_stop_time_range(context.region.timetable, following)
+    _, alighting_row = get_segment_rows(context.region.timetable, previous)
+    boarding_row, _ = get_segment_rows(context.region.timetable, following)
     source, target = index.node_index[[alighting_row, boarding_row]]
     return index.forward_transfers.get_seconds(source, target)
 

@@ -9,9 +9,9 @@ from pendlo.common.choices import Mode
 from pendlo.common.errors import ConflictError, InvalidInputError
 from pendlo.planner.connections import Connection, ConnectionEnd
 from pendlo.planner.feeder_search import FeederOption
-from pendlo.planner.query import Location, RouteQuery
+from pendlo.planner.query import RouteQuery
 from pendlo.region.active import Region
-from pendlo.routing.geometry import Point
+from pendlo.routing.geometry import Location, Point
 from pendlo.routing.service_days import TripRun
 from pendlo.routing.transit.search import TripSegment
 

@@ -13,7 +13,7 @@ from pendlo.planner.feeder_search import (
     saves_time,
     search_with_feeders,
 )
-from pendlo.planner.query import Location, PlanningContext, RouteQuery
+from pendlo.planner.query import PlanningContext, RouteQuery
 from pendlo.planner.ride_routes import build_ride_leg, get_ride_times
 from pendlo.planner.routes import Leg
 from pendlo.planner.sites import list_station_groups, select_sites
@@ -22,7 +22,7 @@ from pendlo.rides.locations import NamedPoint
 from pendlo.rides.matching.criteria import TimeWindow
 from pendlo.rides.matching.matcher import RideMatch
 from pendlo.rides.matching.search import find_rides_from_stations, find_rides_to_stations
-from pendlo.routing.geometry import compute_distance
+from pendlo.routing.geometry import Location, compute_distance
 from pendlo.routing.service_days import HOUR_SECONDS
 from pendlo.routing.transit.search import Journey
 
@@ -31,7 +31,7 @@ MIN_RIDE_METERS = 1_500
 MIN_TRANSIT_METERS = 1_000
 # Time between the car and the platform, beyond the walk: neither waits for the other.
 CHANGE_BUFFER_SECONDS = 4 * 60
-MAX_WAIT_SECONDS = 30 * 60
+MAX_CHANGE_WAIT_SECONDS = 30 * 60
 # How far from the requested time the ride may lie when transit comes between the two.
 RIDE_WINDOW_SECONDS = 2 * HOUR_SECONDS
 # Per direction; each offer costs one transit search.
@@ -123,7 +123,7 @@ def _connect_offer(
     match_by_option = {_build_option(match, anchor, is_access): match for match in matches}
     ride_query = replace(query, time=anchor, is_arrive_by=not is_access)
     results = search_with_feeders(
-        context, ride_query, list(match_by_option), is_access, MAX_WAIT_SECONDS
+        context, ride_query, list(match_by_option), is_access, MAX_CHANGE_WAIT_SECONDS
     )
     if not results:
         return []

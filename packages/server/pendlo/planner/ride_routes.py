@@ -4,12 +4,13 @@ import math
 
 from pendlo.common.choices import Mode
 from pendlo.planner.connections import build_walk_from_vehicle, build_walk_to_vehicle
-from pendlo.planner.query import Location, PlanningContext, RouteQuery
+from pendlo.planner.query import PlanningContext, RouteQuery
 from pendlo.planner.routes import Leg, RideDetails, Route
 from pendlo.planner.street_legs import find_street_path
 from pendlo.rides.choices import Availability
 from pendlo.rides.matching.matcher import RideMatch
 from pendlo.rides.matching.search import find_usable_rides
+from pendlo.routing.geometry import Location
 
 
 def find_ride_routes(context: PlanningContext, query: RouteQuery) -> list[Route]:

@@ -7,8 +7,8 @@ from datetime import datetime
 from typing import NamedTuple
 
 from pendlo.common.choices import Mode
-from pendlo.planner.query import Location
 from pendlo.realtime.live_data import Alert
+from pendlo.routing.geometry import Location
 
 CO2_GRAMS_PER_KILOMETER = {
     Mode.WALK: 0,

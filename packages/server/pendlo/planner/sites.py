@@ -5,11 +5,11 @@ from typing import NamedTuple
 import numpy as np
 
 from pendlo.common.choices import VehicleKind
-from pendlo.planner.query import Location
 from pendlo.region.active import Region
 from pendlo.region.caching import cache_per_region
 from pendlo.region.selectors import list_park_and_ride_sites
-from pendlo.routing.geometry import Point, compute_distance, compute_distances
+from pendlo.region.stations import get_station_traffic
+from pendlo.routing.geometry import Location, Point, compute_distance, compute_distances
 from pendlo.routing.timetable import BoolColumn, FloatColumn, TextColumn
 
 # The share of the non-rail stations, by number of calls, that count as hubs.
@@ -31,11 +31,8 @@ def list_station_groups(region: Region) -> list[Sites]:
     """Returns railway stations and busy stations apart, so that neither crowds out the other."""
     timetable = region.timetable
     stations = Sites(timetable.stations.name, timetable.stations.lat, timetable.stations.lon)
-    station_by_call = timetable.platforms.station_index[timetable.stop_times.platform_index]
-    is_rail_trip = (timetable.lines.vehicle_kind == VehicleKind.RAIL)[timetable.trips.line_index]
-    is_rail_call = np.repeat(is_rail_trip, np.diff(timetable.trips.offsets))
-    is_rail = np.bincount(station_by_call[is_rail_call], minlength=len(stations.name)) > 0
-    call_counts = np.bincount(station_by_call, minlength=len(stations.name))
+    kinds, call_counts = get_station_traffic(region)
+    is_rail = kinds == VehicleKind.RAIL.value
     is_hub = ~is_rail & (call_counts >= np.quantile(call_counts, HUB_QUANTILE))
     return [stations.select_rows(is_rail), stations.select_rows(is_hub)]
 

@@ -7,10 +7,9 @@ from functools import lru_cache
 from typing import NamedTuple
 
 from pendlo.common.choices import Mode
-from pendlo.planner.query import Location
 from pendlo.planner.routes import Leg
 from pendlo.region.travel_times import apply_peak_factor
-from pendlo.routing.geometry import Point, encode_polyline
+from pendlo.routing.geometry import Location, Point, encode_polyline
 from pendlo.routing.streets import Profile, StreetRoute, StreetRouter, compute_walk_seconds
 
 PROFILES = {Mode.WALK: Profile.FOOT, Mode.BIKE: Profile.BIKE, Mode.CAR: Profile.CAR}

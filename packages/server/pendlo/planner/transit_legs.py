@@ -5,15 +5,15 @@ from functools import lru_cache
 import numpy as np
 
 from pendlo.common.choices import Mode
-from pendlo.planner.query import Location, PlanningContext
+from pendlo.planner.query import PlanningContext
 from pendlo.planner.routes import IntermediateStop, Leg, TransitDetails
-from pendlo.routing.geometry import Point, compute_path_length, encode_polyline
+from pendlo.routing.geometry import Location, Point, compute_path_length, encode_polyline
 from pendlo.routing.service_days import get_service_day_start
 from pendlo.routing.timetable import NO_INDEX, BoardingType, Timetable
 from pendlo.routing.transit.search import TripSegment
 
 
-def get_stop_time_range(timetable: Timetable, segment: TripSegment) -> tuple[int, int]:
+def get_segment_rows(timetable: Timetable, segment: TripSegment) -> tuple[int, int]:
     """Returns the rows of the segment's first and last stop time."""
     offset = int(timetable.trips.offsets[segment.trip_run.trip_index])
     return offset + segment.from_position, offset + segment.to_position
@@ -21,8 +21,8 @@ def get_stop_time_range(timetable: Timetable, segment: TripSegment) -> tuple[int
 
 def get_end_platforms(timetable: Timetable, segments: tuple[TripSegment, ...]) -> tuple[int, int]:
     """Returns the platform of the first boarding and that of the last alighting."""
-    first, _ = get_stop_time_range(timetable, segments[0])
-    _, last = get_stop_time_range(timetable, segments[-1])
+    first, _ = get_segment_rows(timetable, segments[0])
+    _, last = get_segment_rows(timetable, segments[-1])
     platform_index = timetable.stop_times.platform_index
     return int(platform_index[first]), int(platform_index[last])
 
@@ -32,10 +32,10 @@ def build_transit_leg(context: PlanningContext, segment: TripSegment, continues:
     timetable = context.region.timetable
     stop_times, platforms, lines = timetable.stop_times, timetable.platforms, timetable.lines
     trip_run, from_position, to_position, stays_on_board = segment
-    first, last = get_stop_time_range(timetable, segment)
-    platform_indices = stop_times.platform_index[first : last + 1]
-    station_indices = platforms.station_index[platform_indices]
-    names = timetable.stations.name[station_indices].tolist()
+    first, last = get_segment_rows(timetable, segment)
+    platform_indexes = stop_times.platform_index[first : last + 1]
+    station_indexes = platforms.station_index[platform_indexes]
+    names = timetable.stations.name[station_indexes].tolist()
     line = timetable.trips.line_index[trip_run.trip_index]
 
     day_start = get_service_day_start(trip_run.service_date)
@@ -56,8 +56,8 @@ def build_transit_leg(context: PlanningContext, segment: TripSegment, continues:
     distance_meters, encoded_path = _get_geometry(timetable, first, last)
     return Leg(
         mode=Mode.TRANSIT,
-        origin=Location(names[0], _get_platform_point(timetable, platform_indices[0])),
-        destination=Location(names[-1], _get_platform_point(timetable, platform_indices[-1])),
+        origin=Location(names[0], _get_platform_point(timetable, platform_indexes[0])),
+        destination=Location(names[-1], _get_platform_point(timetable, platform_indexes[-1])),
         start=start,
         end=end,
         distance_meters=distance_meters,
@@ -74,10 +74,10 @@ def build_transit_leg(context: PlanningContext, segment: TripSegment, continues:
             text_color=str(lines.text_color[line]) or None,
             headsign=str(timetable.headsigns[stop_times.headsign_index[first]]),
             operator_name=str(lines.operator_name[line]),
-            from_stop_id=str(timetable.stations.id[station_indices[0]]),
-            to_stop_id=str(timetable.stations.id[station_indices[-1]]),
-            from_platform=str(platforms.code[platform_indices[0]]) or None,
-            to_platform=str(platforms.code[platform_indices[-1]]) or None,
+            from_stop_id=str(timetable.stations.id[station_indexes[0]]),
+            to_stop_id=str(timetable.stations.id[station_indexes[-1]]),
+            from_platform=str(platforms.code[platform_indexes[0]]) or None,
+            to_platform=str(platforms.code[platform_indexes[-1]]) or None,
             scheduled_start=scheduled_start,
             scheduled_end=scheduled_end,
             intermediate_stops=list(map(IntermediateStop, names[1:-1], intermediate_times)),
@@ -105,9 +105,9 @@ def _get_geometry(timetable: Timetable, first: int, last: int) -> tuple[int, str
     first_point, last_point = stop_times.shape_point_index[[first, last]].tolist()
     if first_point != NO_INDEX and first_point < last_point:
         return _encode_shape(timetable, first_point, last_point)
-    indices = stop_times.platform_index[first : last + 1]
+    indexes = stop_times.platform_index[first : last + 1]
     platforms = timetable.platforms
-    return _encode_path(np.column_stack([platforms.lat[indices], platforms.lon[indices]]))
+    return _encode_path(np.column_stack([platforms.lat[indexes], platforms.lon[indexes]]))
 
 
 @lru_cache(maxsize=4096)

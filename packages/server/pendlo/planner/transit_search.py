@@ -31,14 +31,14 @@ def find_transit_results(
 ) -> list[TransitResult]:
     """Returns the first hour's journeys, widened to the nearest three if it holds fewer."""
     max_walk_seconds = DEFAULT_WALK_SECONDS
-    results = _search(context, query, max_walk_seconds, HOUR_SECONDS)
+    results = _search_by_walk_limit(context, query, max_walk_seconds, HOUR_SECONDS)
     if not results:
         max_walk_seconds = EXTENDED_WALK_SECONDS
-        results = _search(context, query, max_walk_seconds, HOUR_SECONDS)
+        results = _search_by_walk_limit(context, query, max_walk_seconds, HOUR_SECONDS)
     if len(results) < MIN_JOURNEY_COUNT:
-        results = _search(context, query, max_walk_seconds, NEAR_WINDOW_SECONDS) or _search(
-            context, query, max_walk_seconds, DAY_SECONDS
-        )
+        results = _search_by_walk_limit(
+            context, query, max_walk_seconds, NEAR_WINDOW_SECONDS
+        ) or _search_by_walk_limit(context, query, max_walk_seconds, DAY_SECONDS)
         results.sort(
             key=lambda result: query.get_time_distance(
                 result.journey.departure, result.journey.arrival
@@ -67,7 +67,7 @@ def search_window(
     )
 
 
-def _search(
+def _search_by_walk_limit(
     context: PlanningContext, query: RouteQuery, max_walk_seconds: int, window_seconds: int
 ) -> list[TransitResult]:
     access = find_platform_walks(context.region, query.origin.point, max_walk_seconds)

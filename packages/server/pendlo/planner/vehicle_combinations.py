@@ -14,12 +14,12 @@ from pendlo.planner.feeder_search import (
     saves_time,
     search_with_feeders,
 )
-from pendlo.planner.query import Location, PlanningContext, RouteQuery
+from pendlo.planner.query import PlanningContext, RouteQuery
 from pendlo.planner.routes import Leg, Route
 from pendlo.planner.sites import Sites, list_car_park_groups, list_station_groups, select_sites
 from pendlo.planner.street_legs import PROFILES, build_street_leg, compute_travel_seconds
 from pendlo.region.active import Region
-from pendlo.routing.geometry import Point, compute_distance
+from pendlo.routing.geometry import Location, compute_distance
 from pendlo.routing.service_days import HOUR_SECONDS
 from pendlo.routing.transit.search import Journey
 
@@ -113,5 +113,5 @@ def _is_homeward(context: PlanningContext, query: RouteQuery) -> bool:
     home = context.user.home_place
     if home is None:
         return False
-    distance = compute_distance(Point(home.lat, home.lon), query.destination.point)
+    distance = compute_distance(home.point, query.destination.point)
     return distance <= HOME_RADIUS_METERS

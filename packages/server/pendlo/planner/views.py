@@ -15,13 +15,7 @@ from pendlo.common.serializers import validate_input
 from pendlo.planner.choices import RouteSort
 from pendlo.planner.parameters import RouteParameters
 from pendlo.planner.planning import plan_routes
-from pendlo.planner.query import (
-    DESTINATION_NAME,
-    ORIGIN_NAME,
-    Location,
-    PlanningContext,
-    RouteQuery,
-)
+from pendlo.planner.query import DESTINATION_NAME, ORIGIN_NAME, PlanningContext, RouteQuery
 from pendlo.planner.refresh import refresh_route
 from pendlo.planner.serializers import (
     RoutePlanSerializer,
@@ -30,6 +24,7 @@ from pendlo.planner.serializers import (
 )
 from pendlo.realtime.live_data import get_live_data
 from pendlo.region.active import get_active_region
+from pendlo.routing.geometry import Location
 
 # Shared by all requests: a new instance would first copy its sixty nested fields.
 PLAN_SERIALIZER = RoutePlanSerializer()

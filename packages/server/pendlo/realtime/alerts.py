@@ -55,7 +55,7 @@ class FeedAlert(NamedTuple):
             period.start <= end and start < period.end for period in self.periods
         )
 
-    def translate(self, language: str) -> Alert:
+    def select_language(self, language: str) -> Alert:
         title = _select_translation(self.titles, language)
         text = _select_translation(self.texts, language)
         return Alert(title, text) if title else Alert(text, "")
@@ -117,7 +117,9 @@ def translate_active_alerts(
 ) -> list[Alert]:
     """Returns the distinct alerts that are active between the Unix times `start` and `end`."""
     return list(
-        dict.fromkeys(alert.translate(language) for alert in alerts if alert.is_active(start, end))
+        dict.fromkeys(
+            alert.select_language(language) for alert in alerts if alert.is_active(start, end)
+        )
     )
 
 

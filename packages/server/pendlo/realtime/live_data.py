@@ -36,12 +36,12 @@ def get_live_data(region: Region) -> LiveData:
 
     Unchanged data yields the same object, and unchanged delays the same `predictions`.
     """
-    return _get_replica(region).synchronize(SnapshotStore(region.version))
+    return _get_replica(region).read_live_data(SnapshotStore(region.version))
 
 
-def refresh_stations(region: Region, station_indices: Iterable[int], deadline: float) -> None:
+def refresh_stations(region: Region, station_indexes: Iterable[int], deadline: float) -> None:
     """Requests the stations' stale boards in parallel, until `time.monotonic()` is `deadline`."""
-    sources = list_efa_sources(region.timetable, station_indices)
+    sources = list_efa_sources(region.timetable, station_indexes)
     refresh_sources(SnapshotStore(region.version), sources, deadline)
 
 
@@ -54,7 +54,7 @@ class _Replica:
         self._revision: bytes | None = None
         self._source_revisions: dict[str, bytes] = {}
 
-    def synchronize(self, store: SnapshotStore) -> LiveData:
+    def read_live_data(self, store: SnapshotStore) -> LiveData:
         try:
             revision = store.read_revision()
             with self._lock:

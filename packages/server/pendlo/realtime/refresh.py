@@ -7,10 +7,10 @@ from collections.abc import Sequence
 from concurrent.futures import Future, ThreadPoolExecutor, wait
 from weakref import WeakValueDictionary
 
-from django.db import connection
 from django.utils import timezone
 from redis import RedisError
 
+from pendlo.common.database import release_database_connection
 from pendlo.realtime.download import TIMEOUT_SECONDS
 from pendlo.realtime.errors import FeedError
 from pendlo.realtime.sources import LiveSource
@@ -44,9 +44,7 @@ def refresh_sources(store: SnapshotStore, sources: Sequence[LiveSource], deadlin
     futures = [_start_request(store, source, state) for source, state in due]
     if all(state.back_off.failure_count for _, state in due):
         deadline = min(deadline, time.monotonic() + PROBE_WAIT_SECONDS)
-    # Callers that wait for a slow feed must not occupy the database pool.
-    if not connection.in_atomic_block:
-        connection.close()
+    release_database_connection()
     wait(futures, timeout=max(0, deadline - time.monotonic()))
 
 

@@ -34,12 +34,12 @@ class Region:
         self.streets = StreetRouter(directory / STREETS_DIRECTORY_NAME)
         self.boundary = shapely.from_wkb((directory / BOUNDARY_FILE_NAME).read_bytes())
 
-    def contains(self, point: Point) -> bool:
+    def contains_point(self, point: Point) -> bool:
         # The boundary stays unprepared: a prepared GEOS geometry is not thread-safe.
         return bool(shapely.intersects(self.boundary, shapely.Point(point.lon, point.lat)))
 
     def require_inside(self, point: Point, field: str) -> None:
-        if not self.contains(point):
+        if not self.contains_point(point):
             raise InvalidInputError("outside_service_area", "Outside service area", field=field)
 
     def get_station_index(self, stop_id: str) -> int | None:

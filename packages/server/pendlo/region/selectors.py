@@ -10,15 +10,10 @@ from pendlo.region.choices import PoiKind
 from pendlo.region.models import Poi
 from pendlo.region.region import Region
 from pendlo.region.spatial import BoundingBox, PointIndex, build_distance_expression
-from pendlo.routing.geometry import Point
+from pendlo.routing.geometry import Location, Point
 
 MAX_POI_COUNT = 200
 MAX_MEETING_POINT_METERS = 10_000
-
-
-class NamedPoint(NamedTuple):
-    name: str
-    point: Point
 
 
 class ParkAndRideSites(NamedTuple):
@@ -44,24 +39,24 @@ def list_park_and_ride_sites(region: Region) -> ParkAndRideSites:
 
 def find_meeting_points(
     region: Region, point: Point, limit: int, max_meters: float = MAX_MEETING_POINT_METERS
-) -> list[NamedPoint]:
+) -> list[Location]:
     """Returns the stations and car parks nearest to `point`, nearest first."""
     meeting_points, index = _get_meeting_point_index(region)
     return [meeting_points[row] for row in index.list_nearest(point, limit, max_meters)]
 
 
-def find_meeting_point(region: Region, point: Point) -> NamedPoint | None:
+def find_meeting_point(region: Region, point: Point) -> Location | None:
     """Returns the nearest station or car park, which other users see in place of a home."""
     return next(iter(find_meeting_points(region, point, limit=1)), None)
 
 
 @cache_per_region
-def _get_meeting_point_index(region: Region) -> tuple[list[NamedPoint], PointIndex]:
+def _get_meeting_point_index(region: Region) -> tuple[list[Location], PointIndex]:
     stations = region.timetable.stations
     car_parks = Poi.objects.filter(dataset_id=region.version, kind=PoiKind.PARKING)
     rows = [
         *zip(stations.name.tolist(), stations.lat.tolist(), stations.lon.tolist(), strict=True),
         *car_parks.values_list("name", "lat", "lon"),
     ]
-    meeting_points = [NamedPoint(name, Point(lat, lon)) for name, lat, lon in rows]
+    meeting_points = [Location(name, Point(lat, lon)) for name, lat, lon in rows]
     return meeting_points, PointIndex([candidate.point for candidate in meeting_points])

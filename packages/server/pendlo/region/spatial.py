@@ -9,9 +9,7 @@ from django.db.models.functions import Sqrt
 from numpy.typing import ArrayLike, NDArray
 from scipy.spatial import KDTree
 
-from pendlo.routing.geometry import EARTH_RADIUS_METERS, Point
-
-METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
+from pendlo.routing.geometry import EARTH_RADIUS_METERS, METERS_PER_DEGREE, Point
 
 
 class BoundingBox(NamedTuple):

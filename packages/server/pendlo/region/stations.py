@@ -55,7 +55,7 @@ def compute_station_traffic(timetable: Timetable) -> StationTraffic:
 
 
 @cache_per_region
-def _get_station_traffic(region: Region) -> StationTraffic:
+def get_station_traffic(region: Region) -> StationTraffic:
     return compute_station_traffic(region.timetable)
 
 
@@ -66,7 +66,7 @@ def get_stop(region: Region, station_index: int) -> Stop:
         name=str(stations.name[station_index]),
         lat=float(stations.lat[station_index]),
         lon=float(stations.lon[station_index]),
-        kind=str(_get_station_traffic(region).kinds[station_index]),
+        kind=str(get_station_traffic(region).kinds[station_index]),
     )
 
 
@@ -81,7 +81,7 @@ def list_visible_stops(region: Region, bounding_box: BoundingBox) -> list[Stop]:
     lat, lon = region.timetable.stations.lat, region.timetable.stations.lon
     south, west, north, east = bounding_box
     indexes = np.flatnonzero((south <= lat) & (lat <= north) & (west <= lon) & (lon <= east))
-    order = np.argsort(-_get_station_traffic(region).call_counts[indexes], kind="stable")
+    order = np.argsort(-get_station_traffic(region).call_counts[indexes], kind="stable")
     return [get_stop(region, index) for index in indexes[order[:MAX_VISIBLE_STOP_COUNT]]]
 
 

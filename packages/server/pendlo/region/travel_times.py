@@ -5,6 +5,7 @@ from datetime import datetime, time
 import holidays
 from django.conf import settings
 
+from pendlo.common.business_days import is_business_day
 from pendlo.routing.service_days import TIME_ZONE
 
 PEAK_PERIODS = ((time(6, 30), time(9)), (time(15, 30), time(18, 30)))
@@ -20,4 +21,4 @@ def apply_peak_factor(free_flow_seconds: float, at: datetime) -> int:
 def is_peak_time(at: datetime) -> bool:
     local_time = at.astimezone(TIME_ZONE)
     is_in_period = any(start <= local_time.time() < end for start, end in PEAK_PERIODS)
-    return is_in_period and PUBLIC_HOLIDAYS.is_working_day(local_time.date())
+    return is_in_period and is_business_day(local_time.date())

@@ -1,5 +1,6 @@
 """Points, paths and great-circle distances."""
 
+import math
 from typing import NamedTuple
 
 import numpy as np
@@ -7,11 +8,17 @@ from numpy.typing import ArrayLike, NDArray
 from pypolyline.cutil import encode_coordinates
 
 EARTH_RADIUS_METERS = 6_371_008.8
+METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
 
 
 class Point(NamedTuple):
     lat: float
     lon: float
+
+
+class Location(NamedTuple):
+    name: str
+    point: Point
 
 
 def compute_distances(

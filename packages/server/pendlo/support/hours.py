@@ -1,17 +1,13 @@
 """Support hours: business days from 07:00 to 18:00, Vienna time."""
 
 from datetime import date, datetime, time, timedelta
-from functools import cache
 
-import holidays
 from django.utils import timezone
+
+from pendlo.common.business_days import is_business_day
 
 OPENS_AT = time(7)
 CLOSES_AT = time(18)
-
-
-def is_business_day(day: date) -> bool:
-    return day.isoweekday() <= 5 and day not in _get_public_holidays(day.year)
 
 
 def is_within_support_hours(moment: datetime) -> bool:
@@ -28,8 +24,3 @@ def get_reply_due_date(created_at: datetime) -> date:
     while not is_business_day(day):
         day += timedelta(days=1)
     return day
-
-
-@cache
-def _get_public_holidays(year: int) -> frozenset[date]:
-    return frozenset(holidays.country_holidays("AT", years=year))

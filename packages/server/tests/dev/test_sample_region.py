@@ -10,7 +10,7 @@ from django.test import override_settings
 from django.utils import timezone
 
 from dev.sample_region.loader import import_sample_region
-from dev.sample_region.projection import project
+from dev.sample_region.projection import project_to_meters
 from dev.test_logins import DEV_USERS
 from pendlo.region.active import clear_region_cache
 from pendlo.region.models import Dataset
@@ -127,13 +127,15 @@ def test_tram_legs_follow_the_streets(client):
 
     streets = shapely.MultiLineString(
         [
-            [project(lat, lon) for lon, lat in feature["geometry"]["coordinates"]]
+            [project_to_meters(lat, lon) for lon, lat in feature["geometry"]["coordinates"]]
             for feature in features
             if feature["properties"]["kind"] == "primary"
         ]
     )
     tram_leg = next(leg for route in routes for leg in route["legs"] if leg["lineName"] == "1")
-    path = shapely.LineString([project(*point) for point in polyline.decode(tram_leg["polyline"])])
+    path = shapely.LineString(
+        [project_to_meters(*point) for point in polyline.decode(tram_leg["polyline"])]
+    )
     assert streets.buffer(10).contains(path)
 
 

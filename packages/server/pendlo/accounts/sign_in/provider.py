@@ -6,13 +6,13 @@ import jwt
 import requests
 from django.core.cache import cache
 from django.core.exceptions import SuspiciousOperation
-from django.db import connection
 from django.http import HttpRequest
 from mozilla_django_oidc.auth import OIDCAuthenticationBackend
 from mozilla_django_oidc.views import OIDCAuthenticationRequestView
 
 from pendlo.accounts.models import Company
 from pendlo.accounts.sign_in.errors import SignInError, SignInFailure
+from pendlo.common.database import release_database_connection
 
 type Claims = dict[str, Any]
 
@@ -34,7 +34,7 @@ def discover_endpoints(issuer: str) -> dict[str, str]:
 
 def _fetch_endpoints(issuer: str) -> dict[str, str]:
     url = f"{issuer.rstrip('/')}/.well-known/openid-configuration"
-    _release_database_connection()
+    release_database_connection()
     try:
         response = requests.get(url, timeout=TIMEOUT_SECONDS)
         response.raise_for_status()
@@ -56,12 +56,6 @@ def _fetch_endpoints(issuer: str) -> dict[str, str]:
             f"{url} names the issuer {published_issuer}, expected {issuer}.",
         )
     return endpoints
-
-
-def _release_database_connection() -> None:
-    """Returns the connection to the pool, so that a slow provider cannot exhaust it."""
-    if not connection.in_atomic_block:
-        connection.close()
 
 
 class CompanySettingsMixin:
@@ -96,7 +90,7 @@ class ClaimsBackend(CompanySettingsMixin, OIDCAuthenticationBackend):  # type: i
     """Exchanges the provider's code for verified claims."""
 
     def fetch_claims(self, request: HttpRequest, *, nonce: str, code_verifier: str) -> Claims:
-        _release_database_connection()
+        release_database_connection()
         try:
             claims: Claims | None = self.authenticate(
                 request, nonce=nonce, code_verifier=code_verifier

@@ -2,10 +2,8 @@
 
 import numpy as np
 
-from pendlo.routing.geometry import EARTH_RADIUS_METERS
+from pendlo.routing.geometry import METERS_PER_DEGREE
 from pendlo.routing.timetable import FloatColumn
-
-METERS_PER_DEGREE = float(np.radians(EARTH_RADIUS_METERS))
 
 
 def compute_meter_scale(lat: float) -> FloatColumn:

@@ -21,8 +21,7 @@ from pendlo.region.osm.features import (
 )
 from pendlo.region.osm.renumbering import has_negative_ids, renumber_negative_ids
 from pendlo.region.osm.street_writer import StreetWriter
-from pendlo.region.spatial import METERS_PER_DEGREE
-from pendlo.routing.geometry import Point
+from pendlo.routing.geometry import METERS_PER_DEGREE, Point
 
 # Over 7 km in Austria: the best route between two points inside may cross the boundary.
 MARGIN_DEGREES = 0.1
@@ -56,7 +55,7 @@ def extract_osm(
                 f"{', '.join(path.name for path in osm_paths)}: no street lies inside the "
                 "boundary. Nodes must precede the ways."
             )
-        streets.write(streets_path)
+        streets.write_file(streets_path)
     return OsmExtract(streets_path, build_feature_table(reader.features))
 
 
@@ -102,7 +101,7 @@ class _OsmReader:
         self._streets.resolve_nodes(path, objects.node_location_storage)
 
     def _read_node(self, node: Node) -> None:
-        if point := self._locate(node.location):
+        if point := self._get_point_in_area(node.location):
             tags = dict(node.tags)
             if not tags.keys().isdisjoint(STREET_NODE_KEYS):
                 self._streets.add_node_tags(node.id, tags)
@@ -112,7 +111,9 @@ class _OsmReader:
         nodes = way.nodes
         if len(nodes) < 2:
             return
-        points = (self._locate(nodes[index].location) for index in (len(nodes) // 2, 0, -1))
+        points = (
+            self._get_point_in_area(nodes[index].location) for index in (len(nodes) // 2, 0, -1)
+        )
         if point := next(filter(None, points), None):
             self._streets.add_way(way)
             if "name" in way.tags and (feature := build_street_feature(dict(way.tags), point)):
@@ -120,7 +121,7 @@ class _OsmReader:
 
     def _read_area(self, area: Area) -> None:
         ring = next(iter(area.outer_rings()), None)
-        if ring is None or not self._locate(ring[0].location):
+        if ring is None or not self._get_point_in_area(ring[0].location):
             return
         polygon = shapely.from_wkb(self._wkb_factory.create_multipolygon(area))
         lon, lat = shapely.get_coordinates(shapely.point_on_surface(polygon))[0].tolist()
@@ -128,7 +129,7 @@ class _OsmReader:
         features = list_features(dict(area.tags), Point(lat, lon), square_meters)
         self.features.update(dict.fromkeys(features))
 
-    def _locate(self, location: Location) -> Point | None:
+    def _get_point_in_area(self, location: Location) -> Point | None:
         """Returns `location` if it lies inside the boundary or its margin."""
         if not location.valid():
             return None

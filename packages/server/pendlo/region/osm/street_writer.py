@@ -82,7 +82,7 @@ class StreetWriter:
         self._reject_id_collisions(path, nodes)
         self._nodes = pl.concat([self._nodes, nodes.join(self._nodes, on="id", how="anti")])
 
-    def write(self, output_path: Path) -> None:
+    def write_file(self, output_path: Path) -> None:
         self._way_writer.close()
         with osmium.SimpleWriter(output_path, overwrite=True) as writer:
             for node_id, lon, lat in self._nodes.sort("id").iter_rows():

@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from pendlo.accounts.authentication import get_request_user
+from pendlo.common.serializers import validate_input
 from pendlo.region.active import Region, get_active_region
 from pendlo.region.favorites import Favorite, delete_favorite, list_favorites, save_favorite
 from pendlo.region.geocoding.search import search_stops
@@ -84,9 +85,8 @@ class FavoriteStopDetailView(APIView):
     )
     def put(self, request: Request, stop_id: str) -> Response:
         region = get_active_region()
-        serializer = BoardFilterSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        favorite = Favorite(_get_stop_or_404(region, stop_id), **serializer.validated_data)
+        values = validate_input(BoardFilterSerializer, request.data)
+        favorite = Favorite(_get_stop_or_404(region, stop_id), **values)
         save_favorite(region, get_request_user(request), favorite)
         return Response(FavoriteStopSerializer(favorite).data)
 

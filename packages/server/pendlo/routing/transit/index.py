@@ -60,8 +60,8 @@ def build_transit_index(timetable: Timetable) -> TransitIndex:
 
 def _number_stop_sequences(stops: IntColumn, offsets: IntColumn) -> IntColumn:
     index_by_sequence: dict[bytes, int] = {}
-    indices = [
+    indexes = [
         index_by_sequence.setdefault(stops[start:end].tobytes(), len(index_by_sequence))
         for start, end in pairwise(offsets.tolist())
     ]
-    return np.array(indices, dtype=np.int32)
+    return np.array(indexes, dtype=np.int32)

@@ -61,7 +61,7 @@ def _assign_patterns(runs: Runs, sorted_runs: np.ndarray) -> IntColumn:
         if order > 0 and stop_sequence[run] != stop_sequence[sorted_runs[order - 1]]:
             first_pattern = pattern_count
         pattern = first_pattern
-        while pattern < pattern_count and _overtakes(runs, run, latest_run[pattern]):
+        while pattern < pattern_count and _overtakes_run(runs, run, latest_run[pattern]):
             pattern += 1
         pattern_count = max(pattern_count, pattern + 1)
         latest_run[pattern] = run
@@ -70,7 +70,7 @@ def _assign_patterns(runs: Runs, sorted_runs: np.ndarray) -> IntColumn:
 
 
 @compile_inner_loop
-def _overtakes(runs: Runs, run: int, earlier_run: int) -> bool:
+def _overtakes_run(runs: Runs, run: int, earlier_run: int) -> bool:
     shift = runs.offsets[earlier_run] - runs.offsets[run]
     for call in range(runs.offsets[run], runs.offsets[run + 1]):
         if runs.arrival[call] < runs.arrival[call + shift]:

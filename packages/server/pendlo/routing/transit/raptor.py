@@ -20,7 +20,7 @@ UNREACHABLE = 2**30
 
 
 class IndexSet(NamedTuple):
-    """A set of indices that is cleared in time proportional to its size."""
+    """A set of indexes that is cleared in time proportional to its size."""
 
     items: IntColumn
     contains: BoolColumn
@@ -255,15 +255,15 @@ def _create_set(capacity: int) -> IndexSet:
 
 
 @compile_inner_loop
-def _add_to_set(indices: IndexSet, index: int) -> None:
-    if not indices.contains[index]:
-        indices.contains[index] = True
-        indices.items[indices.size[0]] = index
-        indices.size[0] += 1
+def _add_to_set(indexes: IndexSet, index: int) -> None:
+    if not indexes.contains[index]:
+        indexes.contains[index] = True
+        indexes.items[indexes.size[0]] = index
+        indexes.size[0] += 1
 
 
 @compile_inner_loop
-def _clear_set(indices: IndexSet) -> None:
-    for index in indices.items[: indices.size[0]]:
-        indices.contains[index] = False
-    indices.size[0] = 0
+def _clear_set(indexes: IndexSet) -> None:
+    for index in indexes.items[: indexes.size[0]]:
+        indexes.contains[index] = False
+    indexes.size[0] = 0
