@@ -56,6 +56,7 @@ export function useReminders() {
           destination: trip.to.name,
         }),
         channel: { id: 'departures', name: t('routeDetail.reminder.channel') },
+        data: { remindedRouteId: trip.route.id },
       },
       displayAt
     );

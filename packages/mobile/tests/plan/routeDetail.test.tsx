@@ -1,5 +1,5 @@
 // The timeline, live refresh and reminder of Route detail.
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { advanceTime, fakeApi } from '../support/renderWithProviders';
 import {
   buildLeg,
@@ -141,6 +141,18 @@ describe('reminder', () => {
       }),
       new Date(toTimestamp('07:15'))
     );
+  });
+
+  it('opens its route when pressed', async () => {
+    const { notifications, pressNotification } =
+      await openRouteDetail(DIRECT_ROUTE);
+    await pressButton('Remind me to leave');
+    await pressButton('Back');
+    const { id, data } = notifications.schedule.mock.calls[0][0];
+
+    act(() => pressNotification({ notificationId: id, actionId: null, data }));
+
+    expect(await screen.findByTestId('route-timeline')).toBeOnTheScreen();
   });
 
   it('does not count on a delay', async () => {

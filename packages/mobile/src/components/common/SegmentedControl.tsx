@@ -5,7 +5,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
-  options: { value: Value; label: string }[];
+  /** `hasIndicator` marks an option that needs the user's attention. */
+  options: { value: Value; label: string; hasIndicator?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -35,9 +36,11 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? 'text' : 'secondaryText'}
                 centered
+                style={styles.label}
               >
                 {option.label}
               </Text>
+              {option.hasIndicator && <View style={styles.indicator} />}
             </View>
           </Touchable>
         );
@@ -58,8 +61,18 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     padding: SEGMENT_INSET,
   },
+  label: { flexShrink: 1 },
+  indicator: {
+    width: 8,
+    height: 8,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
   segment: {
     flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.md - SEGMENT_INSET,

@@ -5,7 +5,11 @@ import { formatClockTime, getMinutesBetween } from '../../helpers/time';
 import type { TimelineStop } from '../../helpers/timeline';
 import { useTheme, type ColorName } from '../../theme';
 import { Text } from '../common';
-import { TimelineRow, type LineStyle } from './TimelineRow';
+import {
+  MAX_STOP_FONT_SCALE,
+  TimelineRow,
+  type LineStyle,
+} from './TimelineRow';
 
 interface StopRowProps {
   stop: TimelineStop;
@@ -25,6 +29,7 @@ function StopTime({
     <>
       <Text
         variant="bodyStrong"
+        maxFontSizeMultiplier={MAX_STOP_FONT_SCALE}
         tabular
         color={isCancelled ? 'error' : liveColor}
         struckThrough={isCancelled}
@@ -32,7 +37,12 @@ function StopTime({
         {formatClockTime(time)}
       </Text>
       {changeMin !== 0 && (
-        <Text variant="secondary" tabular struckThrough>
+        <Text
+          variant="secondary"
+          tabular
+          struckThrough
+          maxFontSizeMultiplier={MAX_STOP_FONT_SCALE}
+        >
           {formatClockTime(scheduledTime)}
         </Text>
       )}
@@ -55,7 +65,9 @@ export function StopRow(props: StopRowProps) {
       line={props.lineBelow}
       dot={{ color: leg ? getLegColor(leg, theme) : theme.colors.text }}
     >
-      <Text variant="bodyStrong">{name}</Text>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_STOP_FONT_SCALE}>
+        {name}
+      </Text>
       {!!(platform || detail) && (
         <Text variant="secondary">
           {!!platform && (

@@ -23,6 +23,9 @@ interface TimelineRowProps {
   children: ReactNode;
 }
 
+/** Times and stop names share a line, where long names would otherwise break mid-word. */
+export const MAX_STOP_FONT_SCALE = 1.5;
+
 const TIME_COLUMN_WIDTH = 48;
 const LINE_COLUMN_WIDTH = 16;
 const LINE_WIDTH = 6;
@@ -61,7 +64,10 @@ export function TimelineRow({
   children,
 }: TimelineRowProps) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_STOP_FONT_SCALE
+  );
   const firstLineHeight = typography.bodyStrong.lineHeight * fontScale;
   return (
     <View style={styles.row}>

@@ -26,7 +26,7 @@ import {
 } from '../common';
 import { LegBadge } from '../plan/LegChain';
 import { SegmentNote } from './SegmentNote';
-import { TimelineRow } from './TimelineRow';
+import { MAX_STOP_FONT_SCALE, TimelineRow } from './TimelineRow';
 
 interface TransitRowsProps {
   leg: Leg;
@@ -106,12 +106,21 @@ export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
             line={line}
             dot={{ ...line, isMinor: true }}
             time={
-              <Text variant="secondary" tabular style={styles.intermediateStop}>
+              <Text
+                variant="secondary"
+                tabular
+                maxFontSizeMultiplier={MAX_STOP_FONT_SCALE}
+                style={styles.intermediateStop}
+              >
                 {formatClockTime(time)}
               </Text>
             }
           >
-            <Text variant="secondary" style={styles.intermediateStop}>
+            <Text
+              variant="secondary"
+              maxFontSizeMultiplier={MAX_STOP_FONT_SCALE}
+              style={styles.intermediateStop}
+            >
               {shortenName(name)}
             </Text>
           </TimelineRow>

@@ -1,0 +1,110 @@
+// The Plan tab and Route detail.
+import {
+  seedRides,
+  setClock,
+  setFeedScenario,
+  signIn,
+  test,
+} from '../support/index.ts';
+import {
+  captureLoadingAndError,
+  captureOffline,
+  pressButton,
+  waitForText,
+} from './actions.ts';
+import { captureState } from './capture.ts';
+
+test('plan', async ({ openApp }) => {
+  await setClock('tuesday', '07:05');
+  await setFeedScenario({ mode: 'normal' });
+  await seedRides();
+  const page = await openApp(await signIn('anna@stahl.example'));
+  await page.getByTestId('commute-route').waitFor();
+  await captureState(page, 'plan');
+  await captureOffline(page, 'plan');
+
+  await pressButton(page, 'Expand panel');
+  await captureState(page, 'plan-expanded');
+
+  await pressButton(page, /^Arrive by/);
+  await captureState(page, 'plan-arrival-time');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Where to?');
+  await captureState(page, 'plan-search');
+});
+
+test('plan results', async ({ createUser, openApp }) => {
+  const page = await openApp(
+    await createUser({ defaultModes: ['transit', 'bike', 'car', 'ride'] })
+  );
+  await page.getByTestId('commute-route').waitFor();
+  await captureLoadingAndError(page, 'results', '/routes', () =>
+    pressButton(page, 'All routes')
+  );
+  await page.getByTestId('route-card').first().waitFor();
+  await captureState(page, 'results');
+  await captureOffline(page, 'results');
+
+  await pressButton(page, 'Expand panel');
+  await captureState(page, 'results-expanded');
+
+  for (const [name, label] of [
+    ['time', 'Leave now'],
+    ['sort', /^Sort by/],
+  ] as const) {
+    await pressButton(page, label);
+    await captureState(page, `results-${name}`);
+    await pressButton(page, 'Close');
+  }
+
+  await page
+    .getByTestId('route-card')
+    .filter({ has: page.getByTestId('leg-car') })
+    .first()
+    .click();
+  await waitForText(page, 'Offer this as a ride');
+  await captureState(page, 'route-car');
+});
+
+test('plan without results', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser({ defaultModes: ['ride'] }));
+  await pressButton(page, 'All routes');
+  await waitForText(page, 'No routes for this filter');
+  await captureState(page, 'results-empty');
+
+  const newUserPage = await openApp(await createUser({ home: null }), {
+    location: '48.2082,16.3738',
+  });
+  await waitForText(newUserPage, 'Add address');
+  await captureState(newUserPage, 'plan-empty');
+
+  await pressButton(newUserPage, /^Work voestalpine/);
+  await waitForText(newUserPage, 'Outside service area');
+  await captureState(newUserPage, 'results-outside-service-area');
+});
+
+test('route detail', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser({ defaultModes: ['transit'] }));
+  const refresh = page.waitForResponse(
+    response =>
+      response.url().endsWith('/routes/refresh') &&
+      response.request().method() === 'POST'
+  );
+  await page.getByTestId('commute-route').click();
+  const { route } = (await (await refresh).json()) as {
+    route: { legs: { tripId: string | null }[] };
+  };
+  await captureState(page, 'route');
+
+  await pressButton(page, 'Expand panel');
+  await captureState(page, 'route-expanded');
+
+  await setFeedScenario({
+    mode: 'onTime',
+    cancelledTripIds: route.legs.flatMap(leg => leg.tripId ?? []).slice(0, 1),
+  });
+  await captureOffline(page, 'route');
+  await page.getByTestId('alternative-route').waitFor({ timeout: 45_000 });
+  await captureState(page, 'route-cancelled');
+});
