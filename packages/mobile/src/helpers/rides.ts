@@ -8,6 +8,7 @@ import type {
   RideUser,
   Route,
 } from '../services/generated';
+import { getDistanceMeters } from './geo';
 import { splitStationName } from './stationName';
 import { toEpochMs } from './time';
 import { isSamePoint } from './waypoint';
@@ -78,7 +79,7 @@ export function isSeated({ state }: Booking): boolean {
   return state === 'confirmed' || state === 'completed';
 }
 
-/** Returns the driver's stops in driving order, with those of the seated passengers. */
+/** Returns the driver's stops in driving order, with the detours of `bookings`. */
 export function buildItinerary(
   offer: RideOffer,
   bookings: Booking[]
@@ -86,7 +87,6 @@ export function buildItinerary(
   const origin = getOrigin(offer);
   const destination = getDestination(offer);
   const detourStops = bookings
-    .filter(isSeated)
     .flatMap(({ passenger, ...booking }) =>
       (['pickup', 'dropoff'] as const).map(kind => ({
         point: booking[kind],
@@ -104,6 +104,17 @@ export function buildItinerary(
     ...detourStops,
     { point: destination, at: offer.arriveAt },
   ];
+}
+
+/** Returns the point of `path` that is nearest to `point`. */
+export function findNearestPoint(path: LatLon[], point: LatLon): LatLon {
+  return path.reduce(
+    (nearest, candidate) =>
+      getDistanceMeters(candidate, point) < getDistanceMeters(nearest, point)
+        ? candidate
+        : nearest,
+    path[0] ?? point
+  );
 }
 
 /** Returns the route that leaves last, unless even that one left before `now`. */

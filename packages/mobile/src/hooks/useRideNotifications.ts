@@ -74,8 +74,10 @@ export function useRideNotifications(): void {
     () =>
       notifications.subscribeToPresses(({ actionId, data }) => {
         const target = actionId === null ? parseTarget(data) : undefined;
-        if (target) {
-          navigation.navigate({ ...target, pop: true });
+        if (target?.name === 'Chat') {
+          navigation.navigate('Chat', target.params, { pop: true });
+        } else if (target) {
+          navigation.navigate('RideDetail', target.params, { pop: true });
         } else {
           openReminder(data);
         }

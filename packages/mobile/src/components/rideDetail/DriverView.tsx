@@ -25,11 +25,14 @@ export function DriverView({ offer }: { offer: OfferDetail }) {
   const isSharingOpen = useHasPassed(offer.sharingStartsAt);
   const isActive = offer.state !== 'completed' && offer.state !== 'cancelled';
   const isUnderWay = isActive && isSharingOpen;
-  const itinerary = buildItinerary(offer, offer.bookings);
+  const seatedBookings = offer.bookings.filter(isSeated);
+  const itinerary = buildItinerary(offer, seatedBookings);
   const requests = offer.bookings.filter(({ state }) => state === 'requested');
+  // The map also shows requested stops, so that the driver can judge a detour before accepting.
+  const mapStops = buildItinerary(offer, [...seatedBookings, ...requests]);
 
   return (
-    <RideMapLayout offer={offer} stops={itinerary.map(({ point }) => point)}>
+    <RideMapLayout offer={offer} stops={mapStops.map(({ point }) => point)}>
       <RideHeading
         at={offer.departAt}
         badge={<OfferStateBadge state={offer.state} />}
@@ -64,7 +67,7 @@ export function DriverView({ offer }: { offer: OfferDetail }) {
         </Section>
       )}
       <PassengerList offer={offer} />
-      {isActive && !isSharingOpen && offer.bookings.some(isSeated) && (
+      {isActive && !isSharingOpen && seatedBookings.length > 0 && (
         <Banner
           icon={Radio}
           message={t('rideDetail.sharing.opensAt', {

@@ -132,7 +132,7 @@ export function PassengerView({
 
       <PersonRow
         person={driver}
-        detail={[offer.carText, driver.companyName].filter(Boolean).join(' · ')}
+        detail={offer.carText}
         trailing={
           driver.isColleague &&
           !isUnderWay && <Badge tone="primary" label={t('rides.colleague')} />

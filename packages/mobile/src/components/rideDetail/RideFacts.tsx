@@ -14,6 +14,7 @@ import { Column, Icon, Row, Text } from '../common';
 export function RideFacts({ offer }: { offer: OfferDetail }) {
   const { t } = useTranslation();
   const isOwn = offer.availability === 'own';
+  const { companyName } = offer.driver;
   const facts = [
     { icon: MessageSquareText, text: offer.note },
     { icon: CarFront, text: isOwn && offer.carText },
@@ -42,9 +43,9 @@ export function RideFacts({ offer }: { offer: OfferDetail }) {
     { icon: Repeat, text: offer.seriesId !== null && t('rides.weekly') },
     {
       icon: Building,
-      text:
-        offer.companyOnly &&
-        t('rideDetail.companyOnly', { company: offer.driver.companyName }),
+      text: offer.companyOnly
+        ? t('rideDetail.companyOnly', { company: companyName })
+        : !isOwn && companyName,
     },
   ];
   return (

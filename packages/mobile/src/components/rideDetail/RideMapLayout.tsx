@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import type { LatLon, MapLine, MapMarker } from '../../adapters';
 import { STALE_POSITION_AGE_MS } from '../../helpers/arrival';
 import { decodePolyline } from '../../helpers/geo';
+import { findNearestPoint } from '../../helpers/rides';
 import { SECOND_MS, toEpochMs } from '../../helpers/time';
 import { useHasPassed } from '../../hooks/useHasPassed';
 import { useLiveCar } from '../../hooks/useLiveCar';
@@ -32,6 +33,7 @@ const SHEET_HEIGHT_RATIO = 0.6;
 const TRIP_SHEET_HEIGHT_RATIO = 0.48;
 const CAR_TRANSITION_MS = 4 * SECOND_MS;
 const ROUTE_WIDTH = 5;
+const DETOUR_WIDTH = 4;
 const CASING_WIDTH = 9;
 
 /** Keyed by coordinates, so that a refresh leaves the camera where the user moved it. */
@@ -60,8 +62,17 @@ export function RideMapLayout({
     () => decodePolyline(offer.polyline),
     [offer.polyline]
   );
+  const stopPoints = useStablePoints(stops);
   const lines = useMemo(
     (): MapLine[] => [
+      // The offer's polyline is the direct route, so a detour's stop may lie beside it.
+      ...stopPoints.map((point, index) => ({
+        id: `detour-${index}`,
+        points: [findNearestPoint(routePoints, point), point],
+        color: colors.ride,
+        width: DETOUR_WIDTH,
+        isDotted: true,
+      })),
       {
         id: 'casing',
         points: routePoints,
@@ -75,7 +86,7 @@ export function RideMapLayout({
         width: ROUTE_WIDTH,
       },
     ],
-    [routePoints, colors]
+    [routePoints, stopPoints, colors]
   );
   const isApproaching = liveCar?.phase === 'approaching';
   const focusPoints = useStablePoints([

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { getShortName } from '../../helpers/rides';
 import { formatClockTime } from '../../helpers/time';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Column, Skeleton, Text } from '../common';
 import { EndpointDot } from '../plan/EndpointDot';
 
@@ -40,7 +40,14 @@ export function StopList({ stops }: { stops: ListedStop[] }) {
               <EndpointDot endpoint={isLast ? 'to' : 'from'} />
               {!isLast && <View style={styles.line} />}
             </View>
-            <Column gap="none" fill style={!isLast && styles.spaced}>
+            <Column
+              gap="none"
+              fill
+              style={[
+                !isLast && styles.spaced,
+                !isLast && !!action && styles.touchable,
+              ]}
+            >
               <Text>{getShortName(name)}</Text>
               {!!note && <Text variant="secondary">{note}</Text>}
             </Column>
@@ -62,6 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.strongBorder,
   },
   spaced: { paddingBottom: spacing.md },
+  touchable: { minHeight: MIN_TOUCH_SIZE },
   // Centres a 44 pt button on the first line without making the row taller.
   action: { marginVertical: -11, marginRight: -spacing.sm },
 }));

@@ -3,7 +3,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import { useTranslation } from 'react-i18next';
 import { Composer } from '../../components/chat/Composer';
 import { MessageList } from '../../components/chat/MessageList';
-import { IconButton, Screen } from '../../components/common';
+import { Divider, IconButton, Screen } from '../../components/common';
 import {
   getCounterpart,
   getFirstName,
@@ -52,6 +52,7 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>) {
         )
       }
     >
+      <Divider />
       <MessageList
         chat={chat}
         counterpartName={getFirstName(counterpartName ?? '')}

@@ -1,0 +1,153 @@
+// The offer form: validation, failures, editing and weekly series.
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  buildErrorBody,
+  fakeApi,
+} from '../support/renderWithProviders';
+import {
+  buildOwnOffer,
+  DESTINATION,
+  MEETING_POINT,
+  OFFER_ID,
+} from '../support/rideFixtures';
+import { toTimestamp } from '../support/routeFixtures';
+import {
+  getSentBodies,
+  openRide,
+  openRidesTab,
+  press,
+  serveRides,
+} from './rideActions';
+
+async function openForm() {
+  serveRides();
+  fakeApi.onGet('/offers/defaults').reply(200, {
+    origin: MEETING_POINT,
+    destination: DESTINATION,
+    departAt: toTimestamp('09:00'),
+    seatsTotal: 3,
+    flexMin: 0,
+    maxDetourMin: 5,
+    carText: 'Blue Octavia',
+    note: '',
+    companyOnly: false,
+  });
+  await openRidesTab('My offers');
+  await press('Offer a ride');
+}
+
+async function toggleSwitch(name: string, value: boolean) {
+  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  await advanceTime(0);
+}
+
+function setDeparture(clockTime: string) {
+  fireEvent(
+    screen.getByTestId('date-time-picker'),
+    'change',
+    new Date(toTimestamp(clockTime))
+  );
+}
+
+it.each([
+  ['08:00', 0],
+  ['08:01', 1],
+])(
+  'at 07:00, sends a departure at %s %i times',
+  async (clockTime, expectedCount) => {
+    await openForm();
+
+    setDeparture(clockTime);
+    await press('Publish offer');
+
+    expect(getSentBodies('/offers')).toHaveLength(expectedCount);
+  }
+);
+
+it('refuses a note over 200 characters', async () => {
+  await openForm();
+
+  fireEvent.changeText(screen.getByLabelText('Note'), 'x'.repeat(201));
+  await press('Publish offer');
+
+  expect(
+    screen.getAllByText('Use at most 200 characters.')[0]
+  ).toBeOnTheScreen();
+  expect(getSentBodies('/offers')).toEqual([]);
+});
+
+it('stops the seat stepper at 4', async () => {
+  await openForm();
+
+  await press('More seats');
+
+  expect(screen.getByRole('button', { name: 'More seats' })).toBeDisabled();
+});
+
+it('shows a rejected destination at its field', async () => {
+  await openForm();
+  fakeApi
+    .onPost('/offers')
+    .reply(400, buildErrorBody('outside_service_area', 'destLat'));
+
+  await press('Publish offer');
+
+  expect(
+    screen.getByRole('button', { name: /^Destination/ })
+  ).toHaveTextContent(/Outside service area/);
+});
+
+it('repeats a failed request with the same requestId', async () => {
+  await openForm();
+  fakeApi.onPost('/offers').reply(500);
+
+  await press('Publish offer');
+  await press('Publish offer');
+
+  const [first, second] = getSentBodies('/offers');
+  expect(first.requestId).toHaveLength(36);
+  expect(second).toEqual(first);
+});
+
+it('asks before it discards typed text', async () => {
+  await openForm();
+  fireEvent.changeText(screen.getByLabelText('Note'), 'At the bakery');
+
+  await press('Back');
+
+  expect(screen.getByTestId('confirm-button')).toBeOnTheScreen();
+});
+
+it('publishes a series with weekdays, return time and the holidays switch', async () => {
+  await openForm();
+
+  await toggleSwitch('Repeat every week', true);
+  await press('Friday', 'checkbox');
+  await toggleSwitch('Also offer the way back', true);
+  await toggleSwitch('Skip public holidays', false);
+  await press('Publish offer');
+
+  expect(getSentBodies('/offer-series')).toMatchObject([
+    {
+      weekdays: [1, 2, 3, 4],
+      departTime: '09:00',
+      returnTime: '18:00',
+      skipsHolidays: false,
+      startsOn: '2026-10-13',
+    },
+  ]);
+});
+
+it('edits an offer inside the last hour while its time is unchanged', async () => {
+  serveRides({ offer: buildOwnOffer({}, { departAt: toTimestamp('07:30') }) });
+  await openRide();
+  await press('Edit ride');
+
+  fireEvent.changeText(screen.getByLabelText('Car'), 'Red Fiat');
+  await press('Save');
+
+  expect(getSentBodies(`/offers/${OFFER_ID}`)).toMatchObject([
+    { carText: 'Red Fiat', departAt: toTimestamp('07:30') },
+  ]);
+});
