@@ -32,6 +32,13 @@ def find_platform_walks(region: Region, point: Point, max_seconds: int) -> Platf
     return _measure_platform_walks(region, point, candidates)
 
 
+def find_extended_walks(region: Region, point: Point) -> PlatformTimes:
+    """Adds the platforms within EXTENDED_WALK_SECONDS; a nearest station can lie beyond that."""
+    default = find_platform_walks(region, point, DEFAULT_WALK_SECONDS)
+    extended = find_platform_walks(region, point, EXTENDED_WALK_SECONDS)
+    return PlatformTimes(*map(np.concatenate, zip(default, extended, strict=True)))
+
+
 def get_walk_seconds(walks: PlatformTimes, platform_index: int) -> int:
     return int(walks.seconds[walks.platform_index == platform_index].min())
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from pendlo.planner.access import (
     DEFAULT_WALK_SECONDS,
-    EXTENDED_WALK_SECONDS,
+    find_extended_walks,
     find_platform_walks,
     get_walk_seconds,
 )
@@ -30,15 +30,15 @@ def find_transit_results(
     context: PlanningContext, query: RouteQuery, direct_walk_seconds: int
 ) -> list[TransitResult]:
     """Returns the first hour's journeys, widened to the nearest three if it holds fewer."""
-    max_walk_seconds = DEFAULT_WALK_SECONDS
-    results = _search_by_walk_limit(context, query, max_walk_seconds, HOUR_SECONDS)
+    points = (query.origin.point, query.destination.point)
+    walks = [find_platform_walks(context.region, point, DEFAULT_WALK_SECONDS) for point in points]
+    results = _search_with_walks(context, query, walks, HOUR_SECONDS)
     if not results:
-        max_walk_seconds = EXTENDED_WALK_SECONDS
-        results = _search_by_walk_limit(context, query, max_walk_seconds, HOUR_SECONDS)
+        walks = [find_extended_walks(context.region, point) for point in points]
+        results = _search_with_walks(context, query, walks, HOUR_SECONDS)
     if len(results) < MIN_JOURNEY_COUNT:
-        results = _search_by_walk_limit(
-            context, query, max_walk_seconds, NEAR_WINDOW_SECONDS
-        ) or _search_by_walk_limit(context, query, max_walk_seconds, DAY_SECONDS)
+        results = _search_with_walks(context, query, walks, NEAR_WINDOW_SECONDS)
+        results = results or _search_with_walks(context, query, walks, DAY_SECONDS)
         results.sort(
             key=lambda result: query.get_time_distance(
                 result.journey.departure, result.journey.arrival
@@ -67,11 +67,10 @@ def search_window(
     )
 
 
-def _search_by_walk_limit(
-    context: PlanningContext, query: RouteQuery, max_walk_seconds: int, window_seconds: int
+def _search_with_walks(
+    context: PlanningContext, query: RouteQuery, walks: list[PlatformTimes], window_seconds: int
 ) -> list[TransitResult]:
-    access = find_platform_walks(context.region, query.origin.point, max_walk_seconds)
-    egress = find_platform_walks(context.region, query.destination.point, max_walk_seconds)
+    access, egress = walks
     results = []
     for journey in search_window(context, query, access, egress, window_seconds):
         first_platform, last_platform = get_end_platforms(

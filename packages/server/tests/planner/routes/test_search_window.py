@@ -81,3 +81,11 @@ def test_journey_with_more_walking_than_the_direct_walk_is_omitted(planner, acti
     activate_region(FeedBuilder().add_trip("A 08:15, B 08:17"))
 
     assert planner.list_routes(get_grid_point(-6250, 0), get_grid_point(-5750, 0)) == []
+
+
+def test_longer_walks_keep_the_nearest_stations(planner, activate_region):
+    feed = FeedBuilder().add_stop("school", get_grid_point(-7000, 4750))
+    activate_region(feed.add_trip("school 03:00, C 03:10").add_trip("A 10:00, H 10:10", "train"))
+
+    # The school is 22 minutes away and station A 38.
+    assert planner.list_trip_ids(get_grid_point(-7000, 3000), "H") == [["train"]]
