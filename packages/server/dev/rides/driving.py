@@ -2,6 +2,7 @@
 
 import math
 from datetime import datetime, timedelta
+from itertools import pairwise
 from operator import itemgetter
 
 import numpy as np
@@ -35,10 +36,10 @@ def locate_car(
         waypoints.append(destination)
         progress = (now - offer.depart_at) / (offer.arrive_at - offer.depart_at)
     street_points = [region.streets.snap_to_street(Profile.CAR, p) or p for p in waypoints]
-    legs = region.streets.find_legs(Profile.CAR, street_points)
-    if legs is None or (progress >= 1 and now >= offer.depart_at):
+    legs = [region.streets.find_route(Profile.CAR, *ends) for ends in pairwise(street_points)]
+    if not all(legs) or (progress >= 1 and now >= offer.depart_at):
         return waypoints[-1], 0
-    return _interpolate_path(np.vstack([leg.path for leg in legs]), progress)
+    return _interpolate_path(np.vstack([leg.path for leg in legs if leg]), progress)
 
 
 def _interpolate_path(path: NDArray[np.float64], progress: float) -> tuple[Point, float]:

@@ -173,7 +173,7 @@ class RideSeeder:
     def request_seat(self, passenger: User, offer: RideOffer, is_homeward: bool = False) -> Booking:
         trip = None
         if passenger.home_place and passenger.work_place:
-            home, work = (Point(p.lat, p.lon) for p in (passenger.home_place, passenger.work_place))
+            home, work = passenger.home_place.point, passenger.work_place.point
             trip = PassengerTrip(work, home) if is_homeward else PassengerTrip(home, work)
         return bookings.request_booking(self.region, passenger, offer.id, trip=trip)[0]
 

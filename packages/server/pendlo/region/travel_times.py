@@ -2,14 +2,12 @@
 
 from datetime import datetime, time
 
-import holidays
 from django.conf import settings
 
 from pendlo.common.business_days import is_business_day
 from pendlo.routing.service_days import TIME_ZONE
 
 PEAK_PERIODS = ((time(6, 30), time(9)), (time(15, 30), time(18, 30)))
-PUBLIC_HOLIDAYS = holidays.country_holidays("AT")
 
 
 def apply_peak_factor(free_flow_seconds: float, at: datetime) -> int:

@@ -3,7 +3,6 @@
 from typing import Any
 
 from django.core.management import BaseCommand
-from django.db import connection
 
 from dev.rides.seeds import seed_rides
 from pendlo.common.errors import ApiError
@@ -13,11 +12,6 @@ from pendlo.region.active import get_active_region
 class Command(BaseCommand):
     help = __doc__
     requires_system_checks = []
-
-    def run_from_argv(self, argv: list[str]) -> None:
-        super().run_from_argv(argv)
-        # Left to the garbage collector at exit, the pool waits 20 s for its threads.
-        connection.close_pool()  # type: ignore[attr-defined]
 
     def handle(self, *args: Any, **options: Any) -> None:
         try:

@@ -14,9 +14,8 @@ from pendlo.rides import limits
 from pendlo.rides.choices import ACTIVE_BOOKING_STATES
 from pendlo.rides.matching.criteria import Criteria, TimeWindow
 from pendlo.rides.models import Booking, RideOffer
-from pendlo.routing.geometry import EARTH_RADIUS_METERS, Point
+from pendlo.routing.geometry import METERS_PER_DEGREE, Point
 
-METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
 # What matching, ride legs and notifications read. Any other field costs a query per offer.
 MATCHED_FIELDS = (
     *("origin_lat", "origin_lon", "meeting_point_name", "dest_lat", "dest_lon", "destination_name"),

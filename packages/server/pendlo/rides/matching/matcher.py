@@ -19,11 +19,12 @@ from pendlo.rides.matching.stop_options import StopOptions
 from pendlo.rides.models import Booking, RideOffer
 from pendlo.rides.selectors.offers import are_colleagues, derive_availability
 from pendlo.routing.geometry import Point, compute_distance
+from pendlo.routing.streets.profiles import WALK_METERS_PER_SECOND
 
 # Bounds the two router tables of one search.
 MAX_DETOUR_CANDIDATE_COUNT = 50
 # When choosing among stops, a minute of the driver's time weighs as much as a minute's walk.
-WALK_METERS_PER_MINUTE = 80
+WALK_METERS_PER_MINUTE = 60 * WALK_METERS_PER_SECOND
 
 
 @dataclass(frozen=True)
@@ -62,7 +63,7 @@ def match_offers(
     if not offers:
         return []
     bookings = find_active_bookings(user, offers)
-    options = StopOptions.measure(offers, criteria)
+    options = StopOptions.from_offers(offers, criteria)
     plans = dict(_match_own_ends(offers, options, criteria, bookings))
     plans.update(_match_bookings(bookings, criteria))
 

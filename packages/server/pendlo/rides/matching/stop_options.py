@@ -11,8 +11,7 @@ from pendlo.rides import limits
 from pendlo.rides.matching.criteria import Criteria, TripEnd
 from pendlo.rides.models import RideOffer
 from pendlo.routing.geometry import compute_distances
-
-type FloatArray = NDArray[np.float64]
+from pendlo.routing.streets.engine import FloatArray
 
 
 @dataclass(frozen=True)
@@ -27,7 +26,7 @@ class StopOptions:
     drives: FloatArray
 
     @classmethod
-    def measure(cls, offers: Sequence[RideOffer], criteria: Criteria) -> Self:
+    def from_offers(cls, offers: Sequence[RideOffer], criteria: Criteria) -> Self:
         origins = np.array([(offer.origin_lat, offer.origin_lon) for offer in offers])
         destinations = np.array([(offer.dest_lat, offer.dest_lon) for offer in offers])
         pickups = _list_options(origins, criteria.starts)

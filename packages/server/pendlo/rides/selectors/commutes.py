@@ -7,9 +7,9 @@ from itertools import count
 from django.utils import timezone
 
 from pendlo.accounts.models import Place, User
+from pendlo.common.business_days import is_business_day
 from pendlo.region.active import Region
 from pendlo.region.selectors import find_meeting_point
-from pendlo.region.travel_times import PUBLIC_HOLIDAYS
 from pendlo.rides import limits
 from pendlo.rides.choices import CommuteDirection
 from pendlo.rides.local_time import combine_local_time
@@ -88,7 +88,7 @@ def get_offer_defaults(
         depart_at = _find_next_business_time(_get_clock_time(commute_offers[0].depart_at))
     else:
         home, work = (
-            suggest_ride_end(region, user, _get_point(place)) if place else None
+            suggest_ride_end(region, user, place.point) if place else None
             for place in (user.home_place, user.work_place)
         )
         origin, destination = (home, work) if is_to_work else (work, home)
@@ -110,7 +110,11 @@ def get_offer_defaults(
 
 def suggest_ride_end(region: Region, user: User, point: Point) -> NamedPoint | None:
     """Returns a place to publish for `point`: the work place, or a station or car park nearby."""
-    if user.work_place and _is_at(user.work_place, point) and not _is_at(user.home_place, point):
+    if (
+        user.work_place
+        and _is_at_place(user.work_place, point)
+        and not _is_at_place(user.home_place, point)
+    ):
         name = user.work_place.address[: limits.MAX_NAME_LENGTH]
         return NamedPoint(user.work_place.lat, user.work_place.lon, name)
     meeting_point = find_meeting_point(region, point)
@@ -122,7 +126,7 @@ def suggest_ride_end(region: Region, user: User, point: Point) -> NamedPoint | N
 def _classify_trip(user: User, start: Point, end: Point) -> CommuteDirection | None:
     if user.work_place is None:
         return None
-    work = _get_point(user.work_place)
+    work = user.work_place.point
     start_meters, end_meters = compute_distance(start, work), compute_distance(end, work)
     if min(start_meters, end_meters) > limits.MATCH_RADIUS_METERS:
         return None
@@ -132,9 +136,7 @@ def _classify_trip(user: User, start: Point, end: Point) -> CommuteDirection | N
 def _find_next_business_time(clock_time: time) -> datetime:
     earliest = timezone.now() + COMMUTE_LEAD_TIME
     days = (timezone.localdate(earliest) + timedelta(days=offset) for offset in count())
-    times = (
-        combine_local_time(day, clock_time) for day in days if PUBLIC_HOLIDAYS.is_working_day(day)
-    )
+    times = (combine_local_time(day, clock_time) for day in days if is_business_day(day))
     return next(candidate for candidate in times if candidate > earliest)
 
 
@@ -143,9 +145,5 @@ def _get_clock_time(timestamp: datetime) -> time:
     return time(local_time.hour, local_time.minute)
 
 
-def _is_at(place: Place | None, point: Point) -> bool:
-    return place is not None and compute_distance(_get_point(place), point) <= SAME_PLACE_METERS
-
-
-def _get_point(place: Place) -> Point:
-    return Point(place.lat, place.lon)
+def _is_at_place(place: Place | None, point: Point) -> bool:
+    return place is not None and compute_distance(place.point, point) <= SAME_PLACE_METERS

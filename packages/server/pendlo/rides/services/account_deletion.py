@@ -5,12 +5,13 @@ from typing import Any
 from django.db.models import Q
 from django.dispatch import receiver
 
+from pendlo.accounts.locking import lock_user
 from pendlo.accounts.models import User
 from pendlo.accounts.signals import account_deleting
 from pendlo.rides.choices import ACTIVE_BOOKING_STATES, ACTIVE_OFFER_STATES, BookingEndReason
 from pendlo.rides.models import Booking, OfferSeries, RideOffer
 from pendlo.rides.services import transitions
-from pendlo.rides.services.locking import lock_offers, lock_user
+from pendlo.rides.services.locking import lock_offers
 
 
 @receiver(account_deleting)

@@ -7,6 +7,7 @@ from django.db import transaction
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 
+from pendlo.accounts.locking import lock_user
 from pendlo.accounts.models import User
 from pendlo.common.errors import ConflictError
 from pendlo.region.active import Region
@@ -28,7 +29,7 @@ from pendlo.rides.notifications.announcements import announce_booking_change
 from pendlo.rides.selectors.follow_ups import find_follow_up
 from pendlo.rides.selectors.offers import get_public_availability, get_visible_offers
 from pendlo.rides.services import transitions
-from pendlo.rides.services.locking import lock_booking, lock_offers, lock_user
+from pendlo.rides.services.locking import lock_booking, lock_offers
 
 UNAVAILABILITY_ERRORS = {
     Availability.CANCELLED: ("offer_cancelled", "The offer is cancelled."),

@@ -7,17 +7,10 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
-from rest_framework.exceptions import AuthenticationFailed
 
 from pendlo.accounts.models import User
 from pendlo.rides.models import Booking, RideOffer
 from pendlo.rides.selectors.bookings import get_visible_bookings
-
-
-def lock_user(user: User) -> None:
-    """Serializes a user's inserts, so that limits and idempotency keys hold."""
-    if not User.objects.select_for_update(no_key=True).filter(id=user.id).values_list("id"):
-        raise AuthenticationFailed("The account has been deleted.")
 
 
 def lock_offers(offers: QuerySet[RideOffer]) -> QuerySet[RideOffer]:

@@ -8,12 +8,15 @@ from django.utils import timezone
 
 from pendlo.common.errors import InvalidInputError
 from pendlo.region.active import Region
+from pendlo.region.selectors import find_meeting_points
 from pendlo.region.travel_times import apply_peak_factor
 from pendlo.rides import limits
 from pendlo.rides.matching.plans import require_ride_distance
 from pendlo.rides.models import OfferDetails, RideOffer
 from pendlo.routing.geometry import Point, encode_polyline
 from pendlo.routing.streets import Profile, StreetRoute
+
+NAME_RADIUS_METERS = 200
 
 
 def is_departure_allowed(depart_at: datetime) -> bool:
@@ -43,6 +46,13 @@ def validate_details(region: Region, details: OfferDetails) -> None:
         )
 
 
+def fill_missing_names(region: Region, details: OfferDetails) -> None:
+    if not details.meeting_point_name:
+        details.meeting_point_name = _find_public_name(region, details.origin.point)
+    if not details.destination_name:
+        details.destination_name = _find_public_name(region, details.destination.point)
+
+
 def find_driving_route(region: Region, origin: Point, destination: Point) -> StreetRoute:
     route = region.streets.find_route(Profile.CAR, origin, destination)
     if route is None:
@@ -65,3 +75,10 @@ def assign_changes(details: OfferDetails, values: Mapping[str, Any]) -> dict[str
     for name, value in changes.items():
         setattr(details, name, value)
     return changes
+
+
+def _find_public_name(region: Region, point: Point) -> str:
+    """Returns no house number, which could be the driver's home."""
+    stops = find_meeting_points(region, point, limit=1, max_meters=NAME_RADIUS_METERS)
+    name = stops[0].name if stops else region.streets.find_street_name(point, NAME_RADIUS_METERS)
+    return (name or f"{point.lat:.4f}, {point.lon:.4f}")[: limits.MAX_NAME_LENGTH]

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from pendlo.accounts.locking import lock_user
 from pendlo.accounts.models import User
 from pendlo.common.errors import ConflictError
 from pendlo.region.active import Region
@@ -24,7 +25,7 @@ from pendlo.rides.models import Booking, RideOffer, SubscriptionCheck
 from pendlo.rides.notifications.announcements import announce_booking_change
 from pendlo.rides.selectors.offers import are_colleagues
 from pendlo.rides.services import offer_rules, transitions
-from pendlo.rides.services.locking import lock_own_offer, lock_user
+from pendlo.rides.services.locking import lock_own_offer
 
 ROUTE_FIELDS = frozenset({"origin_lat", "origin_lon", "dest_lat", "dest_lon", "depart_at"})
 PLAN_FIELDS = ROUTE_FIELDS | {"meeting_point_name", "destination_name"}
@@ -45,6 +46,7 @@ def create_offer(region: Region, driver: User, **values: Any) -> RideOffer:
         raise ConflictError(
             "too_many_offers", f"A driver can have {limits.MAX_ACTIVE_OFFER_COUNT} active offers."
         )
+    offer_rules.fill_missing_names(region, offer)
     _update_route(region, offer)
     offer.save(force_insert=True)
     SubscriptionCheck.objects.create(offer=offer)

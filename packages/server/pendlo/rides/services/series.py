@@ -12,16 +12,17 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from pendlo.accounts.locking import lock_user
 from pendlo.accounts.models import User
+from pendlo.common.business_days import is_public_holiday
 from pendlo.common.errors import ConflictError, InvalidInputError
 from pendlo.region.active import Region
-from pendlo.region.travel_times import PUBLIC_HOLIDAYS
 from pendlo.rides import limits
 from pendlo.rides.choices import UNSTARTED_OFFER_STATES, OfferState
 from pendlo.rides.local_time import combine_local_time
 from pendlo.rides.models import OfferSeries, RideOffer, SubscriptionCheck
 from pendlo.rides.services import offer_rules
-from pendlo.rides.services.locking import lock_offers, lock_user
+from pendlo.rides.services.locking import lock_offers
 from pendlo.rides.services.offers import update_locked_offer
 from pendlo.rides.services.transitions import cancel_locked_offer
 
@@ -58,6 +59,7 @@ def create_series(region: Region, driver: User, **values: Any) -> OfferSeries:
         raise ConflictError(
             "too_many_series", f"A driver can have {limits.MAX_SERIES_COUNT} series."
         )
+    offer_rules.fill_missing_names(region, series)
     series.save(force_insert=True)
     _publish_occurrences(region, series)
     return series
@@ -152,7 +154,7 @@ def _iterate_occurrences(
 
 def _get_departure(series: OfferSeries, day: date, is_return: bool) -> datetime | None:
     """Returns None if the series has no such trip on `day`."""
-    is_skipped_holiday = series.skips_holidays and day in PUBLIC_HOLIDAYS
+    is_skipped_holiday = series.skips_holidays and is_public_holiday(day)
     if day < series.starts_on or day.isoweekday() not in series.weekdays or is_skipped_holiday:
         return None
     if not is_return:

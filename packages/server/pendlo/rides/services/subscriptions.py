@@ -9,6 +9,7 @@ from django.db import transaction
 from django.db.models import Q, QuerySet
 from django.utils import timezone
 
+from pendlo.accounts.locking import lock_user
 from pendlo.accounts.models import User
 from pendlo.common.choices import TimeKind
 from pendlo.common.errors import ConflictError, InvalidInputError
@@ -21,7 +22,6 @@ from pendlo.rides.matching.search import build_trip_criteria
 from pendlo.rides.models import OfferNotice, OfferSubscription, RideOffer, SubscriptionCheck
 from pendlo.rides.notifications.announcements import announce_subscription_match
 from pendlo.rides.selectors.offers import get_offers_of_others
-from pendlo.rides.services.locking import lock_user
 
 # Below MAX_DETOUR_CANDIDATE_COUNT, so that no offer of a batch is left unchecked.
 OFFER_BATCH_SIZE = 40

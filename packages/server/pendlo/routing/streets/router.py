@@ -1,8 +1,6 @@
 """Door-to-door street routes and travel time tables."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import pairwise
 from pathlib import Path
 
 import numpy as np
@@ -65,16 +63,6 @@ class StreetRouter:
         else:
             seconds = round(route.seconds + snap_meters / WALK_METERS_PER_SECOND)
         return StreetRoute(meters, seconds, np.vstack([start, route.path, end]))
-
-    def find_legs(self, profile: Profile, waypoints: Sequence[Point]) -> list[StreetRoute] | None:
-        """Returns one route per pair of consecutive `waypoints`, or None if any is missing."""
-        legs = []
-        for start, end in pairwise(waypoints):
-            leg = self.find_route(profile, start, end)
-            if leg is None:
-                return None
-            legs.append(leg)
-        return legs
 
     def find_walk(self, start: Point, end: Point) -> StreetRoute:
         """Returns the walk along streets, or an estimate where the street data does not reach."""
