@@ -8,8 +8,8 @@ from django.contrib.auth.admin import UserAdmin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
-from pendlo.accounts.models import BackOfficeAccount, Company, Session, User
-from pendlo.accounts.sessions import end_sessions
+from pendlo.accounts.models import BackOfficeAccount, Company, User
+from pendlo.accounts.services import revoke_access
 from pendlo.accounts.sign_in.errors import SignInError
 from pendlo.accounts.sign_in.provider import discover_endpoints
 
@@ -69,7 +69,7 @@ class CompanyAdmin(admin.ModelAdmin[Company]):
     def save_model(self, request: HttpRequest, obj: Company, form: Any, change: bool) -> None:
         super().save_model(request, obj, form, change)
         if not obj.is_active:
-            end_sessions(Session.objects.filter(user__company=obj))
+            revoke_access(obj.users.all())
 
 
 @admin.register(User)
@@ -96,7 +96,7 @@ class CommuterAdmin(admin.ModelAdmin[User]):
     def save_model(self, request: HttpRequest, obj: User, form: Any, change: bool) -> None:
         obj.save(update_fields=["is_active"])
         if not obj.is_active:
-            end_sessions(obj.sessions.all())
+            revoke_access(User.objects.filter(id=obj.id))
 
 
 @admin.register(BackOfficeAccount)

@@ -1,16 +1,17 @@
-"""Rules for the profile, saved places and account deletion."""
+"""Rules for the profile, saved places, deactivation and account deletion."""
 
 from typing import Any
 from uuid import UUID
 
 from django.contrib.admin.models import LogEntry
 from django.db import models, transaction
+from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from pendlo.accounts.locking import lock_user
-from pendlo.accounts.models import Place, User
+from pendlo.accounts.models import Place, Session, User
 from pendlo.accounts.sessions import end_sessions
-from pendlo.accounts.signals import account_deleting
+from pendlo.accounts.signals import account_deleting, accounts_deactivated
 from pendlo.common.errors import ConflictError, InvalidInputError
 from pendlo.mail.services import discard_queued_emails
 
@@ -73,6 +74,13 @@ def _create_place(user: User, values: dict[str, object]) -> Place:
     if user.places.count() >= MAX_PLACE_COUNT:
         raise ConflictError("too_many_places", f"A user can save {MAX_PLACE_COUNT} places.")
     return user.places.create(**values)
+
+
+@transaction.atomic
+def revoke_access(users: QuerySet[User]) -> None:
+    """Follows a deactivation of `users` or their company."""
+    accounts_deactivated.send(sender=User, users=users)
+    end_sessions(Session.objects.filter(user__in=users))
 
 
 @transaction.atomic

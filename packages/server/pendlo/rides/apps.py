@@ -9,5 +9,5 @@ class RidesConfig(AppConfig):
     name = "pendlo.rides"
 
     def ready(self) -> None:
-        # Importing the module connects its signal receiver.
-        import_module("pendlo.rides.services.account_deletion")
+        # Importing the module connects its signal receivers.
+        import_module("pendlo.rides.services.account_changes")

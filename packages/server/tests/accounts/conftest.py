@@ -13,7 +13,7 @@ from tests.factories import CompanyFactory
 def start_provider():
     servers = []
 
-    def start(email_domain):
+    def start_server(email_domain):
         server = IdentityProviderServer(0, "Test company", email_domain)
         threading.Thread(target=server.serve_forever, args=[0.01], daemon=True).start()
         servers.append(server)
@@ -25,7 +25,7 @@ def start_provider():
         )
         return server
 
-    yield start
+    yield start_server
     for server in servers:
         server.shutdown()
         server.server_close()

@@ -40,10 +40,10 @@ class SignInFlow:
         assert deep_link.startswith("pendlo://auth/callback?")
         return parse_query(deep_link)
 
-    def authenticate(self, email=ANNA):
+    def complete_login(self, email=ANNA):
         return self.open_callback(self.log_in_at_provider({"email": email}))
 
 
 def sign_in(email=ANNA):
     flow = SignInFlow(email)
-    return redeem_code(flow.authenticate(email)["code"], flow.verifier).json()
+    return redeem_code(flow.complete_login(email)["code"], flow.verifier).json()

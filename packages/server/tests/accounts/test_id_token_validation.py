@@ -15,14 +15,14 @@ def override_claims(provider_server):
     """Changes the claims of the provider's tokens. None omits a claim."""
     build_claims = provider_server.provider.build_claims
 
-    def override(**overrides):
+    def apply_overrides(**overrides):
         provider_server.provider.build_claims = lambda grant: {
             name: value
             for name, value in {**build_claims(grant), **overrides}.items()
             if value is not None
         }
 
-    return override
+    return apply_overrides
 
 
 @pytest.mark.parametrize(
@@ -47,14 +47,14 @@ def override_claims(provider_server):
 def test_token_with_invalid_claims_is_refused(override_claims, claims):
     override_claims(**claims)
 
-    assert SignInFlow().authenticate() == {"error": "sign_in_rejected"}
+    assert SignInFlow().complete_login() == {"error": "sign_in_rejected"}
     assert not User.objects.exists()
 
 
 def test_token_signed_with_another_key_is_refused(provider_server):
     provider_server.provider.sign_claims = IdentityProvider("", "", "").sign_claims
 
-    assert SignInFlow().authenticate() == {"error": "sign_in_rejected"}
+    assert SignInFlow().complete_login() == {"error": "sign_in_rejected"}
 
 
 def test_unsigned_token_is_refused(provider_server):
@@ -62,14 +62,14 @@ def test_unsigned_token_is_refused(provider_server):
         claims, None, "none", headers={"kid": KEY_ID}
     )
 
-    assert SignInFlow().authenticate() == {"error": "sign_in_rejected"}
+    assert SignInFlow().complete_login() == {"error": "sign_in_rejected"}
 
 
 def test_provider_cannot_claim_the_email_of_another_company(provider_server, start_provider):
     sign_in(ANNA)
     start_provider("chemie.example")
 
-    result = SignInFlow("nina@chemie.example").authenticate(ANNA)
+    result = SignInFlow("nina@chemie.example").complete_login(ANNA)
 
     assert result == {"error": "wrong_company"}
 

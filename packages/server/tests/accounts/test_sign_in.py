@@ -135,7 +135,7 @@ def test_callback_is_single_use():
 
 def test_reused_code_is_refused():
     flow = SignInFlow()
-    code = flow.authenticate()["code"]
+    code = flow.complete_login()["code"]
 
     responses = [redeem_code(code, flow.verifier) for _ in range(2)]
 
@@ -143,14 +143,14 @@ def test_reused_code_is_refused():
 
 
 def test_code_needs_the_verifier_of_its_own_request():
-    code = SignInFlow().authenticate()["code"]
+    code = SignInFlow().complete_login()["code"]
 
     assert redeem_code(code, SignInFlow().verifier).json()["code"] == "sign_in_expired"
 
 
 def test_code_expires_after_60_seconds():
     flow = SignInFlow()
-    code = flow.authenticate()["code"]
+    code = flow.complete_login()["code"]
 
     with time_machine.travel(timezone.now() + timedelta(seconds=60)):
         assert redeem_code(code, flow.verifier).json()["code"] == "sign_in_expired"
@@ -160,7 +160,7 @@ def test_deactivated_user_cannot_sign_in():
     sign_in()
     User.objects.update(is_active=False)
 
-    assert SignInFlow().authenticate() == {"error": "account_deactivated"}
+    assert SignInFlow().complete_login() == {"error": "account_deactivated"}
 
 
 def test_deactivated_company_cannot_sign_in():

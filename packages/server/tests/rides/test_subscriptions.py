@@ -25,12 +25,12 @@ from tests.rides.helpers import (
 
 
 @pytest.fixture
-def subscribe(passenger_client):
-    def post_subscription(start=ORIGIN, time=DEPART_AT):
+def post_subscription(passenger_client):
+    def post_values(start=ORIGIN, time=DEPART_AT):
         body = {"start": start._asdict(), "end": DESTINATION._asdict(), "time": time.isoformat()}
         return passenger_client.post("/offer-subscriptions", body, format="json")
 
-    return post_subscription
+    return post_values
 
 
 @pytest.fixture
@@ -43,8 +43,8 @@ def list_notified_offer_ids(passenger, capture_events):
 
 
 @pytest.mark.parametrize("start", [ORIGIN, HILL])
-def test_matching_offer_is_announced(subscribe, list_notified_offer_ids, passenger, start):
-    subscribe(start)
+def test_matching_offer_is_announced(post_subscription, list_notified_offer_ids, passenger, start):
+    post_subscription(start)
     offer = create_offer()
 
     assert list_notified_offer_ids() == [str(offer.id)]
@@ -52,10 +52,10 @@ def test_matching_offer_is_announced(subscribe, list_notified_offer_ids, passeng
 
 
 def test_offer_is_announced_once_despite_edits_and_overlapping_subscriptions(
-    region, subscribe, list_notified_offer_ids, offer
+    region, post_subscription, list_notified_offer_ids, offer
 ):
-    subscribe()
-    subscribe(time=DEPART_AT + timedelta(minutes=10))
+    post_subscription()
+    post_subscription(time=DEPART_AT + timedelta(minutes=10))
     assert len(list_notified_offer_ids()) == 1
 
     update_offer(region, offer.driver, offer.id, note="Red car")
@@ -63,8 +63,8 @@ def test_offer_is_announced_once_despite_edits_and_overlapping_subscriptions(
     assert list_notified_offer_ids() == []
 
 
-def test_other_offers_are_not_announced(subscribe, list_notified_offer_ids, passenger):
-    subscribe()
+def test_other_offers_are_not_announced(post_subscription, list_notified_offer_ids, passenger):
+    post_subscription()
     create_offer(depart_at=DEPART_AT + timedelta(hours=1))
     create_offer(origin=DESTINATION, destination=ORIGIN)
     create_offer(passenger)
@@ -73,17 +73,17 @@ def test_other_offers_are_not_announced(subscribe, list_notified_offer_ids, pass
 
 
 def test_company_only_offer_is_announced_to_colleagues_only(
-    subscribe, list_notified_offer_ids, passenger
+    post_subscription, list_notified_offer_ids, passenger
 ):
-    subscribe()
+    post_subscription()
     create_offer(company_only=True)
     of_colleague = create_offer(UserFactory(company=passenger.company), company_only=True)
 
     assert list_notified_offer_ids() == [str(of_colleague.id)]
 
 
-def test_freed_seat_is_announced(subscribe, list_notified_offer_ids):
-    subscribe()
+def test_freed_seat_is_announced(post_subscription, list_notified_offer_ids):
+    post_subscription()
     booking = create_confirmed_booking(create_offer(seats_total=1))
     assert list_notified_offer_ids() == []
 
@@ -93,44 +93,47 @@ def test_freed_seat_is_announced(subscribe, list_notified_offer_ids):
 
 
 def test_series_announces_only_the_subscribed_day(
-    region, subscribe, list_notified_offer_ids, driver
+    region, post_subscription, list_notified_offer_ids, driver
 ):
-    subscribe()
+    post_subscription()
     create_series(region, driver, **build_details(), weekdays=[1, 2, 3], depart_time=time(12))
 
     assert len(list_notified_offer_ids()) == 1
 
 
 def test_removed_subscription_announces_nothing(
-    subscribe, list_notified_offer_ids, passenger_client
+    post_subscription, list_notified_offer_ids, passenger_client
 ):
-    passenger_client.delete(f"/offer-subscriptions/{subscribe().json()['id']}")
+    passenger_client.delete(f"/offer-subscriptions/{post_subscription().json()['id']}")
     create_offer()
 
     assert list_notified_offer_ids() == []
 
 
-def test_same_search_is_saved_once(subscribe, passenger_client):
-    subscribe()
-    expected = subscribe().json()
+def test_same_search_is_saved_once(post_subscription, passenger_client):
+    post_subscription()
+    expected = post_subscription().json()
 
     assert passenger_client.get("/offer-subscriptions").json() == [expected]
 
 
-def test_time_that_no_offer_can_match_is_refused(subscribe):
-    assert get_error(subscribe(time=NOW + timedelta(minutes=15))) == (400, "time_not_bookable")
+def test_time_that_no_offer_can_match_is_refused(post_subscription):
+    assert get_error(post_subscription(time=NOW + timedelta(minutes=15))) == (
+        400,
+        "time_not_bookable",
+    )
 
 
-def test_subscription_count_is_limited(subscribe, monkeypatch):
+def test_subscription_count_is_limited(post_subscription, monkeypatch):
     monkeypatch.setattr(limits, "MAX_SUBSCRIPTION_COUNT", 1)
-    subscribe()
+    post_subscription()
 
-    assert get_error(subscribe(HILL)) == (409, "too_many_subscriptions")
+    assert get_error(post_subscription(HILL)) == (409, "too_many_subscriptions")
     assert OfferSubscription.objects.count() == 1
 
 
-def test_expired_subscription_is_deleted(clock, subscribe):
-    subscribe()
+def test_expired_subscription_is_deleted(clock, post_subscription):
+    post_subscription()
     clock.move_to(DEPART_AT, tick=False)
 
     tasks.delete_expired_subscriptions()
