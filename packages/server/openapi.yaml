@@ -493,7 +493,6 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/BoardFilterRequest'
-        required: true
       security:
       - bearerAuth: []
       responses:
@@ -1855,9 +1854,6 @@ components:
             maxLength: 100
           description: Empty shows all lines.
           maxItems: 100
-      required:
-      - lines
-      - vehicleKinds
     BoardLine:
       type: object
       properties:
@@ -2343,21 +2339,16 @@ components:
     FavoriteStop:
       type: object
       properties:
+        stop:
+          $ref: '#/components/schemas/Stop'
         vehicleKinds:
           type: array
           items:
             $ref: '#/components/schemas/VehicleKind'
-          description: Empty shows all kinds.
-          maxItems: 3
         lines:
           type: array
           items:
             type: string
-            maxLength: 100
-          description: Empty shows all lines.
-          maxItems: 100
-        stop:
-          $ref: '#/components/schemas/Stop'
       required:
       - lines
       - stop
@@ -2740,10 +2731,12 @@ components:
         meetingPointName:
           type: string
           minLength: 1
+          description: 'Default: the station, car park or street at the point.'
           maxLength: 120
         destinationName:
           type: string
           minLength: 1
+          description: 'Default: the station, car park or street at the point.'
           maxLength: 120
         seatsTotal:
           type: integer
@@ -2777,8 +2770,6 @@ components:
       - departAt
       - destLat
       - destLon
-      - destinationName
-      - meetingPointName
       - originLat
       - originLon
       - seatsTotal
@@ -2838,10 +2829,12 @@ components:
         meetingPointName:
           type: string
           minLength: 1
+          description: 'Default: the station, car park or street at the point.'
           maxLength: 120
         destinationName:
           type: string
           minLength: 1
+          description: 'Default: the station, car park or street at the point.'
           maxLength: 120
         seatsTotal:
           type: integer
@@ -2896,8 +2889,6 @@ components:
       - departTime
       - destLat
       - destLon
-      - destinationName
-      - meetingPointName
       - originLat
       - originLon
       - seatsTotal
@@ -3365,10 +3356,12 @@ components:
         meetingPointName:
           type: string
           minLength: 1
+          description: 'Default: the station, car park or street at the point.'
           maxLength: 120
         destinationName:
           type: string
           minLength: 1
+          description: 'Default: the station, car park or street at the point.'
           maxLength: 120
         seatsTotal:
           type: integer
@@ -3441,10 +3434,12 @@ components:
         meetingPointName:
           type: string
           minLength: 1
+          description: 'Default: the station, car park or street at the point.'
           maxLength: 120
         destinationName:
           type: string
           minLength: 1
+          description: 'Default: the station, car park or street at the point.'
           maxLength: 120
         seatsTotal:
           type: integer

@@ -11,14 +11,14 @@ class CamelCaseRenderer(JSONRenderer):
     """The library's renderer runs a regular expression per key: 10 ms for a list of routes."""
 
     def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
-        return super().render(_convert_keys(data), *args, **kwargs)
+        return super().render(convert_keys(data), *args, **kwargs)
 
 
-def _convert_keys(data: Any) -> Any:
+def convert_keys(data: Any) -> Any:
     if isinstance(data, dict):
-        return {_convert_key(key): _convert_keys(value) for key, value in data.items()}
+        return {_convert_key(key): convert_keys(value) for key, value in data.items()}
     if isinstance(data, (list, tuple)):
-        return [_convert_keys(item) for item in data]
+        return [convert_keys(item) for item in data]
     return data
 
 

@@ -2,7 +2,7 @@
 
 import math
 from collections.abc import Callable
-from functools import cached_property
+from functools import cache, cached_property
 from operator import attrgetter
 from typing import Any
 
@@ -18,6 +18,23 @@ def validate_input(
     return dict(serializer.validated_data)
 
 
+def serialize_value(
+    serializer_class: type[serializers.Serializer[Any]], value: Any, many: bool = False
+) -> Any:
+    """Shares one instance per class: copying its fields costs more than serializing a value."""
+    serializer = _get_shared_serializer(serializer_class)
+    if many:
+        return [serializer.to_representation(item) for item in value]
+    return serializer.to_representation(value)
+
+
+@cache
+def _get_shared_serializer(
+    serializer_class: type[serializers.Serializer[Any]],
+) -> serializers.Serializer[Any]:
+    return serializer_class()
+
+
 # Reads every field as a plain attribute, several times faster than DRF's general lookup.
 # A docstring would become the OpenAPI description of every subclass.
 class AttributeSerializer(serializers.Serializer[Any]):
@@ -30,9 +47,17 @@ class AttributeSerializer(serializers.Serializer[Any]):
     @cached_property
     def _accessors(self) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
         return [
-            (name, attrgetter(str(field.source)), field.to_representation)
+            (name, _choose_getter(field), field.to_representation)
             for name, field in self.fields.items()
         ]
+
+
+def _choose_getter(field: serializers.Field[Any, Any, Any, Any]) -> Callable[[Any], Any]:
+    source = str(field.source)
+    # Only DRF's lookup handles the whole object and a None in the middle of a path.
+    if source == "*" or (field.allow_null and "." in source):
+        return field.get_attribute
+    return attrgetter(source)
 
 
 class FiniteFloatField(serializers.FloatField):

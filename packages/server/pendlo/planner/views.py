@@ -11,7 +11,7 @@ from rest_framework.views import APIView
 
 from pendlo.accounts.authentication import get_request_user
 from pendlo.common.choices import Mode, TimeKind
-from pendlo.common.serializers import validate_input
+from pendlo.common.serializers import serialize_value, validate_input
 from pendlo.planner.choices import RouteSort
 from pendlo.planner.parameters import RouteParameters
 from pendlo.planner.planning import plan_routes
@@ -25,9 +25,6 @@ from pendlo.planner.serializers import (
 from pendlo.realtime.live_data import get_live_data
 from pendlo.region.active import get_active_region
 from pendlo.routing.geometry import Location
-
-# Shared by all requests: a new instance would first copy its sixty nested fields.
-PLAN_SERIALIZER = RoutePlanSerializer()
 
 
 class RouteListView(APIView):
@@ -54,7 +51,7 @@ class RouteListView(APIView):
             modes=frozenset(map(Mode, parameters["modes"] or context.user.default_modes)),
             sort=RouteSort(parameters["sort"] or RouteSort.DURATION),
         )
-        return Response(PLAN_SERIALIZER.to_representation(plan_routes(context, query)))
+        return Response(serialize_value(RoutePlanSerializer, plan_routes(context, query)))
 
 
 class RouteRefreshView(APIView):
@@ -68,7 +65,7 @@ class RouteRefreshView(APIView):
     def post(self, request: Request) -> Response:
         values = validate_input(RouteRefreshInputSerializer, request.data)
         refresh = refresh_route(_create_context(request), values["refresh_token"])
-        return Response(RouteRefreshSerializer(refresh).data)
+        return Response(serialize_value(RouteRefreshSerializer, refresh))
 
 
 def _create_context(request: Request) -> PlanningContext:

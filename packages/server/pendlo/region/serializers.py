@@ -5,10 +5,11 @@ from typing import Any
 from rest_framework import serializers
 
 from pendlo.common.choices import VehicleKind
+from pendlo.common.serializers import AttributeSerializer
 from pendlo.region.choices import PoiKind, SearchResultKind
 
 
-class SearchResultSerializer(serializers.Serializer[Any]):
+class SearchResultSerializer(AttributeSerializer):
     name = serializers.CharField()
     address = serializers.CharField(help_text="The line below the name; it may be empty.")
     kind = serializers.ChoiceField(SearchResultKind.choices)
@@ -21,7 +22,7 @@ class SearchResultListSerializer(serializers.Serializer[Any]):
     results = SearchResultSerializer(many=True)
 
 
-class StopSerializer(serializers.Serializer[Any]):
+class StopSerializer(AttributeSerializer):
     id = serializers.CharField()
     name = serializers.CharField()
     lat = serializers.FloatField()
@@ -43,7 +44,7 @@ class NearbyStopListSerializer(serializers.Serializer[Any]):
     stops = NearbyStopSerializer(many=True)
 
 
-class PoiSerializer(serializers.Serializer[Any]):
+class PoiSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(PoiKind.choices)
     name = serializers.CharField()
@@ -60,14 +61,18 @@ class BoardFilterSerializer(serializers.Serializer[Any]):
     vehicle_kinds = serializers.ListField(
         child=serializers.ChoiceField(VehicleKind.choices),
         max_length=len(VehicleKind),
+        default=list,
         help_text="Empty shows all kinds.",
     )
     lines = serializers.ListField(
         child=serializers.CharField(max_length=100),
         max_length=100,
+        default=list,
         help_text="Empty shows all lines.",
     )
 
 
-class FavoriteStopSerializer(BoardFilterSerializer):
+class FavoriteStopSerializer(serializers.Serializer[Any]):
     stop = StopSerializer()
+    vehicle_kinds = serializers.ListField(child=serializers.ChoiceField(VehicleKind.choices))
+    lines = serializers.ListField(child=serializers.CharField())

@@ -2,19 +2,8 @@
 
 import django_filters
 
-from pendlo.common.choices import TimeKind
-from pendlo.common.query_parameters import PointFilter, QueryParameters, TimestampFilter
+from pendlo.common.query_parameters import PointFilter, QueryParameters
 from pendlo.rides.choices import CommuteDirection, RideRole, RideScope
-
-
-class MatchParameters(QueryParameters):
-    to = PointFilter(required=True, help_text="lat,lon")
-    time = TimestampFilter(help_text="Default: now.")
-    timeKind = django_filters.ChoiceFilter(choices=TimeKind.choices, help_text="Default: depart.")
-
-
-# `from` is a Python keyword and cannot be a class attribute.
-MatchParameters.base_filters["from"] = PointFilter(required=True, help_text="lat,lon")
 
 
 class RideTimesParameters(QueryParameters):
@@ -30,12 +19,8 @@ class OfferDefaultsParameters(QueryParameters):
     direction = django_filters.ChoiceFilter(
         choices=CommuteDirection.choices, help_text="Default: that of the next commute."
     )
+    from_ = PointFilter(help_text="lat,lon. Replaces the commute's start.")
     to = PointFilter(help_text="lat,lon. Replaces the commute's destination.")
-
-
-OfferDefaultsParameters.base_filters["from"] = PointFilter(
-    help_text="lat,lon. Replaces the commute's start."
-)
 
 
 class OfferListParameters(QueryParameters):

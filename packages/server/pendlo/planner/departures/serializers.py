@@ -5,13 +5,14 @@ from typing import Any
 from rest_framework import serializers
 
 from pendlo.common.choices import VehicleKind
+from pendlo.common.serializers import AttributeSerializer
 from pendlo.common.transit_serializers import AlertSerializer, CoverageNoticeSerializer
 from pendlo.planner.departures.choices import DepartureStatus
 from pendlo.region.serializers import StopSerializer
 from pendlo.routing.service_days import TIME_ZONE
 
 
-class DepartureSerializer(serializers.Serializer[Any]):
+class DepartureSerializer(AttributeSerializer):
     id = serializers.CharField(help_text="Unique on a board, and equal across its refreshes.")
     stop_id = serializers.CharField()
     trip_id = serializers.CharField(
@@ -45,7 +46,7 @@ class DepartureSerializer(serializers.Serializer[Any]):
     )
 
 
-class BoardLineSerializer(serializers.Serializer[Any]):
+class BoardLineSerializer(AttributeSerializer):
     line = serializers.CharField()
     vehicle_kind = serializers.ChoiceField(VehicleKind.choices)
 

@@ -8,6 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from pendlo.common.serializers import serialize_value
 from pendlo.planner.departures.board import BoardQuery, build_board
 from pendlo.planner.departures.parameters import DepartureParameters
 from pendlo.planner.departures.selection import LineFilter
@@ -36,4 +37,4 @@ class DepartureListView(APIView):
             line_filter=LineFilter(parameters["vehicleKinds"] or (), line_names),
             language=get_language_from_request(request),
         )
-        return Response(DepartureBoardSerializer(build_board(region, query)).data)
+        return Response(serialize_value(DepartureBoardSerializer, build_board(region, query)))

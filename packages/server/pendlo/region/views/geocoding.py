@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from pendlo.common.serializers import serialize_value
 from pendlo.region.active import get_active_region
 from pendlo.region.geocoding.reverse import describe_point
 from pendlo.region.geocoding.search import search_places
@@ -22,7 +23,7 @@ class GeocodeView(APIView):
     )
     def get(self, request: Request) -> Response:
         results = search_places(get_active_region(), **SearchParameters.parse_request(request))
-        return Response(SearchResultListSerializer({"results": results}).data)
+        return Response(serialize_value(SearchResultListSerializer, {"results": results}))
 
 
 class ReverseGeocodeView(APIView):
@@ -39,4 +40,6 @@ class ReverseGeocodeView(APIView):
         region = get_active_region()
         region.require_inside(point, "point")
         result = describe_point(region, point)
-        return Response(SearchResultListSerializer({"results": [result] if result else []}).data)
+        return Response(
+            serialize_value(SearchResultListSerializer, {"results": [result] if result else []})
+        )

@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from pendlo.common.serializers import serialize_value
 from pendlo.region.active import get_active_region
 from pendlo.region.parameters import PoiParameters
 from pendlo.region.selectors import list_pois
@@ -22,4 +23,4 @@ class PoiListView(APIView):
     def get(self, request: Request) -> Response:
         parameters = PoiParameters.parse_request(request)
         pois = list_pois(get_active_region(), parameters["bbox"], parameters["kind"])
-        return Response(PoiListSerializer({"pois": pois}).data)
+        return Response(serialize_value(PoiListSerializer, {"pois": pois}))

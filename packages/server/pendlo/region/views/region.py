@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from pendlo.common.serializers import PointSerializer
+from pendlo.common.serializers import PointSerializer, serialize_value
 from pendlo.region.active import get_active_region
 
 
@@ -29,4 +29,4 @@ class RegionSerializer(serializers.Serializer[Any]):
 class RegionView(APIView):
     @extend_schema(operation_id="getRegion", responses=RegionSerializer)
     def get(self, request: Request) -> Response:
-        return Response(RegionSerializer(get_active_region()).data)
+        return Response(serialize_value(RegionSerializer, get_active_region()))

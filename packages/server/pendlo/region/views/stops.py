@@ -8,7 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from pendlo.accounts.authentication import get_request_user
-from pendlo.common.serializers import validate_input
+from pendlo.common.serializers import serialize_value, validate_input
 from pendlo.region.active import Region, get_active_region
 from pendlo.region.favorites import Favorite, delete_favorite, list_favorites, save_favorite
 from pendlo.region.geocoding.search import search_stops
@@ -33,7 +33,7 @@ class StopSearchView(APIView):
     )
     def get(self, request: Request) -> Response:
         stops = search_stops(get_active_region(), **SearchParameters.parse_request(request))
-        return Response(StopListSerializer({"stops": stops}).data)
+        return Response(serialize_value(StopListSerializer, {"stops": stops}))
 
 
 class NearbyStopListView(APIView):
@@ -47,7 +47,7 @@ class NearbyStopListView(APIView):
     def get(self, request: Request) -> Response:
         point = PointParameters.parse_request(request)["point"]
         stops = list_nearby_stops(get_active_region(), point)
-        return Response(NearbyStopListSerializer({"stops": stops}).data)
+        return Response(serialize_value(NearbyStopListSerializer, {"stops": stops}))
 
 
 class VisibleStopListView(APIView):
@@ -61,20 +61,22 @@ class VisibleStopListView(APIView):
     def get(self, request: Request) -> Response:
         bounding_box = BoundingBoxParameters.parse_request(request)["bbox"]
         stops = list_visible_stops(get_active_region(), bounding_box)
-        return Response(StopListSerializer({"stops": stops}).data)
+        return Response(serialize_value(StopListSerializer, {"stops": stops}))
 
 
 class StopDetailView(APIView):
     @extend_schema(operation_id="getStop", responses=StopSerializer)
     def get(self, request: Request, stop_id: str) -> Response:
-        return Response(StopSerializer(_get_stop_or_404(get_active_region(), stop_id)).data)
+        return Response(
+            serialize_value(StopSerializer, _get_stop_or_404(get_active_region(), stop_id))
+        )
 
 
 class FavoriteStopListView(APIView):
     @extend_schema(operation_id="listFavoriteStops", responses=FavoriteStopSerializer(many=True))
     def get(self, request: Request) -> Response:
         favorites = list_favorites(get_active_region(), get_request_user(request))
-        return Response(FavoriteStopSerializer(favorites, many=True).data)
+        return Response(serialize_value(FavoriteStopSerializer, favorites, many=True))
 
 
 class FavoriteStopDetailView(APIView):
@@ -88,7 +90,7 @@ class FavoriteStopDetailView(APIView):
         values = validate_input(BoardFilterSerializer, request.data)
         favorite = Favorite(_get_stop_or_404(region, stop_id), **values)
         save_favorite(region, get_request_user(request), favorite)
-        return Response(FavoriteStopSerializer(favorite).data)
+        return Response(serialize_value(FavoriteStopSerializer, favorite))
 
     @extend_schema(operation_id="deleteFavoriteStop", responses={204: None})
     def delete(self, request: Request, stop_id: str) -> Response:

@@ -1,5 +1,6 @@
 """Decides who hears about each change, by socket event and by e-mail."""
 
+from pendlo.common.serializers import serialize_value
 from pendlo.rides.choices import (
     ACTIVE_BOOKING_STATES,
     BookingChange,
@@ -52,7 +53,7 @@ def announce_booking_change(
             "counterpart_name": counterpart.display_name,
             "pickup_at": booking.pickup_at,
         }
-        data = BookingStateEventSerializer(event).data
+        data = serialize_value(BookingStateEventSerializer, event)
         publish_event(recipient.id, booking.channel_name, "booking.state", data)
     kind = EMAIL_KINDS_BY_CHANGE.get(change) or EMAIL_KINDS_BY_END_REASON.get(booking.end_reason)
     if kind is not None:
@@ -60,7 +61,7 @@ def announce_booking_change(
 
 
 def announce_offer_state(offer: RideOffer) -> None:
-    data = OfferStateEventSerializer(offer).data
+    data = serialize_value(OfferStateEventSerializer, offer)
     bookings = offer.bookings.filter(state__in=ACTIVE_BOOKING_STATES)
     for user_id in (offer.driver_id, *bookings.values_list("passenger", flat=True)):
         publish_event(user_id, offer.channel_name, "offer.state", data)
@@ -68,13 +69,13 @@ def announce_offer_state(offer: RideOffer) -> None:
 
 def announce_message(message: ChatMessage) -> None:
     """The sender's copy acknowledges the message and reaches their other devices."""
-    booking, data = message.booking, ChatMessageSerializer(message).data
+    booking, data = message.booking, serialize_value(ChatMessageSerializer, message)
     for user_id in (booking.offer.driver_id, booking.passenger_id):
         publish_event(user_id, booking.channel_name, "chat.message", data)
 
 
 def announce_live_car(booking: Booking, live_car: LiveCar) -> None:
-    data = DriverLocationSerializer(live_car).data
+    data = serialize_value(DriverLocationSerializer, live_car)
     publish_event(booking.passenger_id, booking.offer.channel_name, "loc.update", data)
 
 
@@ -90,7 +91,7 @@ def announce_subscription_match(subscription: OfferSubscription, match: RideMatc
         "dropoff": match.plan.dropoff,
         "pickup_at": match.plan.pickup_at,
     }
-    data = SubscriptionMatchEventSerializer(event).data
+    data = serialize_value(SubscriptionMatchEventSerializer, event)
     publish_event(user.id, match.offer.channel_name, "subscription.match", data)
     queue_ride_email(
         EmailKind.SUBSCRIPTION_MATCH, user, match.offer.driver, match.offer, match.plan

@@ -5,8 +5,7 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from djangorestframework_camel_case.util import camelize
-
+from pendlo.common.camel_case import convert_keys
 from pendlo.common.channel_groups import publish_after_commit
 
 
@@ -15,7 +14,7 @@ def get_user_group_name(user_id: UUID) -> str:
 
 
 def encode_frame(channel: str, event: str, data: Mapping[str, Any]) -> str:
-    return json.dumps({"channel": channel, "event": event, "data": camelize(data)})
+    return json.dumps({"channel": channel, "event": event, "data": convert_keys(data)})
 
 
 def publish_event(user_id: UUID, channel: str, event: str, data: Mapping[str, Any]) -> None:

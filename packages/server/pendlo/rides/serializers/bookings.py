@@ -5,7 +5,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from pendlo.common.serializers import PointSerializer
+from pendlo.common.serializers import AttributeSerializer, PointSerializer, serialize_value
 from pendlo.rides.choices import (
     Availability,
     BookingEndReason,
@@ -22,6 +22,7 @@ from pendlo.rides.serializers.fields import (
     TimestampInputField,
 )
 from pendlo.rides.serializers.offers import RideOfferSerializer
+from pendlo.rides.serializers.viewer import get_viewer
 from pendlo.routing.geometry import Point
 
 
@@ -43,7 +44,7 @@ class NewBookingSerializer(serializers.Serializer[Any]):
     request_id = serializers.UUIDField(required=False, help_text="Idempotency key.")
 
 
-class PassengerTripSerializer(serializers.Serializer[Any]):
+class PassengerTripSerializer(AttributeSerializer):
     """The parameters of the `GET /routes` request for the public transport fallback."""
 
     start = PointSerializer(source="trip_start")
@@ -51,7 +52,7 @@ class PassengerTripSerializer(serializers.Serializer[Any]):
     arrive_by = serializers.DateTimeField(source="trip_arrive_by")
 
 
-class ChatThreadSerializer(serializers.Serializer[Any]):
+class ChatThreadSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     booking_id = serializers.UUIDField(source="id")
     external_conversation_id = serializers.CharField(source="channel_name")
@@ -59,7 +60,7 @@ class ChatThreadSerializer(serializers.Serializer[Any]):
     can_send_messages = serializers.BooleanField()
 
 
-class BookingSerializer(serializers.Serializer[Any]):
+class BookingSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     offer_id = serializers.UUIDField()
     passenger_id = serializers.UUIDField()
@@ -82,13 +83,13 @@ class BookingSerializer(serializers.Serializer[Any]):
 
     @extend_schema_field(serializers.ChoiceField(RideRole.choices))
     def get_role(self, booking: Booking) -> str:
-        return booking.get_role(self.context["user"].id)
+        return booking.get_role(get_viewer().id)
 
     @extend_schema_field(PassengerTripSerializer(allow_null=True))
-    def get_trip(self, booking: Booking) -> dict[str, Any] | None:
-        if booking.passenger_id != self.context["user"].id:
+    def get_trip(self, booking: Booking) -> Any:
+        if booking.passenger_id != get_viewer().id:
             return None
-        return PassengerTripSerializer(booking).data
+        return serialize_value(PassengerTripSerializer, booking)
 
 
 class BookingDetailSerializer(BookingSerializer):
@@ -105,10 +106,10 @@ class OfferDetailSerializer(RideOfferSerializer):
 
     @extend_schema_field(serializers.ChoiceField(Availability.choices))
     def get_availability(self, offer: RideOffer) -> str:
-        return get_availability(offer, self.context["user"])
+        return get_availability(offer, get_viewer())
 
 
-class FollowUpSerializer(serializers.Serializer[Any]):
+class FollowUpSerializer(AttributeSerializer):
     kind = serializers.ChoiceField(FollowUpKind.choices)
     offer_id = serializers.UUIDField(source="offer.id")
     pickup_at = serializers.DateTimeField(source="plan.pickup_at")

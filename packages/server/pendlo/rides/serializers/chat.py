@@ -4,6 +4,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from pendlo.common.serializers import AttributeSerializer
 from pendlo.rides import limits
 
 
@@ -12,7 +13,7 @@ class NewChatMessageSerializer(serializers.Serializer[Any]):
     client_message_id = serializers.UUIDField(required=False, help_text="Idempotency key.")
 
 
-class ChatMessageSerializer(serializers.Serializer[Any]):
+class ChatMessageSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     booking_id = serializers.UUIDField()
     sender_id = serializers.UUIDField()

@@ -4,7 +4,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from pendlo.common.serializers import FiniteFloatField, PointSerializer
+from pendlo.common.serializers import AttributeSerializer, FiniteFloatField, PointSerializer
 from pendlo.rides.choices import TripPhase
 
 
@@ -21,7 +21,7 @@ class LocationUpdateSerializer(PointSerializer):
         return None if heading is None or heading < 0 else heading
 
 
-class DriverLocationSerializer(serializers.Serializer[Any]):
+class DriverLocationSerializer(AttributeSerializer):
     offer_id = serializers.UUIDField(source="location.offer_id")
     lat = serializers.FloatField(source="location.lat")
     lon = serializers.FloatField(source="location.lon")

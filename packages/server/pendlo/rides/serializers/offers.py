@@ -4,10 +4,12 @@ from typing import Any
 
 from rest_framework import serializers
 
-from pendlo.common.serializers import LatitudeField, LongitudeField
+from pendlo.common.serializers import AttributeSerializer, LatitudeField, LongitudeField
 from pendlo.rides import limits
 from pendlo.rides.choices import OfferState
 from pendlo.rides.serializers.fields import LocalTimeField, RideUserSerializer, TimestampInputField
+
+NAME_HELP_TEXT = "Default: the station, car park or street at the point."
 
 
 class OfferDetailsInputSerializer(serializers.Serializer[Any]):
@@ -15,8 +17,12 @@ class OfferDetailsInputSerializer(serializers.Serializer[Any]):
     origin_lon = LongitudeField()
     dest_lat = LatitudeField()
     dest_lon = LongitudeField()
-    meeting_point_name = serializers.CharField(max_length=limits.MAX_NAME_LENGTH)
-    destination_name = serializers.CharField(max_length=limits.MAX_NAME_LENGTH)
+    meeting_point_name = serializers.CharField(
+        max_length=limits.MAX_NAME_LENGTH, required=False, help_text=NAME_HELP_TEXT
+    )
+    destination_name = serializers.CharField(
+        max_length=limits.MAX_NAME_LENGTH, required=False, help_text=NAME_HELP_TEXT
+    )
     seats_total = serializers.IntegerField(min_value=1, max_value=limits.MAX_SEATS)
     flex_min = serializers.IntegerField(min_value=0, max_value=limits.MAX_FLEX_MIN, required=False)
     max_detour_min = serializers.IntegerField(
@@ -63,7 +69,7 @@ class NewSeriesSerializer(SeriesUpdateSerializer):
     request_id = serializers.UUIDField(required=False, help_text="Idempotency key.")
 
 
-class OfferDetailsSerializer(serializers.Serializer[Any]):
+class OfferDetailsSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     origin_lat = serializers.FloatField()
     origin_lon = serializers.FloatField()

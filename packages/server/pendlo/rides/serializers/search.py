@@ -5,12 +5,13 @@ from typing import Any
 from rest_framework import serializers
 
 from pendlo.common.choices import TimeKind
+from pendlo.common.serializers import AttributeSerializer
 from pendlo.rides.choices import CommuteDirection
 from pendlo.rides.serializers.bookings import BookingDetailSerializer, OfferDetailSerializer
 from pendlo.rides.serializers.fields import NamedPointSerializer, TimestampInputField
 
 
-class RideTimesSerializer(serializers.Serializer[Any]):
+class RideTimesSerializer(AttributeSerializer):
     pickup_at = serializers.DateTimeField()
     dropoff_at = serializers.DateTimeField()
     is_detour = serializers.BooleanField()
@@ -24,7 +25,7 @@ class RidePlanSerializer(RideTimesSerializer):
     dropoff = NamedPointSerializer()
 
 
-class RideMatchSerializer(serializers.Serializer[Any]):
+class RideMatchSerializer(AttributeSerializer):
     offer = OfferDetailSerializer(source="match.offer")
     plan = RidePlanSerializer(source="match.plan")
     walk_to_pickup_min = serializers.IntegerField()

@@ -8,7 +8,9 @@ from rest_framework.generics import GenericAPIView
 from pendlo.accounts.authentication import get_request_user
 from pendlo.accounts.models import User
 from pendlo.common.pagination import NewestFirstPagination
+from pendlo.common.serializers import validate_input
 from pendlo.rides.choices import RideScope
+from pendlo.rides.serializers.viewer import serialize_for_viewer
 
 type SerializerClass = type[serializers.Serializer[Any]]
 
@@ -24,13 +26,12 @@ class RideView(GenericAPIView[Any]):
     def parse_body(
         self, serializer_class: SerializerClass, partial: bool = False
     ) -> dict[str, Any]:
-        serializer = serializer_class(data=self.request.data, partial=partial)
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
+        return validate_input(serializer_class, self.request.data, partial)
 
-    def serialize(self, serializer_class: SerializerClass, value: Any, many: bool = False) -> Any:
-        """The context holds the user, because payloads depend on who reads them."""
-        return serializer_class(value, many=many, context={"user": self.user}).data
+    def build_payload(
+        self, serializer_class: SerializerClass, value: Any, many: bool = False
+    ) -> Any:
+        return serialize_for_viewer(self.user, serializer_class, value, many)
 
     def order_pages(self, field_name: str, scope: RideScope) -> None:
         """Upcoming rides are listed soonest first, past rides latest first."""

@@ -33,7 +33,7 @@ CREATION_RESPONSES = {200: BookingDetailSerializer, 201: BookingDetailSerializer
 
 class BookingView(RideView):
     def respond_with_booking(self, booking_id: UUID, is_new: bool = False) -> Response:
-        data = self.serialize(BookingDetailSerializer, get_booking(self.user, booking_id))
+        data = self.build_payload(BookingDetailSerializer, get_booking(self.user, booking_id))
         return Response(data, status.HTTP_201_CREATED if is_new else status.HTTP_200_OK)
 
     def get_passenger_booking(self, booking_id: UUID) -> Booking:
@@ -45,7 +45,7 @@ class OfferBookingListView(BookingView):
     @extend_schema(operation_id="listOfferBookings", responses=BookingSerializer(many=True))
     def get(self, request: Request, offer_id: UUID) -> Response:
         offer = get_offer(self.user, offer_id)
-        return Response(self.serialize(BookingSerializer, offer.visible_bookings, many=True))
+        return Response(self.build_payload(BookingSerializer, offer.visible_bookings, many=True))
 
     @extend_schema(
         operation_id="requestBooking", request=NewBookingSerializer, responses=CREATION_RESPONSES
@@ -71,7 +71,9 @@ class BookingListView(BookingView):
         scope = RideScope(parameters["scope"] or RideScope.UPCOMING)
         self.order_pages("pickup_at", scope)
         page = self.paginate_queryset(list_bookings(self.user, role, scope))
-        return self.get_paginated_response(self.serialize(BookingDetailSerializer, page, many=True))
+        return self.get_paginated_response(
+            self.build_payload(BookingDetailSerializer, page, many=True)
+        )
 
 
 class BookingDetailView(BookingView):
@@ -105,7 +107,7 @@ class BookingLocationView(BookingView):
     @extend_schema(operation_id="getDriverLocation", responses=DriverLocationResultSerializer)
     def get(self, request: Request, booking_id: UUID) -> Response:
         live_car = find_live_car(get_active_region(), self.get_passenger_booking(booking_id))
-        return Response(self.serialize(DriverLocationResultSerializer, {"location": live_car}))
+        return Response(self.build_payload(DriverLocationResultSerializer, {"location": live_car}))
 
 
 class FollowUpListView(BookingView):
@@ -113,7 +115,7 @@ class FollowUpListView(BookingView):
     def get(self, request: Request, booking_id: UUID) -> Response:
         booking = self.get_passenger_booking(booking_id)
         follow_ups = list_follow_ups(get_active_region(), self.user, booking)
-        return Response(self.serialize(FollowUpSerializer, follow_ups, many=True))
+        return Response(self.build_payload(FollowUpSerializer, follow_ups, many=True))
 
     @extend_schema(
         operation_id="requestFollowUp",

@@ -24,7 +24,9 @@ class MessageListView(RideView):
     @extend_schema(operation_id="listMessages", responses=ChatMessageSerializer(many=True))
     def get(self, request: Request, booking_id: UUID) -> Response:
         page = self.paginate_queryset(list_messages(self.user, booking_id))
-        return self.get_paginated_response(self.serialize(ChatMessageSerializer, page, many=True))
+        return self.get_paginated_response(
+            self.build_payload(ChatMessageSerializer, page, many=True)
+        )
 
     @extend_schema(
         operation_id="sendMessage",
@@ -36,7 +38,7 @@ class MessageListView(RideView):
         values = self.parse_body(NewChatMessageSerializer)
         message, is_new = send_message(self.user, booking_id, **values)
         status_code = status.HTTP_201_CREATED if is_new else status.HTTP_200_OK
-        return Response(self.serialize(ChatMessageSerializer, message), status_code)
+        return Response(self.build_payload(ChatMessageSerializer, message), status_code)
 
 
 class MessageReadView(RideView):

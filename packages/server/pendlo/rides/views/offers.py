@@ -22,7 +22,7 @@ from pendlo.rides.views.base import RideView
 class OfferView(RideView):
     def respond_with_offer(self, offer_id: UUID, status_code: int = status.HTTP_200_OK) -> Response:
         offer = get_offer(self.user, offer_id)
-        return Response(self.serialize(OfferDetailSerializer, offer), status_code)
+        return Response(self.build_payload(OfferDetailSerializer, offer), status_code)
 
 
 class OfferListView(OfferView):
@@ -39,7 +39,9 @@ class OfferListView(OfferView):
         self.order_pages("depart_at", scope)
         offers = self.paginate_queryset(list_own_offers(self.user, scope)) or []
         prefetch_bookings(self.user, offers)
-        return self.get_paginated_response(self.serialize(OfferDetailSerializer, offers, many=True))
+        return self.get_paginated_response(
+            self.build_payload(OfferDetailSerializer, offers, many=True)
+        )
 
     @extend_schema(
         operation_id="createOffer",

@@ -10,6 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from pendlo.common.choices import TimeKind
+from pendlo.common.query_parameters import TripParameters
 from pendlo.region.active import Region, get_active_region
 from pendlo.rides import parameters
 from pendlo.rides.locations import NamedPoint
@@ -36,17 +37,17 @@ class MatchListView(RideView):
 
     @extend_schema(
         operation_id="listMatches",
-        parameters=parameters.MatchParameters.describe_parameters(),
+        parameters=TripParameters.describe_parameters(),
         responses=RideMatchListSerializer,
     )
     def get(self, request: Request) -> Response:
-        values = parameters.MatchParameters.parse_request(request)
+        values = TripParameters.parse_request(request)
         region = get_active_region()
         _require_inside(region, values, "from", "to")
         time = values["time"] or timezone.now()
         time_kind = TimeKind(values["timeKind"] or TimeKind.DEPART)
         matches = list_matches(region, self.user, values["from"], values["to"], time, time_kind)
-        return Response(self.serialize(RideMatchListSerializer, {"matches": matches}))
+        return Response(self.build_payload(RideMatchListSerializer, {"matches": matches}))
 
 
 class RideTimesView(RideView):
@@ -64,7 +65,7 @@ class RideTimesView(RideView):
         points = (values["pickup"], values["dropoff"])
         pickup, dropoff = (NamedPoint(p.lat, p.lon, name="") if p else None for p in points)
         plan = plan_ride(get_active_region(), offer, pickup, dropoff)
-        return Response(self.serialize(RideTimesSerializer, plan))
+        return Response(self.build_payload(RideTimesSerializer, plan))
 
 
 class MeetingPointListView(RideView):
@@ -81,7 +82,7 @@ class MeetingPointListView(RideView):
         region = get_active_region()
         _require_inside(region, values, "point")
         stops = list_public_stops(region, values["point"], LISTED_MEETING_POINT_COUNT)
-        return Response(self.serialize(NamedPointSerializer, stops, many=True))
+        return Response(self.build_payload(NamedPointSerializer, stops, many=True))
 
 
 class OfferDefaultsView(RideView):
@@ -97,7 +98,7 @@ class OfferDefaultsView(RideView):
         defaults = get_offer_defaults(
             region, self.user, values["direction"] or None, values["from"], values["to"]
         )
-        return Response(self.serialize(OfferDefaultsSerializer, defaults))
+        return Response(self.build_payload(OfferDefaultsSerializer, defaults))
 
 
 class RideSummaryView(RideView):
@@ -109,7 +110,7 @@ class RideSummaryView(RideView):
             "next_booking": bookings.find_next_booking(self.user),
             "next_commute": get_next_commute(self.user),
         }
-        return Response(self.serialize(RideSummarySerializer, summary))
+        return Response(self.build_payload(RideSummarySerializer, summary))
 
 
 def _require_inside(region: Region, values: dict[str, Any], *names: str) -> None:

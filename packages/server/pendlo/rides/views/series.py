@@ -23,7 +23,7 @@ class SeriesListView(RideView):
     @extend_schema(operation_id="listOfferSeries", responses=OfferSeriesSerializer(many=True))
     def get(self, request: Request) -> Response:
         own_series = OfferSeries.objects.filter(driver=self.user).order_by("created_at")
-        return Response(self.serialize(OfferSeriesSerializer, own_series, many=True))
+        return Response(self.build_payload(OfferSeriesSerializer, own_series, many=True))
 
     @extend_schema(
         operation_id="createOfferSeries",
@@ -33,14 +33,14 @@ class SeriesListView(RideView):
     def post(self, request: Request) -> Response:
         values = self.parse_body(NewSeriesSerializer)
         series = create_series(get_active_region(), self.user, **values)
-        return Response(self.serialize(OfferSeriesSerializer, series), status.HTTP_201_CREATED)
+        return Response(self.build_payload(OfferSeriesSerializer, series), status.HTTP_201_CREATED)
 
 
 class SeriesDetailView(RideView):
     @extend_schema(operation_id="getOfferSeries", responses=OfferSeriesSerializer)
     def get(self, request: Request, series_id: UUID) -> Response:
         series = get_object_or_404(OfferSeries, driver=self.user, id=series_id)
-        return Response(self.serialize(OfferSeriesSerializer, series))
+        return Response(self.build_payload(OfferSeriesSerializer, series))
 
     @extend_schema(
         operation_id="updateOfferSeries",
@@ -50,7 +50,7 @@ class SeriesDetailView(RideView):
     def patch(self, request: Request, series_id: UUID) -> Response:
         values = self.parse_body(SeriesUpdateSerializer, partial=True)
         series = update_series(get_active_region(), self.user, series_id, **values)
-        return Response(self.serialize(OfferSeriesSerializer, series))
+        return Response(self.build_payload(OfferSeriesSerializer, series))
 
     @extend_schema(operation_id="cancelOfferSeries", responses={204: None})
     def delete(self, request: Request, series_id: UUID) -> Response:

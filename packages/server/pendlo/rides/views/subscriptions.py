@@ -21,7 +21,7 @@ class SubscriptionListView(RideView):
     )
     def get(self, request: Request) -> Response:
         subscriptions = list_subscriptions(self.user)
-        return Response(self.serialize(OfferSubscriptionSerializer, subscriptions, many=True))
+        return Response(self.build_payload(OfferSubscriptionSerializer, subscriptions, many=True))
 
     @extend_schema(
         operation_id="createOfferSubscription",
@@ -31,7 +31,7 @@ class SubscriptionListView(RideView):
     def post(self, request: Request) -> Response:
         values = self.parse_body(NewSubscriptionSerializer)
         subscription = create_subscription(get_active_region(), self.user, **values)
-        data = self.serialize(OfferSubscriptionSerializer, subscription)
+        data = self.build_payload(OfferSubscriptionSerializer, subscription)
         return Response(data, status.HTTP_201_CREATED)
 
 

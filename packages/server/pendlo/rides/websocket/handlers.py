@@ -1,12 +1,11 @@
 """Runs a client frame's service function and builds the direct reply."""
 
-from typing import Any
-
 from django.http import Http404
-from rest_framework import exceptions, serializers
+from rest_framework import exceptions
 
 from pendlo.accounts.models import User
 from pendlo.common.error_responses import build_error_body
+from pendlo.common.serializers import serialize_value, validate_input
 from pendlo.region.active import get_active_region
 from pendlo.rides.notifications.events import encode_frame
 from pendlo.rides.serializers.chat import ChatMessageSerializer, NewChatMessageSerializer
@@ -33,7 +32,7 @@ def encode_error(error: exceptions.APIException, frame: ClientFrame | None) -> s
     client_message_id = frame.client_message_id if frame else None
     event = {**build_error_body(error), "client_message_id": client_message_id}
     channel = frame.channel if frame else SYSTEM_CHANNEL
-    return encode_frame(channel, "error", SocketErrorEventSerializer(event).data)
+    return encode_frame(channel, "error", serialize_value(SocketErrorEventSerializer, event))
 
 
 def _handle_chat_send(user: User, frame: ClientFrame) -> str | None:
@@ -41,20 +40,19 @@ def _handle_chat_send(user: User, frame: ClientFrame) -> str | None:
     data = {"text": frame.data.get("text")}
     if "clientMessageId" in frame.data:
         data["client_message_id"] = frame.data["clientMessageId"]
-    values = _validate(NewChatMessageSerializer(data=data))
+    values = validate_input(NewChatMessageSerializer, data)
     message, is_new = send_message(user, frame.record_id, **values)
     if is_new:
         return None
-    return encode_frame(frame.channel, "chat.message", ChatMessageSerializer(message).data)
+    return encode_frame(
+        frame.channel, "chat.message", serialize_value(ChatMessageSerializer, message)
+    )
 
 
 def _handle_location_update(user: User, frame: ClientFrame) -> str:
-    values = _validate(LocationUpdateSerializer(data=frame.data))
+    values = validate_input(LocationUpdateSerializer, frame.data)
     region, point = get_active_region(), Point(values["lat"], values["lon"])
     location = record_location(region, user, frame.record_id, point, values.get("heading"))
-    return encode_frame(frame.channel, "loc.ack", LocationAckEventSerializer(location).data)
-
-
-def _validate(serializer: serializers.Serializer[Any]) -> dict[str, Any]:
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return encode_frame(
+        frame.channel, "loc.ack", serialize_value(LocationAckEventSerializer, location)
+    )
