@@ -1,6 +1,7 @@
 """The ASGI entry point for HTTP and the WebSocket: `daphne config.asgi:application`."""
 
 import os
+import sys
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.conf import settings
@@ -14,6 +15,10 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 http_application = get_asgi_application()
 
 from pendlo.rides.websocket.routing import websocket_urlpatterns  # noqa: E402
+
+# A thread needs the interpreter lock again after each query. With the default of 5 ms, a socket
+# frame would wait that long some thirty times while a search computes.
+sys.setswitchinterval(0.001)
 
 application = ProtocolTypeRouter(
     {

@@ -1,31 +1,67 @@
-"""Refuses HTTP requests beyond a concurrency limit, so that the accepted ones stay fast."""
+"""Queues HTTP requests while the CPU is busy, and refuses them once the queue is full."""
 
+import asyncio
+import time
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from typing import Any
 
 from config.error_views import create_unavailable_response
 
 type AsgiApplication = Callable[[Any, Any, Any], Awaitable[None]]
 
+# One request computes while the other waits for the database.
+BUSY_RUNNING_COUNT = 2
+CPU_SAMPLE_SECONDS = 0.01
+BUSY_CPU_SHARE = 0.25
+
 
 class ConcurrencyLimit:
-    """ASGI middleware. It runs in the event loop, so the counter needs no lock."""
+    """ASGI middleware. It runs in the event loop, so the counters need no lock.
+
+    Threads share one interpreter lock, so further computing requests would add no throughput and
+    delay every socket frame. Requests that wait for a feed or a database hold up no others.
+    """
 
     def __init__(self, application: AsgiApplication, max_request_count: int) -> None:
         self.application = application
         self.max_request_count = max_request_count
-        self.request_count = 0
+        self.queued_count = 0
+        self.running_count = 0
+        self._queue_lock = asyncio.Lock()
+        self._completion_event = asyncio.Event()
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         # A refused health check would move this process's load to the others.
-        if self.request_count >= self.max_request_count and scope["path"] != "/health":
-            await _send_refusal(send)
-            return
-        self.request_count += 1
+        if scope["path"] != "/health":
+            if self.queued_count + self.running_count >= self.max_request_count:
+                await _send_refusal(send)
+                return
+            await self._wait_for_turn()
+        self.running_count += 1
         try:
             await self.application(scope, receive, send)
         finally:
-            self.request_count -= 1
+            self.running_count -= 1
+            self._completion_event.set()
+
+    async def _wait_for_turn(self) -> None:
+        self.queued_count += 1
+        try:
+            async with self._queue_lock:
+                while self.running_count >= BUSY_RUNNING_COUNT and not await self._is_cpu_idle():
+                    pass
+        finally:
+            self.queued_count -= 1
+
+    async def _is_cpu_idle(self) -> bool:
+        """Samples this process's CPU time. A request that completes ends the sample with False."""
+        self._completion_event.clear()
+        start_cpu_seconds = time.process_time()
+        with suppress(TimeoutError):
+            await asyncio.wait_for(self._completion_event.wait(), CPU_SAMPLE_SECONDS)
+            return False
+        return time.process_time() - start_cpu_seconds < BUSY_CPU_SHARE * CPU_SAMPLE_SECONDS
 
 
 async def _send_refusal(send: Any) -> None:

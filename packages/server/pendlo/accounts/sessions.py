@@ -48,10 +48,6 @@ def find_active_session(raw_token: str) -> Session | None:
         return None
 
 
-def is_session_active(session_id: UUID) -> bool:
-    return get_active_sessions().filter(id=session_id).exists()
-
-
 def get_session_group_name(session_id: UUID) -> str:
     """Names the channel-layer group that receives `{"type": "session.ended"}`."""
     return f"session.{session_id}"

@@ -14,7 +14,7 @@ from pendlo.accounts.sessions import create_session_token, end_sessions
 from pendlo.rides.models import ChatMessage
 from pendlo.rides.services.bookings import cancel_booking
 from pendlo.rides.websocket import consumer
-from pendlo.rides.websocket.consumer import run_database_call
+from pendlo.rides.websocket.database import run_database_call
 from tests.factories import UserFactory
 from tests.rides.helpers import DEPART_AT, ORIGIN, create_confirmed_booking
 
@@ -92,6 +92,16 @@ async def test_expired_session_closes_at_the_next_heartbeat(
     clock.shift(timedelta(days=30))
 
     assert await socket.receive_close_code() == 4401
+
+
+async def test_expired_session_closes_no_other_socket(monkeypatch, open_socket, driver, passenger):
+    monkeypatch.setattr(consumer, "HEARTBEAT_INTERVAL_SECONDS", 0.05)
+    driver_socket, passenger_socket = await open_socket(driver), await open_socket(passenger)
+
+    await run_database_call(Session.objects.filter(user=driver).delete)
+
+    assert await driver_socket.receive_close_code() == 4401
+    assert (await passenger_socket.receive_event("heartbeat"))["channel"] == "system"
 
 
 async def test_message_reaches_both_sides(open_socket, driver, passenger, booking):

@@ -3,18 +3,19 @@
 from uuid import UUID
 
 from django.db import transaction
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from pendlo.accounts.models import User
 from pendlo.common.errors import ConflictError
 from pendlo.region.active import Region
 from pendlo.rides import limits
-from pendlo.rides.choices import ACTIVE_OFFER_STATES, BookingChange, OfferState
+from pendlo.rides.choices import ACTIVE_OFFER_STATES, BookingChange, BookingState, OfferState
 from pendlo.rides.models import Booking, DriverLocation, RideOffer
 from pendlo.rides.notifications import announcements
 from pendlo.rides.selectors.live_car import build_live_car
 from pendlo.rides.services import transitions
-from pendlo.rides.services.locking import lock_own_offer
+from pendlo.rides.services.locking import lock_offers, lock_own_offer
 from pendlo.routing.geometry import Point, compute_distance
 
 
@@ -36,7 +37,9 @@ def record_location(
     region: Region, driver: User, offer_id: UUID, point: Point, heading: float | None
 ) -> DriverLocation:
     """Stores the position and relays it to the passengers who are confirmed at this moment."""
-    offer = lock_own_offer(driver, offer_id)
+    # Neither query joins a user, whom only a trip's first position or a drop-off needs.
+    own_offers = lock_offers(RideOffer.objects.filter(driver=driver)).select_related(None)
+    offer = get_object_or_404(own_offers, id=offer_id)
     _start_locked_offer(offer)
     location = DriverLocation(
         offer=offer, lat=point.lat, lon=point.lon, heading=heading, at=timezone.now()
@@ -45,7 +48,7 @@ def record_location(
         transitions.complete_locked_offer(offer)
         return location
     location.save()
-    for booking in transitions.list_active_bookings(offer):
+    for booking in offer.bookings.filter(state=BookingState.CONFIRMED):
         if booking.receives_positions:
             _advance_booking(booking, location)
         if booking.receives_positions:

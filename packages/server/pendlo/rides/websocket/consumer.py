@@ -1,15 +1,13 @@
 """One app's WebSocket connection: authentication, limits and relaying."""
 
 import asyncio
-from collections.abc import Callable
 from contextlib import suppress
 from typing import Any
 from urllib.parse import parse_qs
 
-from asgiref.sync import sync_to_async
 from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
-from django.db import OperationalError, connection
+from django.db import OperationalError
 from django.utils import timezone
 from redis import RedisError
 from rest_framework import exceptions
@@ -18,12 +16,13 @@ from pendlo.accounts.models import Session
 from pendlo.accounts.sessions import (
     find_active_session,
     get_session_group_name,
-    is_session_active,
 )
 from pendlo.common.channel_groups import ConnectionWatch
 from pendlo.common.errors import ServiceUnavailableError
+from pendlo.common.serializers import serialize_value
 from pendlo.rides.notifications.events import encode_frame, get_user_group_name
 from pendlo.rides.serializers.events import HeartbeatEventSerializer
+from pendlo.rides.websocket.database import SessionCheck, run_database_call
 from pendlo.rides.websocket.frames import ClientFrame, parse_frame
 from pendlo.rides.websocket.handlers import SYSTEM_CHANNEL, encode_error, handle_frame
 from pendlo.rides.websocket.rate_limit import SlidingWindowCounter
@@ -38,18 +37,7 @@ CLOSE_FLOOD = 4429
 CLOSE_UNAVAILABLE = 4503
 
 _connection_watch = ConnectionWatch()
-
-
-async def run_database_call[Result](function: Callable[..., Result], *args: Any) -> Result:
-    """Uses the thread pool: by default, all connections would queue for a single thread."""
-
-    def call_and_release() -> Result:
-        try:
-            return function(*args)
-        finally:
-            connection.close()
-
-    return await sync_to_async(call_and_release, thread_sensitive=False)()
+_session_check = SessionCheck()
 
 
 async def _wait_for_event(event: asyncio.Event, timeout_seconds: float) -> bool:
@@ -146,14 +134,14 @@ class RideConsumer(AsyncWebsocketConsumer):
         """Also ends a session that expired, or whose `session.ended` message was lost."""
         with suppress(OperationalError):
             while not await _wait_for_event(self._redis_loss_event, HEARTBEAT_INTERVAL_SECONDS):
-                if not await run_database_call(is_session_active, session.id):
+                if not await _session_check.is_session_active(session.id):
                     await self._close_connection(CLOSE_SESSION_ENDED)
                     return
                 await self._send_heartbeat()
         await self._close_connection(CLOSE_UNAVAILABLE)
 
     async def _send_heartbeat(self) -> None:
-        data = HeartbeatEventSerializer({"server_time": timezone.now()}).data
+        data = serialize_value(HeartbeatEventSerializer, {"server_time": timezone.now()})
         await self.send(encode_frame(SYSTEM_CHANNEL, "heartbeat", data))
 
     async def _close_connection(self, code: int) -> None:
