@@ -32,13 +32,23 @@ export function formatBoundingBox({
   ].join(',');
 }
 
+export interface MarkerBox {
+  id: string;
+  position: LatLon;
+  width: number;
+  /** The distance from `position` up to the centre of the symbol. */
+  elevation?: number;
+}
+
 /** Drops every marker that repeats the id of an earlier one, or would overlap it at `zoom`. */
-export function removeOverlappingMarkers<
-  Marker extends { id: string; position: LatLon; width: number },
->(markers: Marker[], zoom: number): Marker[] {
+export function removeOverlappingMarkers<Marker extends MarkerBox>(
+  markers: Marker[],
+  zoom: number
+): Marker[] {
   const placed: (Point & { marker: Marker })[] = [];
   for (const marker of markers) {
-    const { x, y } = projectToWorld(marker.position, zoom);
+    const { x, y: positionY } = projectToWorld(marker.position, zoom);
+    const y = positionY - (marker.elevation ?? 0);
     const isBlocked = placed.some(
       other =>
         other.marker.id === marker.id ||

@@ -28,3 +28,14 @@ export function createCurrentLocation(
     lon,
   };
 }
+
+/** Translates by `kind`, because a stored `name` may predate a change of language. */
+export function getWaypointName(
+  { kind, name }: Waypoint,
+  t: TFunction
+): string {
+  if (kind === 'currentLocation') {
+    return t('placeSearch.currentLocation');
+  }
+  return kind === 'home' || kind === 'work' ? t(`common.${kind}`) : name;
+}

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { isNetworkError } from '../helpers/apiError';
 import { useErrorMessage } from './useErrorMessage';
 import { useSignIn } from './useSignIn';
 
@@ -42,6 +43,6 @@ export function useSignInForm() {
     submit: () => void form.handleSubmit(({ email }) => startSignIn(email))(),
     errorMessage:
       fieldState.error?.message ?? (error && getErrorMessage(error)),
-    canRetry: error !== undefined,
+    canRetry: isNetworkError(error),
   };
 }

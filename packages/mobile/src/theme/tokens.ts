@@ -129,6 +129,10 @@ export const typography = {
   caption: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
+/** The limits of the system's text size: for running text, and for headings and fixed bars. */
+export const MAX_FONT_SCALE = 2;
+export const MAX_HEADING_FONT_SCALE = 1.4;
+
 export type TextVariant = keyof typeof typography;
 
 export interface Theme {

@@ -102,6 +102,7 @@ test('explains an unknown domain', async () => {
   await startSignIn();
 
   expect(screen.getByRole('alert')).toHaveTextContent(/doesn’t use Pendlo yet/);
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 test('offers a retry when the server is unreachable', async () => {

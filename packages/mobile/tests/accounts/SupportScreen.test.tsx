@@ -1,5 +1,6 @@
 // Support: validation, retries, screenshots and the ticket list.
 import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import type { SupportTicket } from '../../src/services/generated';
 import { fakeApi, NOW, renderApp } from '../support/renderWithProviders';
 import { TEST_USER } from '../support/userFixtures';
@@ -184,4 +185,16 @@ test('the empty list leads to the form', async () => {
   await pressButton('Write to us');
 
   expect(screen.getByLabelText('Your message')).toBeOnTheScreen();
+});
+
+test('pulling the list shows that a ticket has been answered', async () => {
+  await openTicketList();
+  await screen.findByTestId('ticket');
+  fakeApi
+    .onGet('/support')
+    .reply(200, { results: [{ ...TICKET, state: 'answered' }] });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Answered')).toBeVisible();
 });

@@ -2,6 +2,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LINZ_POSITION } from '../../dev/adapters/fakeLocation';
 import { CITY_CENTER } from '../../src/helpers/geo';
+import { simulateAndroidBackButton } from '../support/androidBackButton';
 import {
   advanceTime,
   buildErrorBody,
@@ -198,4 +199,38 @@ test('a point whose address fails to load shows its coordinates', async () => {
   await fireMapEvent('longPress', POINT);
 
   expect(screen.getByText('48.3100, 14.3000')).toBeOnTheScreen();
+});
+
+test('Android’s back button closes the pin and stays on the map', async () => {
+  const pressBack = simulateAndroidBackButton();
+  await renderMap();
+  await fireMapEvent('longPress', POINT);
+
+  pressBack();
+
+  expect(screen.queryByText('Set as start')).toBeNull();
+  expect(screen.getByText('Stations near you')).toBeVisible();
+});
+
+test('an earlier position is not shown once the device has none', async () => {
+  const { location } = await renderMap();
+  await openTab('Plan');
+  jest.spyOn(location, 'watchPosition').mockReturnValue(() => undefined);
+  jest.spyOn(location, 'getCurrentPosition').mockRejectedValue(new Error());
+
+  await openTab('Map');
+
+  expect(screen.queryByTestId('map-marker-position')).toBeNull();
+});
+
+test('a closed search does not return when the Plan tab is pressed again', async () => {
+  await renderMap();
+  await fireMapEvent('longPress', POINT);
+  await press(screen.getByText('Set as destination'));
+  await press(screen.getByLabelText('Close search'));
+
+  await openTab('Map');
+  await openTab('Plan');
+
+  expect(screen.getByText('Where to?')).toBeVisible();
 });

@@ -39,3 +39,16 @@ test('a narrow variant replaces a wide marker that does not fit', () => {
     markers[2],
   ]);
 });
+
+test('an elevated variant replaces a marker at an occupied position', () => {
+  const markers = [
+    buildMarker('station', 14.29),
+    buildMarker('parking', 14.29),
+    { ...buildMarker('parking', 14.29), elevation: 32 },
+  ];
+
+  expect(removeOverlappingMarkers(markers, 16)).toEqual([
+    markers[0],
+    markers[2],
+  ]);
+});

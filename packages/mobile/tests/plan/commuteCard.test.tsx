@@ -17,7 +17,7 @@ import {
   RIDE_LEG,
   toTimestamp,
 } from '../support/routeFixtures';
-import { HOME_PLACE, WORK_PLACE } from '../support/userFixtures';
+import { HOME_PLACE, TEST_USER, WORK_PLACE } from '../support/userFixtures';
 import {
   DIRECT_ROUTE,
   getLastRouteQuery,
@@ -140,4 +140,13 @@ describe('choice of route', () => {
       )
     ).toBe(DIRECT_ROUTE);
   });
+});
+
+it('asks for the workplace while only home is saved', async () => {
+  fakeApi.onGet('/me').reply(200, { ...TEST_USER, workPlaceId: null });
+  await renderApp();
+
+  await pressButton('Add workplace');
+
+  expect(screen.getByRole('heading', { name: 'Work' })).toBeOnTheScreen();
 });

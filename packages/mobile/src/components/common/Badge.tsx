@@ -1,7 +1,8 @@
 // A short tinted label, such as "Colleague" or "Fastest".
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, toneColors, useTheme, type Tone } from '../../theme';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -15,7 +16,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const { foreground, surface } = toneColors[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[surface] }]}>
-      {icon && <Icon icon={icon} size={12} color={foreground} />}
+      {icon && <InlineIcon icon={icon} size={12} color={foreground} />}
       <Text variant="caption" color={foreground} style={styles.label}>
         {label}
       </Text>

@@ -8,7 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Instant } from '../../helpers/time';
 import { useFormatters } from '../../hooks/useFormatters';
 import { radii, spacing, toneColors, useTheme, type Tone } from '../../theme';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -37,7 +38,7 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[surface] }]}
     >
       <View style={styles.content}>
-        <Icon
+        <InlineIcon
           icon={icon ?? (isProblem ? TriangleAlert : Info)}
           size={18}
           color={foreground}

@@ -12,7 +12,8 @@ import {
   useTheme,
   type ColorName,
 } from '../../theme';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -79,7 +80,9 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator color={colors[foreground]} />}
-      {!loading && icon && <Icon icon={icon} size={18} color={foreground} />}
+      {!loading && icon && (
+        <InlineIcon icon={icon} size={18} color={foreground} />
+      )}
       <Text
         variant={compact ? 'label' : 'bodyStrong'}
         color={foreground}

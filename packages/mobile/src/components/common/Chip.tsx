@@ -8,7 +8,8 @@ import {
   radii,
   spacing,
 } from '../../theme';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -21,6 +22,9 @@ interface ChipProps extends TouchableProps {
   dropdown?: boolean;
   floating?: boolean;
 }
+
+// Controls over the map share one row with its buttons.
+const MAX_FLOATING_FONT_SCALE = 1.25;
 
 export function Chip({
   label,
@@ -48,17 +52,18 @@ export function Chip({
           floating && floatingShadow,
         ]}
       >
-        {icon && <Icon icon={icon} size={16} color={color} />}
+        {icon && <InlineIcon icon={icon} size={16} color={color} />}
         <Text
           variant="label"
           color={color}
           numberOfLines={1}
+          {...(floating && { maxFontSizeMultiplier: MAX_FLOATING_FONT_SCALE })}
           style={styles.label}
         >
           {label}
         </Text>
         {dropdown && (
-          <Icon icon={ChevronDown} size={14} color="secondaryText" />
+          <InlineIcon icon={ChevronDown} size={14} color="secondaryText" />
         )}
       </View>
     </Touchable>

@@ -1,14 +1,17 @@
 // What a screen shows in place of content: an icon, one sentence and the next action.
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isNetworkError } from '../../helpers/apiError';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { IconCircle } from './IconCircle';
+import { IsInSheetContext } from './IsInSheetContext';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -20,9 +23,17 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  // In a sheet, the padding and then the icon give way, so that the action stays in view.
+  const isInSheet = useContext(IsInSheetContext);
+  const isCompact = useIsCompactLayout();
   return (
-    <Column gap="lg" style={styles.container}>
-      <IconCircle icon={icon} size={56} />
+    <Column
+      gap={isInSheet ? 'md' : 'lg'}
+      style={[styles.container, !isInSheet && styles.padded]}
+    >
+      {!(isInSheet && isCompact) && (
+        <IconCircle icon={icon} size={isInSheet ? 48 : 56} />
+      )}
       <Column gap="xs">
         <Text variant="headline" centered>
           {title}
@@ -33,7 +44,9 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
           </Text>
         )}
       </Column>
-      {action && <Button {...action} variant="secondary" />}
+      {action && (
+        <Button {...action} variant="secondary" style={styles.action} />
+      )}
     </Column>
   );
 }
@@ -60,9 +73,7 @@ export function ErrorState({
 }
 
 const styles = StyleSheet.create({
-  container: {
-    alignItems: 'center',
-    paddingVertical: spacing.xl,
-    paddingHorizontal: spacing.lg,
-  },
+  container: { alignItems: 'center', paddingTop: spacing.xs },
+  padded: { paddingTop: spacing.xxl, padding: spacing.lg },
+  action: { minWidth: 160, maxWidth: '100%' },
 });

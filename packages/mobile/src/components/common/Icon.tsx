@@ -5,7 +5,7 @@ import { useTheme, type ColorName } from '../../theme';
 
 export type IconComponent = LucideIcon;
 
-interface IconProps {
+export interface IconProps {
   icon: IconComponent;
   size?: number;
   color?: ColorName;

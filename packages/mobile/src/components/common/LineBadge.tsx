@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getReadableTextColor } from '../../helpers/color';
 import { radii, spacing, useTheme } from '../../theme';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { modeIcons } from './modeIcons';
 import { Text } from './Text';
 
@@ -26,7 +26,7 @@ export function LineBadge({ name, kind, color }: LineBadgeProps) {
       aria-label={`${t(`common.modes.${kind}`)} ${name}`}
       style={[styles.badge, { backgroundColor }]}
     >
-      <Icon icon={modeIcons[kind]} size={14} hexColor={textColor} />
+      <InlineIcon icon={modeIcons[kind]} size={14} hexColor={textColor} />
       <Text
         variant="label"
         numberOfLines={1}

@@ -2,6 +2,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles, spacing, type Tone } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -16,8 +17,10 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   iconTone?: Tone;
   /** Replaces `icon`, for example with an avatar or a line badge. */
   leading?: ReactNode;
-  /** Text, or an element inside the tappable area. */
+  /** Text or an element beside the title. With large text it moves below the title. */
   value?: ReactNode;
+  /** A mark at the end of the tappable area. */
+  accessory?: ReactNode;
   /** Rendered beside the tappable area, so it may be a control of its own. */
   trailing?: ReactNode;
   chevron?: boolean;
@@ -33,6 +36,7 @@ export function ListRow({
   iconTone = destructive ? 'error' : 'neutral',
   leading,
   value,
+  accessory,
   trailing,
   chevron,
   divider = true,
@@ -40,22 +44,40 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps) {
   const styles = useStyles();
+  // With large text, a value beside the title would break its words.
+  const isLargeText = useIsLargeText();
+  const valueElement =
+    typeof value === 'string' ? (
+      <Text
+        color="secondaryText"
+        numberOfLines={2}
+        style={!isLargeText && styles.value}
+      >
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   const content = (
     <>
       {leading ?? (icon && <IconCircle icon={icon} tone={iconTone} />)}
-      <Column gap="none" fill>
-        <Text variant="listItem" color={destructive ? 'error' : 'text'}>
+      <Column gap="none" fill style={styles.texts}>
+        <Text
+          variant="listItem"
+          color={destructive ? 'error' : 'text'}
+          style={styles.text}
+        >
           {title}
         </Text>
-        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+        {!!subtitle && (
+          <Text variant="secondary" style={styles.text}>
+            {subtitle}
+          </Text>
+        )}
+        {isLargeText && valueElement}
       </Column>
-      {typeof value === 'string' ? (
-        <Text color="secondaryText" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : (
-        value
-      )}
+      {!isLargeText && valueElement}
+      {accessory}
       {chevron && <Icon icon={ChevronRight} size={18} color="secondaryText" />}
     </>
   );
@@ -87,5 +109,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     paddingVertical: 10,
   },
+  texts: { alignItems: 'flex-start' },
+  text: { alignSelf: 'stretch' },
   value: { maxWidth: '45%', textAlign: 'right' },
 }));

@@ -5,7 +5,8 @@ import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import type { LiveState } from '../../helpers/liveStatus';
 import type { ColorName } from '../../theme';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -33,7 +34,7 @@ export function LiveStatus({ state, delayMin = 0 }: LiveStatusProps) {
   const color = liveStateColors[state];
   return (
     <Row gap="xs">
-      <Icon icon={STATE_ICONS[state]} size={14} color={color} />
+      <InlineIcon icon={STATE_ICONS[state]} size={14} color={color} />
       <Text variant="secondary" color={color}>
         {t(`common.live.${state}`, { minutes: delayMin })}
       </Text>

@@ -1,5 +1,8 @@
 // A full-screen map with floating controls on top and a draggable sheet below.
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
   useCallback,
@@ -15,6 +18,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles, floatingShadow, radii, spacing } from '../../theme';
+import { IsInSheetContext } from './IsInSheetContext';
 import { ThemedMap, type ThemedMapProps } from './ThemedMap';
 import { Touchable } from './Touchable';
 
@@ -36,6 +40,12 @@ interface MapSheetLayoutProps {
 const COLLAPSED_HEIGHT_RATIO = 0.2;
 const MIDDLE_INDEX = 1;
 const EXPANDED_INDEX = 2;
+
+/** The library's own background announces itself as a slider, in English. */
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.sheet]} />;
+}
 
 export function MapSheetLayout({
   map,
@@ -139,7 +149,7 @@ export function MapSheetLayout({
         enableDynamicSizing={false}
         // Leaves horizontal drags to the chip rows inside the sheet.
         activeOffsetY={[-spacing.sm, spacing.sm]}
-        backgroundStyle={styles.sheet}
+        backgroundComponent={SheetBackground}
         handleComponent={renderHandle}
       >
         {!isLargeText && headerView}
@@ -148,7 +158,9 @@ export function MapSheetLayout({
           keyboardShouldPersistTaps="handled"
         >
           {isLargeText && headerView}
-          <View style={[styles.content, { paddingBottom }]}>{children}</View>
+          <View style={[styles.content, { paddingBottom }]}>
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </View>
         </BottomSheetScrollView>
       </BottomSheet>
     </View>
@@ -168,6 +180,7 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   sheet: {
+    pointerEvents: 'none',
     borderRadius: radii.xl,
     backgroundColor: colors.background,
     ...floatingShadow,

@@ -11,7 +11,12 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, radii, spacing } from '../../theme';
+import {
+  createStyles,
+  MAX_HEADING_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -35,6 +40,7 @@ export function ModalSheet({
   return (
     <Modal
       visible={visible}
+      aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -53,7 +59,12 @@ export function ModalSheet({
         />
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
-            <Text variant="title" role="heading" style={styles.title}>
+            <Text
+              variant="title"
+              role="heading"
+              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton

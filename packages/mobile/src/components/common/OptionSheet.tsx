@@ -38,7 +38,7 @@ export function OptionSheet<Value extends string>({
             icon={option.icon}
             iconTone={option.value === value ? 'primary' : 'neutral'}
             divider={index < options.length - 1}
-            trailing={
+            accessory={
               option.value === value && <Icon icon={Check} color="primary" />
             }
             onPress={() => {

@@ -1,17 +1,16 @@
 // The frame of a screen without a map: safe areas, header, scrolling and keyboard avoidance.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, MAX_HEADING_FONT_SCALE, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -22,22 +21,25 @@ interface ScreenProps {
   subtitle?: string;
   onBack?: () => void;
   headerRight?: ReactNode;
+  /** Stays below the header. */
+  toolbar?: ReactNode;
   /** Stays at the bottom edge, above the keyboard. */
   footer?: ReactNode;
   /** When false, the children fill the screen without padding, for example a FlatList. */
   scroll?: boolean;
-  refresh?: { isRefreshing: boolean; onRefresh: () => void };
   children: ReactNode;
 }
+
+const SCROLL_THROTTLE_MS = 100;
 
 export function Screen({
   title,
   subtitle,
   onBack,
   headerRight,
+  toolbar,
   footer,
   scroll = true,
-  refresh,
   children,
 }: ScreenProps) {
   const { t } = useTranslation();
@@ -45,11 +47,16 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const scrollsUnderInset = scroll && !footer;
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <View
       style={[
         styles.screen,
-        { paddingTop: insets.top, paddingBottom: bottomInset },
+        {
+          paddingTop: insets.top,
+          paddingBottom: scrollsUnderInset ? 0 : bottomInset,
+        },
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -68,13 +75,17 @@ export function Screen({
                   variant={onBack ? 'title' : 'display'}
                   role="heading"
                   numberOfLines={2}
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
                 >
                   {title}
                 </Text>
               )}
               {!!subtitle && (
-                <Text variant="secondary" numberOfLines={1}>
+                <Text
+                  variant="secondary"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+                >
                   {subtitle}
                 </Text>
               )}
@@ -82,18 +93,19 @@ export function Screen({
             {headerRight}
           </Row>
         )}
+        {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         {scroll ? (
           <ScrollView
+            style={[styles.scrollView, isScrolled && styles.scrolledView]}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            refreshControl={
-              refresh && (
-                <RefreshControl
-                  refreshing={refresh.isRefreshing}
-                  onRefresh={refresh.onRefresh}
-                />
-              )
+            contentContainerStyle={[
+              styles.content,
+              scrollsUnderInset && { paddingBottom: spacing.lg + bottomInset },
+            ]}
+            onScroll={({ nativeEvent }) =>
+              setIsScrolled(nativeEvent.contentOffset.y > 0)
             }
+            scrollEventThrottle={SCROLL_THROTTLE_MS}
           >
             {children}
           </ScrollView>
@@ -114,6 +126,12 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  scrollView: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: 'transparent',
+  },
+  scrolledView: { borderTopColor: colors.border },
   compactHeader: { paddingLeft: spacing.xs },
   content: {
     flexGrow: 1,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import {
   createStyles,
+  MAX_HEADING_FONT_SCALE,
   radii,
   spacing,
   typography,
@@ -34,6 +35,7 @@ export function SearchField(inputProps: SearchFieldProps) {
         aria-label={inputProps.placeholder}
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         returnKeyType="search"
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -63,7 +65,11 @@ export function SearchButton({
   return (
     <Touchable role="button" onPress={onPress} style={styles.field}>
       <Icon icon={Search} />
-      <Text variant="headline" color="secondaryText">
+      <Text
+        variant="headline"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

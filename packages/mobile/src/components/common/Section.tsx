@@ -1,5 +1,6 @@
 // A group of rows or fields under a label in capitals.
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { spacing } from '../../theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -20,8 +21,8 @@ export function Section({
 }: SectionProps) {
   return (
     <Column gap={gap === 'none' ? 'xs' : 'sm'}>
-      <Row spread>
-        <Text variant="section" role="heading">
+      <Row spread wrap>
+        <Text variant="section" role="heading" style={styles.title}>
           {title}
         </Text>
         {action}
@@ -30,3 +31,5 @@ export function Section({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

@@ -1,6 +1,12 @@
 // A choice of one among a few options, side by side.
 import { View } from 'react-native';
-import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import {
+  createStyles,
+  MAX_HEADING_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,6 +42,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? 'text' : 'secondaryText'}
                 centered
+                maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

@@ -5,6 +5,8 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import {
+  MAX_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
   typography,
   useTheme,
   type ColorName,
@@ -20,7 +22,6 @@ export interface TextProps extends NativeTextProps {
   struckThrough?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
 const MUTED_VARIANTS: TextVariant[] = ['section', 'secondary', 'caption'];
 
 export function Text({
@@ -35,7 +36,9 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variant === 'display' ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[
         typography[variant],
         { color: colors[color] },

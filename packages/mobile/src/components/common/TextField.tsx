@@ -1,8 +1,10 @@
 // A text input with its label, error or hint, and an optional character counter.
 import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { countCharacters } from '../../hooks/formSchemas';
 import {
   createStyles,
+  MAX_FONT_SCALE,
   radii,
   spacing,
   typography,
@@ -33,14 +35,14 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // Code points, as the server counts them.
-  const characterCount = [...(inputProps.value ?? '')].length;
+  const characterCount = countCharacters(inputProps.value ?? '');
   const message = error ?? hint;
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         onFocus={event => {

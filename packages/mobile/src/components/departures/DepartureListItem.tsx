@@ -1,13 +1,19 @@
 // One row of the board: line; direction over platform and status; time.
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { DepartureRow } from '../../helpers/departureRows';
+import { isSameRow, type DepartureRow } from '../../helpers/departureRows';
 import { splitStationName } from '../../helpers/stationName';
 import { formatClockTime } from '../../helpers/time';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { createStyles, radii, spacing } from '../../theme';
+import {
+  createStyles,
+  MAX_HEADING_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../theme';
 import {
   Icon,
   LineBadge,
@@ -18,7 +24,6 @@ import {
 } from '../common';
 
 const LINE_COLUMN_WIDTH = 60;
-const MAX_TIME_FONT_SCALE = 1.4;
 
 interface DepartureRowProps {
   row: DepartureRow;
@@ -35,7 +40,7 @@ function PrimaryTime({
       color={color}
       tabular
       struckThrough={state === 'cancelled'}
-      maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
     >
       {countdownMin === null && formatClockTime(time)}
       {countdownMin === 0 && t('departures.now')}
@@ -45,7 +50,7 @@ function PrimaryTime({
           <Text
             variant="label"
             color={color}
-            maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           >
             {' min'}
           </Text>
@@ -72,7 +77,7 @@ function SecondaryTimes({
           variant="secondary"
           tabular
           struckThrough
-          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         >
           {formatClockTime(departure.scheduled)}
         </Text>
@@ -81,7 +86,7 @@ function SecondaryTimes({
         <Text
           variant="secondary"
           tabular
-          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         >
           {detail}
         </Text>
@@ -106,7 +111,7 @@ function DepartureStatus({ row: { state, delayMin } }: DepartureRowProps) {
   );
 }
 
-export function DepartureListItem({ row }: DepartureRowProps) {
+function RowContent({ row }: DepartureRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
@@ -121,7 +126,7 @@ export function DepartureListItem({ row }: DepartureRowProps) {
   } = row.departure;
   const isCancelled = row.state === 'cancelled';
   return (
-    <View accessible role="listitem" testID="departure" style={styles.row}>
+    <View accessible role="group" testID="departure" style={styles.row}>
       <Row gap="md">
         <View style={styles.line}>
           <LineBadge name={line} kind={vehicleKind} color={color} />
@@ -166,6 +171,10 @@ export function DepartureListItem({ row }: DepartureRowProps) {
     </View>
   );
 }
+
+export const DepartureListItem = memo(RowContent, (previous, next) =>
+  isSameRow(previous.row, next.row)
+);
 
 const useStyles = createStyles(({ colors }) => ({
   row: {

@@ -45,11 +45,11 @@ export function StationMarker({
   );
 }
 
-/** A sign on a post, which stays visible above a station at the same spot. */
-export function PoiMarker({ poi }: { poi: Poi }) {
+/** A post lifts the sign above a station at the same position. */
+export function PoiMarker({ poi, hasPost }: { poi: Poi; hasPost: boolean }) {
   const styles = useStyles();
   return (
-    <View style={[styles.touchArea, styles.signArea]}>
+    <View style={[styles.touchArea, hasPost && styles.signArea]}>
       <View style={[styles.pill, styles.sign]}>
         <View style={[styles.symbol, styles[poi.kind]]}>
           {poi.kind === 'taxi' ? (
@@ -61,7 +61,7 @@ export function PoiMarker({ poi }: { poi: Poi }) {
           )}
         </View>
       </View>
-      <View style={styles.post} />
+      {hasPost && <View style={styles.post} />}
     </View>
   );
 }

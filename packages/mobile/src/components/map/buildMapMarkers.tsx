@@ -1,7 +1,10 @@
 // Turns the Map tab's data into markers that do not overlap.
 import type { TFunction } from 'i18next';
 import type { LatLon, MapMarker } from '../../adapters';
-import { removeOverlappingMarkers } from '../../helpers/mapLayout';
+import {
+  removeOverlappingMarkers,
+  type MarkerBox,
+} from '../../helpers/mapLayout';
 import { splitStationName } from '../../helpers/stationName';
 import type { NearbyStop, Poi, Stop } from '../../services/generated';
 import { PositionDot } from '../common';
@@ -18,10 +21,11 @@ interface MapContent {
   onPoiPress: (poi: Poi) => void;
 }
 
-type SizedMarker = MapMarker & { width: number };
+type SizedMarker = MapMarker & MarkerBox;
 
 const SYMBOL_WIDTH = 30;
 const LABELED_WIDTH = 68;
+const POI_ELEVATION = 32;
 const MIN_WALK_TIME_ZOOM = 14;
 
 export function buildMapMarkers(
@@ -52,29 +56,35 @@ export function buildMapMarkers(
     zIndex: 0,
     onPress: () => onStopPress(stop),
   });
-  const buildPoiMarker = (poi: Poi): SizedMarker => ({
+  const buildPoiMarker = (poi: Poi, hasPost: boolean): SizedMarker => ({
     id: `${poi.kind}-${poi.id}`,
     position: poi,
-    anchor: 'bottom',
+    anchor: hasPost ? 'bottom' : 'center',
     width: SYMBOL_WIDTH,
-    content: <PoiMarker poi={poi} />,
+    elevation: hasPost ? POI_ELEVATION : 0,
+    content: <PoiMarker poi={poi} hasPost={hasPost} />,
+    contentKey: String(hasPost),
     accessibilityLabel: `${t(`map.poiKinds.${poi.kind}`)} ${poi.name}`,
     zIndex: 1,
     onPress: () => onPoiPress(poi),
   });
 
-  // In order of priority. A station whose walking time does not fit falls back to its symbol.
+  // In order of priority. A station whose walking time does not fit falls back to its symbol, and
+  // a POI that would cover a station stands on a post.
   const markers: MapMarker[] = removeOverlappingMarkers(
     [
       ...(zoom >= MIN_WALK_TIME_ZOOM ? nearbyStops : []).flatMap(stop => [
         buildStopMarker(stop, `${stop.walkMin} min`),
         buildStopMarker(stop),
       ]),
+      ...pois.flatMap(poi => [
+        buildPoiMarker(poi, false),
+        buildPoiMarker(poi, true),
+      ]),
       ...visibleStops.map(stop => buildStopMarker(stop)),
     ],
     zoom
   );
-  markers.push(...removeOverlappingMarkers(pois.map(buildPoiMarker), zoom));
   if (position) {
     markers.push({
       id: 'position',

@@ -1,7 +1,7 @@
 // A search field with suggestions: current location, saved and recent places, then search results.
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Waypoint } from '../../helpers/waypoint';
@@ -26,6 +26,8 @@ export interface PlaceSearchProps {
   showsCurrentLocation?: boolean;
   /** False also keeps the selection out of the recent places, for choosing a place to save. */
   showsSavedPlaces?: boolean;
+  /** Replaces the default suggestions, and leaves the keyboard closed so that they stay in view. */
+  suggestions?: ReactNode;
 }
 
 function Suggestions({
@@ -93,6 +95,7 @@ export function PlaceSearch({
   onSelect,
   showsCurrentLocation,
   showsSavedPlaces = true,
+  suggestions,
 }: PlaceSearchProps) {
   const { t } = useTranslation();
   const { addRecentPlace } = useRecentPlaces();
@@ -114,13 +117,14 @@ export function PlaceSearch({
     <Column fill gap="none">
       <Column style={styles.field}>
         <SearchField
-          autoFocus
+          autoFocus={!suggestions}
           placeholder={t('placeSearch.placeholder')}
           value={text}
           onChangeText={setText}
         />
       </Column>
       <ScrollView
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       >
@@ -131,11 +135,13 @@ export function PlaceSearch({
             onSelect={selectWaypoint}
           />
         ) : (
-          <Suggestions
-            onSelect={selectWaypoint}
-            showsCurrentLocation={showsCurrentLocation}
-            showsSavedPlaces={showsSavedPlaces}
-          />
+          (suggestions ?? (
+            <Suggestions
+              onSelect={selectWaypoint}
+              showsCurrentLocation={showsCurrentLocation}
+              showsSavedPlaces={showsSavedPlaces}
+            />
+          ))
         )}
       </ScrollView>
     </Column>

@@ -22,6 +22,7 @@ export function PlaceSearchModal({
   }
   return (
     <Modal
+      aria-label={title}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"

@@ -100,7 +100,7 @@ export function CommuteCard({
   const { trip, isToWork, workArrivalTime } = commute;
   return (
     <Card testID="commute-card" style={styles.card}>
-      <Row wrap spread gap="xs" style={styles.header}>
+      <Row wrap spread gap="none" style={styles.header}>
         <Text variant="section" role="heading">
           {t(isToWork ? 'plan.commute.toWork' : 'plan.commute.toHome')}
         </Text>
@@ -161,7 +161,11 @@ export function CommuteCard({
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
-  header: { paddingHorizontal: spacing.lg, paddingTop: 14 },
+  header: {
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 14,
+  },
   body: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,

@@ -4,8 +4,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RouteSearch } from '../../helpers/routeSearch';
+import { getWaypointName } from '../../helpers/waypoint';
 import {
   createStyles,
+  MAX_HEADING_FONT_SCALE,
   floatingShadow,
   MIN_TOUCH_SIZE,
   radii,
@@ -32,7 +34,9 @@ export function EndpointsCard({
 
   const renderEndpoint = (endpoint: Endpoint) => {
     const waypoint = search[endpoint];
-    const name = waypoint?.name ?? t(`plan.choose.${endpoint}`);
+    const name = waypoint
+      ? getWaypointName(waypoint, t)
+      : t(`plan.choose.${endpoint}`);
     return (
       <Touchable
         role="button"
@@ -44,20 +48,20 @@ export function EndpointsCard({
         <Text
           color="secondaryText"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           style={styles.name}
         >
           <Text
             variant="bodyStrong"
             color={waypoint ? 'text' : 'secondaryText'}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           >
             {name}
           </Text>
           {!!waypoint?.address && (
             <Text
               variant="secondary"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
             >{` · ${waypoint.address}`}</Text>
           )}
         </Text>

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getFirstName } from '../../helpers/rides';
 import {
   getLegKind,
   getLegMinutes,
@@ -43,7 +44,10 @@ export function LegBadge({ leg, showsDistance }: LegBadgeProps) {
     );
   }
   const name =
-    leg.lineName ?? leg.ride?.driverName.split(' ')[0] ?? distance ?? duration;
+    leg.lineName ??
+    (leg.ride && getFirstName(leg.ride.driverName)) ??
+    distance ??
+    duration;
   return <LineBadge name={name} kind={kind} color={leg.transit?.color} />;
 }
 

@@ -2,14 +2,14 @@
 import { useTranslation } from 'react-i18next';
 import { ALL_MODES, toggleMode } from '../../helpers/routeSearch';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { BestDurations, Mode } from '../../services/generated';
-import { createStyles, radii, spacing } from '../../theme';
+import { createStyles, MAX_HEADING_FONT_SCALE, radii } from '../../theme';
 import { Icon, modeIcons, Row, Text, Touchable } from '../common';
 
 interface ModeFilterProps {
   modes: Mode[];
   bestDurations?: BestDurations;
+  hasFailed: boolean;
   onChange: (modes: Mode[]) => void;
 }
 
@@ -23,12 +23,12 @@ function formatShortDuration(minutes: number): string {
 export function ModeFilter({
   modes,
   bestDurations,
+  hasFailed,
   onChange,
 }: ModeFilterProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
 
   const describeBestTime = (
     mode: Mode
@@ -46,11 +46,11 @@ export function ModeFilter({
     }
     return bestDurations
       ? { text: '–', spokenText: t('plan.noRouteForMode') }
-      : { text: '…' };
+      : { text: hasFailed ? '–' : '…' };
   };
 
   return (
-    <Row wrap={isLargeText} gap="none" style={styles.row}>
+    <Row gap="none" style={styles.row}>
       {ALL_MODES.map(mode => {
         const isSelected = modes.includes(mode);
         const color = isSelected ? 'primary' : 'secondaryText';
@@ -65,11 +65,7 @@ export function ModeFilter({
             accessibilityHint={t('plan.modeHint')}
             onPress={() => onChange(toggleMode(modes, mode))}
             onLongPress={() => onChange([mode])}
-            style={[
-              styles.tile,
-              isLargeText && styles.wideTile,
-              isSelected && styles.selected,
-            ]}
+            style={[styles.tile, isSelected && styles.selected]}
           >
             <Icon icon={modeIcons[mode]} color={color} />
             <Text
@@ -77,8 +73,8 @@ export function ModeFilter({
               color={color}
               tabular
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
               adjustsFontSizeToFit
-
               style={styles.duration}
             >
               {text}
@@ -92,7 +88,6 @@ export function ModeFilter({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { alignItems: 'stretch', gap: 6 },
-  wideTile: { flexBasis: '30%', paddingVertical: spacing.xs },
   tile: {
     flexGrow: 1,
     flexBasis: 0,

@@ -23,6 +23,7 @@ import {
 import { waypointIcons } from '../placeSearch/waypointIcons';
 import { WaypointList } from '../placeSearch/WaypointList';
 import { CommuteCard } from './CommuteCard';
+import { CommuteSetupCard } from './CommuteSetupCard';
 import { UpcomingTrips } from './UpcomingTrips';
 
 interface PlanOverviewProps {
@@ -53,7 +54,7 @@ function PlaceShortcut({
       }
       style={styles.shortcut}
     >
-      <IconCircle icon={waypointIcons[kind]} tone="primary" size={40} />
+      <IconCircle icon={waypointIcons[kind]} tone="primary" size={36} />
       <Column gap="none" fill>
         <Text variant="bodyStrong" numberOfLines={1}>
           {t(`common.${kind}`)}
@@ -81,10 +82,11 @@ export function PlanOverview({
   return (
     <>
       {isOffline && <OfflineBanner updatedAt={commute?.trip?.receivedAt} />}
-      <ShortcutStack gap="md">
+      <ShortcutStack>
         <PlaceShortcut kind="home" onSelect={searchRouteTo} />
         <PlaceShortcut kind="work" onSelect={searchRouteTo} />
       </ShortcutStack>
+      <CommuteSetupCard />
       {commute && (
         <CommuteCard
           commute={commute}
@@ -119,7 +121,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.sm,
   },
   clearButton: { marginVertical: -spacing.sm, marginRight: -spacing.md },
 });

@@ -2,11 +2,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
+import { getTripId } from '../../helpers/departureReminders';
+import {
+  getCounterpart,
+  getFirstName,
+  getShortName,
+} from '../../helpers/rides';
 import type { PlannedTrip } from '../../helpers/routeSearch';
-import { splitStationName } from '../../helpers/stationName';
+import { getWaypointName } from '../../helpers/waypoint';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNextBooking } from '../../hooks/useNextBooking';
-import { useReminders } from '../../hooks/useReminders';
+import { useRemindedTrips } from '../../hooks/useReminders';
 import type { BookingDetail } from '../../services/generated';
 import { Avatar, Badge, ListRow, Section } from '../common';
 
@@ -14,16 +20,16 @@ function BookedRideRow({ booking }: { booking: BookingDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormatters();
-  const { role, offer, passenger, pickup, pickupAt } = booking;
-  const { displayName } = role === 'driver' ? passenger : offer.driver;
+  const { role, offer, pickup, pickupAt } = booking;
+  const { displayName } = getCounterpart(booking);
   return (
     <ListRow
       leading={<Avatar name={displayName} size={36} />}
-      title={t(`plan.bookedRide.${role}`, { name: displayName.split(' ')[0] })}
-      subtitle={`${formatTime(pickupAt)} · ${splitStationName(pickup.name).name}`}
+      title={t(`plan.bookedRide.${role}`, { name: getFirstName(displayName) })}
+      subtitle={`${formatTime(pickupAt)} · ${getShortName(pickup.name)}`}
       value={
         offer.state === 'started' && (
-          <Badge tone="success" label={t('plan.bookedRide.underWay')} />
+          <Badge tone="success" label={t('rides.offerStates.started')} />
         )
       }
       chevron
@@ -41,7 +47,7 @@ export function UpcomingTrips({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const nextBooking = useNextBooking();
-  const { remindedTrips } = useReminders();
+  const remindedTrips = useRemindedTrips().filter(trip => !trip.isBroken);
   if (!nextBooking && remindedTrips.length === 0) {
     return null;
   }
@@ -50,10 +56,10 @@ export function UpcomingTrips({
       {nextBooking && <BookedRideRow booking={nextBooking} />}
       {remindedTrips.map(trip => (
         <ListRow
-          key={trip.route.id}
+          key={getTripId(trip)}
           icon={Bell}
           iconTone="primary"
-          title={trip.to.name}
+          title={getWaypointName(trip.to, t)}
           subtitle={t('plan.remindedTrip', {
             time: formatTime(trip.route.departAt),
           })}

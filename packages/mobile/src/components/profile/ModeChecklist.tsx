@@ -1,20 +1,11 @@
 // One checkable row per travel mode.
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ALL_MODES, toggleMode } from '../../helpers/routeSearch';
 import type { Mode } from '../../services/generated';
-import {
-  Column,
-  Icon,
-  IconCircle,
-  modeIcons,
-  Row,
-  Text,
-  Touchable,
-} from '../common';
 import { createStyles, radii, spacing } from '../../theme';
-
-const MODES: Mode[] = ['walk', 'transit', 'bike', 'car', 'ride'];
+import { Card, Icon, ListRow, modeIcons } from '../common';
 
 interface ModeChecklistProps {
   modes: Mode[];
@@ -24,50 +15,44 @@ interface ModeChecklistProps {
 export function ModeChecklist({ modes, onChange }: ModeChecklistProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const toggleMode = (toggled: Mode): void =>
-    onChange(MODES.filter(mode => modes.includes(mode) !== (mode === toggled)));
   return (
-    <Column>
-      {MODES.map(mode => {
+    <Card style={styles.card}>
+      {ALL_MODES.map((mode, index) => {
         const isChecked = modes.includes(mode);
         return (
-          <Touchable
+          <ListRow
             key={mode}
             role="checkbox"
             aria-checked={isChecked}
             aria-label={t(`common.modes.${mode}`)}
-            onPress={() => toggleMode(mode)}
-            style={[styles.option, isChecked && styles.checked]}
-          >
-            <Row gap="md">
-              <IconCircle
-                icon={modeIcons[mode]}
-                tone={isChecked ? 'primary' : 'neutral'}
-              />
-              <Column gap="none" fill>
-                <Text variant="bodyStrong">{t(`common.modes.${mode}`)}</Text>
-                <Text variant="secondary">{t(`profile.modes.${mode}`)}</Text>
-              </Column>
-              <Icon
-                icon={isChecked ? CircleCheck : Circle}
-                size={22}
-                color={isChecked ? 'primary' : 'strongBorder'}
-              />
-            </Row>
-          </Touchable>
+            icon={modeIcons[mode]}
+            iconTone={isChecked ? 'primary' : 'neutral'}
+            title={t(`common.modes.${mode}`)}
+            subtitle={t(`profile.modes.${mode}`)}
+            accessory={
+              <View style={[styles.checkbox, isChecked && styles.checked]}>
+                {isChecked && <Icon icon={Check} size={16} color="onPrimary" />}
+              </View>
+            }
+            divider={index < ALL_MODES.length - 1}
+            onPress={() => onChange(toggleMode(modes, mode))}
+          />
         );
       })}
-    </Column>
+    </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  option: {
-    padding: spacing.md,
-    borderRadius: radii.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+  card: { gap: 0, paddingVertical: spacing.xs },
+  checkbox: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.secondaryText,
   },
-  checked: { borderColor: colors.primary },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

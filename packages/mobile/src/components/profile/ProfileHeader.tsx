@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useDisplayNameForm } from '../../hooks/useProfile';
 import type { User } from '../../services/generated';
 import {
@@ -54,15 +55,16 @@ function DisplayNameForm({
 
 export function ProfileHeader({ user }: { user: User }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = (): void => setIsEditing(false);
   return (
     <>
       <Row gap="md">
-        <Avatar name={user.displayName} size={60} />
+        {!isLargeText && <Avatar name={user.displayName} size={60} />}
         <Column gap="none" fill>
           <Text variant="title">{user.displayName}</Text>
-          <Text color="secondaryText" numberOfLines={1}>
+          <Text color="secondaryText" numberOfLines={2}>
             {user.email}
           </Text>
         </Column>

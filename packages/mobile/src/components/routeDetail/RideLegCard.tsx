@@ -48,13 +48,11 @@ export function RideLegCard({ leg, trip }: RideLegCardProps) {
       </Row>
       <Row wrap gap="xs">
         {ride.isColleague && (
-          <Badge tone="primary" label={t('routeDetail.ride.colleague')} />
+          <Badge tone="primary" label={t('rides.colleague')} />
         )}
-        {ride.isDetour && <Badge label={t('routeDetail.ride.alongYourWay')} />}
+        {ride.isDetour && <Badge label={t('rides.alongYourWay')} />}
         {!ride.isConfirmed && (
-          <Badge
-            label={t('routeDetail.ride.seatsLeft', { count: ride.seatsLeft })}
-          />
+          <Badge label={t('rides.seatsLeft', { count: ride.seatsLeft })} />
         )}
       </Row>
       {ride.isConfirmed ? (
@@ -68,9 +66,7 @@ export function RideLegCard({ leg, trip }: RideLegCardProps) {
         <Column>
           <Button
             compact
-            label={t(
-              isClosed ? 'routeDetail.ride.closed' : 'routeDetail.ride.book'
-            )}
+            label={t(isClosed ? 'rides.bookingClosed' : 'rideDetail.book')}
             disabled={isOffline || isClosed}
             onPress={openRide}
           />
@@ -78,7 +74,7 @@ export function RideLegCard({ leg, trip }: RideLegCardProps) {
             <Text variant="secondary" centered>
               {isOffline
                 ? t('routeDetail.ride.offline')
-                : t('routeDetail.ride.deadline', {
+                : t('rides.bookBy', {
                     time: formatTime(ride.bookingClosesAt),
                   })}
             </Text>

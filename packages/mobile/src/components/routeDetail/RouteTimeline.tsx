@@ -1,9 +1,11 @@
 // The continuous timeline of a route, from start to destination.
 import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getLegColor, getVisibleLegs } from '../../helpers/routeLegs';
 import type { PlannedTrip } from '../../helpers/routeSearch';
 import { buildTimeline, type TimelineSegment } from '../../helpers/timeline';
+import { getWaypointName } from '../../helpers/waypoint';
 import { useIsLive } from '../../hooks/useIsLive';
 import type { OfferPrefill } from '../../navigation/types';
 import type { Leg } from '../../services/generated';
@@ -43,9 +45,14 @@ function createOfferPrefill(
 }
 
 export function RouteTimeline({ trip }: { trip: PlannedTrip }) {
+  const { t } = useTranslation();
   const theme = useTheme();
   const isLive = useIsLive(trip.receivedAt);
-  const { stops, segments } = buildTimeline(trip);
+  const { stops, segments } = buildTimeline({
+    ...trip,
+    from: { ...trip.from, name: getWaypointName(trip.from, t) },
+    to: { ...trip.to, name: getWaypointName(trip.to, t) },
+  });
 
   const getLineStyle = (segment?: TimelineSegment): LineStyle | undefined =>
     segment &&

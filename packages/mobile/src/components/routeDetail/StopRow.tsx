@@ -56,8 +56,8 @@ export function StopRow(props: StopRowProps) {
   const { name, detail, platform, leg } = props.stop;
   const platformKey =
     leg?.transit?.vehicleKind === 'rail'
-      ? 'routeDetail.track'
-      : 'routeDetail.platform';
+      ? 'departures.track'
+      : 'departures.platform';
   return (
     <TimelineRow
       time={<StopTime {...props} />}

@@ -65,7 +65,7 @@ export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
             <SegmentNote
               icon={Phone}
               color="warning"
-              text={t('routeDetail.byArrangement')}
+              text={t('departures.byArrangement')}
             />
           )}
           {leg.alerts.map(({ title, text }, index) => (

@@ -24,7 +24,7 @@ export function LocationPrompt({
     return null;
   }
   return (
-    <Row style={styles.prompt}>
+    <Row wrap style={styles.prompt}>
       <Icon icon={LocateOff} size={18} color="secondaryText" />
       <Text variant="secondary" color="text" style={styles.message}>
         {t(
@@ -49,9 +49,15 @@ export function LocationPrompt({
 
 const useStyles = createStyles(({ colors }) => ({
   prompt: {
+    rowGap: 0,
     paddingLeft: spacing.md,
     borderRadius: radii.md,
     backgroundColor: colors.secondaryBackground,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: '80%',
+    paddingVertical: spacing.sm,
+  },
 }));

@@ -5,7 +5,7 @@ import { splitStationName } from '../../helpers/stationName';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { NearbyStop, Stop } from '../../services/generated';
 import { radii, useTheme } from '../../theme';
-import { Icon, ListRow, modeIcons, Row, Text } from '../common';
+import { Icon, InlineIcon, ListRow, modeIcons, Row, Text } from '../common';
 
 const MIN_SHOWN_DISTANCE_METERS = 10;
 
@@ -54,7 +54,7 @@ export function StationRow({ stop, detail, onPress }: StationRowProps) {
       value={
         walkTime && (
           <Row gap="xs">
-            <Icon icon={modeIcons.walk} size={16} color="secondaryText" />
+            <InlineIcon icon={modeIcons.walk} size={16} color="secondaryText" />
             <Text variant="bodyStrong" tabular>
               {walkTime}
             </Text>

@@ -35,7 +35,9 @@ function ScreenshotField({ form }: { form: TicketFormState }) {
             style={styles.thumbnail}
           />
           <Column fill>
-            <Text numberOfLines={2}>{screenshot.fileName}</Text>
+            <Text numberOfLines={1} ellipsizeMode="middle">
+              {screenshot.fileName}
+            </Text>
           </Column>
           <IconButton
             icon={X}

@@ -1,8 +1,11 @@
 // The user's tickets, newest first, with loading, empty and error states.
 import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useSupportTickets } from '../../hooks/useSupport';
+import { spacing } from '../../theme';
 import {
   Banner,
   Button,
@@ -10,10 +13,16 @@ import {
   EmptyState,
   ErrorState,
   SkeletonRows,
+  useRefreshControl,
 } from '../common';
 import { TicketCard } from './TicketCard';
 
-export function TicketList({ onCreate }: { onCreate: () => void }) {
+interface TicketListProps {
+  header: ReactNode;
+  onCreate: () => void;
+}
+
+export function TicketList({ header, onCreate }: TicketListProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const {
@@ -24,14 +33,16 @@ export function TicketList({ onCreate }: { onCreate: () => void }) {
     loadOlderTickets,
     isLoadingOlderTickets,
   } = useSupportTickets();
-  if (error && !tickets?.length) {
-    return <ErrorState error={error} onRetry={refetch} />;
-  }
-  if (!tickets || (tickets.length === 0 && isFetching)) {
-    return <SkeletonRows rowCount={3} />;
-  }
-  if (tickets.length === 0) {
-    return (
+  const refreshControl = useRefreshControl(refetch);
+  const isStale = !!error && !!tickets?.length;
+
+  const renderPlaceholder = () => {
+    if (error) {
+      return <ErrorState error={error} onRetry={refetch} />;
+    }
+    return !tickets || isFetching ? (
+      <SkeletonRows rowCount={3} />
+    ) : (
       <EmptyState
         icon={Inbox}
         title={t('support.emptyTitle')}
@@ -39,30 +50,46 @@ export function TicketList({ onCreate }: { onCreate: () => void }) {
         action={{ label: t('support.emptyAction'), onPress: onCreate }}
       />
     );
-  }
+  };
+
   return (
-    <Column gap="md">
-      {error && (
-        <Banner tone="warning" message={getErrorMessage(error)}>
+    <FlatList
+      data={tickets}
+      renderItem={({ item }) => <TicketCard ticket={item} />}
+      ListHeaderComponent={
+        !!header || isStale ? (
+          <Column gap="md">
+            {header}
+            {isStale && (
+              <Banner tone="warning" message={getErrorMessage(error)}>
+                <Button
+                  compact
+                  variant="plain"
+                  label={t('common.retry')}
+                  onPress={refetch}
+                />
+              </Banner>
+            )}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={
+        loadOlderTickets && (
           <Button
-            compact
             variant="plain"
-            label={t('common.retry')}
-            onPress={refetch}
+            label={t('support.showOlder')}
+            loading={isLoadingOlderTickets}
+            onPress={loadOlderTickets}
           />
-        </Banner>
-      )}
-      {tickets.map(ticket => (
-        <TicketCard key={ticket.id} ticket={ticket} />
-      ))}
-      {loadOlderTickets && (
-        <Button
-          variant="plain"
-          label={t('support.showOlder')}
-          loading={isLoadingOlderTickets}
-          onPress={loadOlderTickets}
-        />
-      )}
-    </Column>
+        )
+      }
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+});

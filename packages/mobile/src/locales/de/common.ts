@@ -46,7 +46,7 @@ export const common: typeof english = {
   },
   live: {
     onTime: 'pünktlich',
-    delayed: 'verspätet +{{minutes}} min',
+    delayed: '{{minutes}} min verspätet',
     cancelled: 'fällt aus',
     noLiveData: 'keine Echtzeit',
   },

@@ -23,7 +23,7 @@ export const departures: typeof english = {
   noNearbyHint: 'Suche eine Haltestelle nach ihrem Namen.',
   platform: 'Steig {{platform}}',
   track: 'Gleis {{platform}}',
-  byArrangement: 'Nach Anmeldung beim Verkehrsunternehmen',
+  byArrangement: 'Nur nach Anmeldung beim Betreiber',
   disruptions: 'Störungen',
   moreDisruptions_one: 'und {{count}} weitere Meldung',
   moreDisruptions_other: 'und {{count}} weitere Meldungen',

@@ -10,7 +10,7 @@ export const map: typeof english = {
   },
   locate: 'Meinen Standort zeigen',
   nearbyTitle: 'In deiner Nähe',
-  hint: 'Zum Planen einen Punkt gedrückt halten',
+  hint: 'Halte einen Punkt gedrückt, um zu planen',
   walksFromPoint: 'Haltestellen in der Nähe',
   selectedPoint: 'Punkt auf der Karte',
   setAsStart: 'Als Start',

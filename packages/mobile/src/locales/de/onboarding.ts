@@ -14,7 +14,7 @@ export const onboarding: typeof english = {
   places: {
     title: 'Dein Arbeitsweg',
     message:
-      'Speichere Zuhause und Arbeit, dann planst du deinen täglichen Weg mit einem Tipp.',
+      'Speichere Zuhause und Arbeit, dann siehst du deinen täglichen Weg auf einen Blick.',
     privacy: 'Andere sehen deine gespeicherten Orte nicht.',
   },
   modes: {

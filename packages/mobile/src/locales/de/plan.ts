@@ -21,7 +21,7 @@ export const plan: typeof english = {
       depart: 'Startet {{duration}} früher',
       arrive: 'Kommt {{duration}} später an',
     },
-    selected: { depart: 'Ab {{time}}', arrive: 'An {{time}}' },
+    selected: { depart: 'Ab {{time}}', arrive: 'Ankunft {{time}}' },
   },
   sort: {
     title: 'Sortieren nach',
@@ -71,9 +71,8 @@ export const plan: typeof english = {
   },
   upcoming: 'Demnächst',
   bookedRide: {
-    passenger: 'Mitfahrt mit {{name}}',
+    passenger: 'Fahrt mit {{name}}',
     driver: '{{name}} abholen',
-    underWay: 'Unterwegs',
   },
   remindedTrip: 'Los um {{time}}',
 };

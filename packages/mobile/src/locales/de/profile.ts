@@ -80,7 +80,8 @@ export const profile: typeof english = {
     cancel: 'Weiter bearbeiten',
   },
   errors: {
-    too_many_places: 'Mehr Orte haben nicht Platz. Entferne zuerst einen.',
+    too_many_places:
+      'Du kannst keine weiteren Orte speichern. Entferne zuerst einen.',
     service_unavailable:
       'Pendlo ist gerade ausgelastet. Bitte versuche es gleich noch einmal.',
   },

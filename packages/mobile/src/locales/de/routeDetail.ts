@@ -13,20 +13,10 @@ export const routeDetail: typeof english = {
     car: '{{duration}} mit dem Auto',
   },
   parking: 'Inklusive {{minutes}} min zum Parken',
-  platform: 'Steig {{platform}}',
-  track: 'Gleis {{platform}}',
   stops_one: '{{count}} Station',
   stops_other: '{{count}} Stationen',
-  byArrangement: 'Nur nach Anmeldung beim Betreiber',
   offerRide: 'Als Mitfahrt anbieten',
   ride: {
-    colleague: 'Aus deiner Firma',
-    alongYourWay: 'Auf deinem Weg',
-    seatsLeft_one: '{{count}} Platz frei',
-    seatsLeft_other: '{{count}} Plätze frei',
-    book: 'Platz buchen',
-    closed: 'Buchung geschlossen',
-    deadline: 'Buchbar bis {{time}}',
     offline: 'Zum Buchen brauchst du eine Verbindung.',
     open: 'Zur Mitfahrt',
   },
@@ -41,9 +31,13 @@ export const routeDetail: typeof english = {
   reminder: {
     add: 'Ans Losgehen erinnern',
     added: 'Erinnerung um {{time}}',
-    denied: 'Erlaube Pendlo Mitteilungen, um erinnert zu werden.',
+    denied: 'Erlaube Pendlo Benachrichtigungen, um erinnert zu werden.',
     failed:
       'Die Erinnerung konnte nicht gestellt werden. Bitte versuche es erneut.',
+    inexact:
+      'Diese Erinnerung kommt vielleicht zu spät. Erlaube Pendlo „Wecker und Erinnerungen“, damit sie pünktlich ist.',
+    brokenBody:
+      'Deine Fahrt um {{departure}} ({{destination}}) hat sich geändert. Tippe für Alternativen.',
     channel: 'Erinnerungen ans Losgehen',
     title: 'In {{minutes}} min losgehen',
     body: 'Geh um {{departure}} los. Ankunft um {{arrival}}: {{destination}}.',

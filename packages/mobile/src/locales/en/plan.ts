@@ -70,7 +70,6 @@ export const plan = {
   bookedRide: {
     passenger: 'Ride with {{name}}',
     driver: 'Pick up {{name}}',
-    underWay: 'Under way',
   },
   remindedTrip: 'Leave {{time}}',
 };

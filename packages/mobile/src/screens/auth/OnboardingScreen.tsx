@@ -76,7 +76,7 @@ export function OnboardingScreen({ user }: { user: User }) {
         onBack={goBack}
       />
       <Column>
-        <Text variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="display" role="heading">
           {t(`onboarding.${step}.title`)}
         </Text>
         <Text color="secondaryText">{t(`onboarding.${step}.message`)}</Text>

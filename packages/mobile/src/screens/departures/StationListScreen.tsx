@@ -46,6 +46,7 @@ export function StationListScreen({
         />
       </View>
       <ScrollView
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -17,6 +17,8 @@ import { LocationPrompt } from '../../components/stations/LocationPrompt';
 import { NearbyStationList } from '../../components/stations/NearbyStationList';
 import { CITY_CENTER } from '../../helpers/geo';
 import { useIsOffline } from '../../hooks/useConnection';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMapFeatures } from '../../hooks/useMapFeatures';
 import type { MapPin } from '../../hooks/usePinnedWaypoint';
 import { useNearbyStations } from '../../hooks/useStations';
@@ -30,6 +32,7 @@ const SHEET_HEIGHT_RATIO = 0.4;
 export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const location = useTrackedLocation();
   const { position } = location;
   const mapRef = useRef<MapHandle>(null);
@@ -42,6 +45,9 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
     pin ?? (hasLocated ? (position ?? CITY_CENTER) : null)
   );
   const { stops, pois, hasLayerFailed } = useMapFeatures(region, layers);
+
+  const closePin = (): void => setPin(null);
+  useHardwareBack(pin ? closePin : undefined);
 
   const centerMap = (point: LatLon): void =>
     mapRef.current?.centerOnPoint(point, WALKING_ZOOM);
@@ -56,7 +62,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
   }, [hasPosition]);
 
   const locateUser = async (): Promise<void> => {
-    setPin(null);
+    closePin();
     centerMap(
       position ?? (await location.requestLocation()).position ?? CITY_CENTER
     );
@@ -84,12 +90,14 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
     t
   );
 
+  // With large text the hint follows the stations, which it would push out of view.
+  const hint = <Text variant="secondary">{t('map.hint')}</Text>;
   const header = pin ? (
     <PinHeader
       pin={pin}
-      onClose={() => setPin(null)}
+      onClose={closePin}
       onPlan={preset => {
-        setPin(null);
+        closePin();
         navigation.navigate('Plan', preset);
       }}
     />
@@ -102,7 +110,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
             : 'map.nearbyTitle'
         )}
       </Text>
-      <Text variant="secondary">{t('map.hint')}</Text>
+      {!isLargeText && hint}
     </Column>
   );
 
@@ -125,7 +133,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
         markers,
         onRegionChange: setRegion,
         onLongPress: setPin,
-        onPress: () => setPin(null),
+        onPress: closePin,
       }}
       overlay={
         <MapControls
@@ -149,6 +157,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
           stationList
         )}
       </Column>
+      {isLargeText && !pin && hint}
     </MapSheetLayout>
   );
 }

@@ -107,6 +107,7 @@ export function PlanScreen({
         <ModeFilter
           modes={search.modes ?? []}
           bestDurations={results.bestDurations}
+          hasFailed={!!results.error}
           onChange={modes => updateSearch({ modes })}
         />
       </>

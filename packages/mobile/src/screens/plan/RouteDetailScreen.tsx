@@ -16,7 +16,7 @@ import type { PlannedTrip } from '../../helpers/routeSearch';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useLiveTrip } from '../../hooks/useLiveTrip';
-import { useReminders } from '../../hooks/useReminders';
+import { useReminderActions } from '../../hooks/useReminders';
 import type { RootScreenProps } from '../../navigation/types';
 
 const SHEET_HEIGHT_RATIO = 0.6;
@@ -28,12 +28,12 @@ export function RouteDetailScreen({
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { position } = useDeviceLocation();
-  const { removeReminder } = useReminders();
+  const { removeReminder } = useReminderActions();
   const { trip, connectionStatus, alternative } = useLiveTrip(params);
   const map = useRouteMap({ ...trip, position });
 
   const openAlternative = (alternativeTrip: PlannedTrip): void => {
-    void removeReminder(params.route.id);
+    void removeReminder(params);
     navigation.setParams(alternativeTrip);
   };
 

@@ -57,16 +57,19 @@ export function SupportScreen({ navigation }: RootScreenProps<'Support'>) {
     <Screen
       title={t('support.title')}
       onBack={navigation.goBack}
+      toolbar={
+        <SegmentedControl
+          options={SECTIONS.map(value => ({
+            value,
+            label: t(`support.sections.${value}`),
+          }))}
+          value={section}
+          onChange={value => setView({ section: value })}
+        />
+      }
       footer={footer}
+      scroll={section === 'form'}
     >
-      <SegmentedControl
-        options={SECTIONS.map(value => ({
-          value,
-          label: t(`support.sections.${value}`),
-        }))}
-        value={section}
-        onChange={value => setView({ section: value })}
-      />
       {section === 'form' ? (
         <>
           {isOffline && !form.sendError && <OfflineBanner />}
@@ -74,16 +77,18 @@ export function SupportScreen({ navigation }: RootScreenProps<'Support'>) {
           {hours && <SupportHoursCard hours={hours} />}
         </>
       ) : (
-        <>
-          {confirmsTicket && (
-            <Banner
-              tone="success"
-              icon={CircleCheck}
-              message={t('support.sent', { email: user?.email })}
-            />
-          )}
-          <TicketList onCreate={() => setView({ section: 'form' })} />
-        </>
+        <TicketList
+          header={
+            confirmsTicket && (
+              <Banner
+                tone="success"
+                icon={CircleCheck}
+                message={t('support.sent', { email: user?.email })}
+              />
+            )
+          }
+          onCreate={() => setView({ section: 'form' })}
+        />
       )}
       <DiscardChangesDialog hasUnsavedChanges={form.hasInput} />
     </Screen>
