@@ -65,6 +65,7 @@ export async function callApi<Data>(
   const getToken = (): string | null =>
     (context.getState() as RootState).session.token;
   const token = getToken();
+  const startedAt = Date.now();
   try {
     const response = await sendRequest({
       baseURL: apiUrl,
@@ -79,7 +80,7 @@ export async function callApi<Data>(
     if (token !== null && token !== getToken()) {
       throw new Error('The session ended before the response arrived.');
     }
-    synchronizeClock(String(response.headers.date));
+    synchronizeClock(String(response.headers.date), Date.now() - startedAt);
     context.dispatch(apiReached());
     return { data: response.data };
   } catch (cause) {
