@@ -70,6 +70,8 @@ export function createToastNotifications(): NotificationsAdapter {
       const timeout = setTimeout(() => showToast(notification), delayMs);
       cleanupById.set(notification.id, () => clearTimeout(timeout));
     },
+    canScheduleExactly: async () => true,
+    openExactAlarmSettings: async () => undefined,
     cancel,
     cancelAll: async () => [...cleanupById.keys()].forEach(cancel),
     async startOngoing(notification) {

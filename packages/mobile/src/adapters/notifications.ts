@@ -28,6 +28,9 @@ export interface NotificationsAdapter {
   requestPermission(): Promise<boolean>;
   display(notification: LocalNotification): Promise<void>;
   schedule(notification: LocalNotification, displayAt: Date): Promise<void>;
+  /** Without the permission for exact alarms, Android delivers a scheduled notification up to 1 h late. */
+  canScheduleExactly(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
   /** Removes a displayed or scheduled notification. */
   cancel(notificationId: string): Promise<void>;
   cancelAll(): Promise<void>;

@@ -11,11 +11,13 @@ export function useIsOffline(): boolean {
   return useAppSelector(selectIsOffline);
 }
 
+export function useIsInForeground(): boolean {
+  return useAppSelector(state => state.connection.isInForeground);
+}
+
 /** Returns whether the calling screen is focused and the app is in the foreground. */
 export function useIsScreenVisible(): boolean {
-  const isInForeground = useAppSelector(
-    state => state.connection.isInForeground
-  );
+  const isInForeground = useIsInForeground();
   return useIsFocused() && isInForeground;
 }
 

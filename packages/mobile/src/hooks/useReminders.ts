@@ -1,80 +1,54 @@
 // "Remind me to leave": local notifications shortly before a route departs.
 import { useTranslation } from 'react-i18next';
 import { useDeviceAdapters } from '../adapters';
-import { isScheduledLeg } from '../helpers/routeLegs';
-import type { PlannedTrip } from '../helpers/routeSearch';
 import {
-  formatClockTime,
-  MINUTE_MS,
-  SECOND_MS,
-  toEpochMs,
-} from '../helpers/time';
-import { getServerTime } from '../services/serverClock';
+  buildDepartureNotification,
+  getReminderTime,
+  getTripId,
+  type RemindedTrip,
+} from '../helpers/departureReminders';
+import type { PlannedTrip } from '../helpers/routeSearch';
+import { toEpochMs } from '../helpers/time';
+import { convertToDeviceTime } from '../services/serverClock';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { reminderAdded, reminderRemoved } from '../store/planSlice';
+import { reminderRemoved, reminderSaved } from '../store/planSlice';
 import { useNow } from './useNow';
 
-const REMINDER_LEAD_MIN = 5;
+/** `inexact`: the reminder is set, but the system may deliver it late. */
+export type ReminderResult = 'scheduled' | 'inexact' | 'denied';
 
-/** Ignores the first vehicle's delay, which may be gone by the time the reminder fires. */
-function getLeavingTime({ route }: PlannedTrip): number {
-  const delaySec = route.legs.find(isScheduledLeg)?.delaySec ?? 0;
-  return toEpochMs(route.departAt) - Math.max(0, delaySec) * SECOND_MS;
+/** They stay until arrival, so that the trip is one tap away after its notification. */
+export function useRemindedTrips(): RemindedTrip[] {
+  const now = useNow();
+  return useAppSelector(state => state.plan.remindedTrips).filter(
+    ({ route }) => toEpochMs(route.arriveAt) > now
+  );
 }
 
-export function getReminderTime(trip: PlannedTrip): number {
-  return getLeavingTime(trip) - REMINDER_LEAD_MIN * MINUTE_MS;
-}
-
-function getNotificationId(routeId: string): string {
-  return `departure:${routeId}`;
-}
-
-export function useReminders() {
+export function useReminderActions() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const now = useNow();
   const { notifications } = useDeviceAdapters();
-  const remindedTrips = useAppSelector(state => state.plan.remindedTrips);
 
-  /** Resolves to false when notifications are not permitted. */
-  const addReminder = async (trip: PlannedTrip): Promise<boolean> => {
+  const scheduleReminder = (trip: PlannedTrip): Promise<void> =>
+    notifications.schedule(
+      buildDepartureNotification(t, { ...trip, isBroken: false }),
+      convertToDeviceTime(getReminderTime(trip))
+    );
+
+  const addReminder = async (trip: PlannedTrip): Promise<ReminderResult> => {
     if (!(await notifications.requestPermission())) {
-      return false;
+      return 'denied';
     }
-    // The system fires the notification by the device's clock, which may differ from the server's.
-    const displayAt = new Date(
-      getReminderTime(trip) - getServerTime() + Date.now()
-    );
-    await notifications.schedule(
-      {
-        id: getNotificationId(trip.route.id),
-        title: t('routeDetail.reminder.title', { minutes: REMINDER_LEAD_MIN }),
-        body: t('routeDetail.reminder.body', {
-          departure: formatClockTime(getLeavingTime(trip)),
-          arrival: formatClockTime(trip.route.arriveAt),
-          destination: trip.to.name,
-        }),
-        channel: { id: 'departures', name: t('routeDetail.reminder.channel') },
-        data: { remindedRouteId: trip.route.id },
-      },
-      displayAt
-    );
-    dispatch(reminderAdded(trip));
-    return true;
+    await scheduleReminder(trip);
+    dispatch(reminderSaved({ ...trip, isBroken: false }));
+    return (await notifications.canScheduleExactly()) ? 'scheduled' : 'inexact';
   };
 
-  const removeReminder = async (routeId: string): Promise<void> => {
-    await notifications.cancel(getNotificationId(routeId));
-    dispatch(reminderRemoved(routeId));
+  const removeReminder = async (trip: PlannedTrip): Promise<void> => {
+    await notifications.cancel(getTripId(trip));
+    dispatch(reminderRemoved(trip));
   };
 
-  return {
-    /** They stay until arrival, so that the trip is one tap away after its notification. */
-    remindedTrips: remindedTrips.filter(
-      ({ route }) => toEpochMs(route.arriveAt) > now
-    ),
-    addReminder,
-    removeReminder,
-  };
+  return { scheduleReminder, addReminder, removeReminder };
 }

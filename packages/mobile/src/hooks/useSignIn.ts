@@ -8,6 +8,7 @@ import { createProfileCacheAction } from '../services/profileApi';
 import { sessionApi } from '../services/sessionApi';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { signedIn } from '../store/sessionSlice';
+import { useIsInForeground } from './useConnection';
 
 type SignInStatus =
   | { step: 'idle' | 'pending' | 'browserOpening' | 'browserOpen' }
@@ -24,9 +25,7 @@ const DEEP_LINK_TIMEOUT_MS = SECOND_MS;
 export function useSignIn(suggestEmail: (email: string) => void) {
   const dispatch = useAppDispatch();
   const { linking, tokenStorage, cacheStorage } = useDeviceAdapters();
-  const isInForeground = useAppSelector(
-    state => state.connection.isInForeground
-  );
+  const isInForeground = useIsInForeground();
   const signOutReason = useAppSelector(state => state.session.signOutReason);
   const [createSignInRequest] = sessionApi.useCreateSignInRequestMutation();
   const [createSession] = sessionApi.useCreateSessionMutation();

@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common';
+import { ReminderServices } from '../components/plan/ReminderServices';
 import { RideServices } from '../components/rides/RideServices';
 import { useAttentionCount } from '../hooks/useRideLists';
 import { MapScreen } from '../screens/map/MapScreen';
@@ -34,6 +35,7 @@ export function TabNavigator() {
   return (
     <>
       <RideServices />
+      <ReminderServices />
       <Tab.Navigator
         screenOptions={({ route }) => ({
           headerShown: false,

@@ -1,6 +1,8 @@
 // What the Plan tab keeps across restarts: the last results, the arrive-by time and the reminders.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { getTripId, type RemindedTrip } from '../helpers/departureReminders';
 import type { PlannedTrip, RouteSearch } from '../helpers/routeSearch';
+import { toEpochMs } from '../helpers/time';
 import type { ReceivedRoutePlan } from '../services/routesApi';
 
 interface LastResults {
@@ -12,8 +14,8 @@ interface PlanState {
   lastResults: LastResults | null;
   /** When the user has to be at work, as `HH:mm`. */
   workArrivalTime: string | null;
-  /** The trips that have a departure reminder. */
-  remindedTrips: PlannedTrip[];
+  /** The trips that have a departure reminder, earliest first. */
+  remindedTrips: RemindedTrip[];
 }
 
 const MAX_REMINDED_TRIP_COUNT = 20;
@@ -23,6 +25,10 @@ const initialState: PlanState = {
   workArrivalTime: null,
   remindedTrips: [],
 };
+
+function omitTrip(trips: RemindedTrip[], omitted: PlannedTrip): RemindedTrip[] {
+  return trips.filter(trip => getTripId(trip) !== getTripId(omitted));
+}
 
 export const planSlice = createSlice({
   name: 'plan',
@@ -34,15 +40,16 @@ export const planSlice = createSlice({
     workArrivalTimeChanged(state, action: PayloadAction<string | null>) {
       state.workArrivalTime = action.payload;
     },
-    reminderAdded(state, action: PayloadAction<PlannedTrip>) {
-      state.remindedTrips = [...state.remindedTrips, action.payload].slice(
-        -MAX_REMINDED_TRIP_COUNT
-      );
+    reminderSaved(state, { payload: trip }: PayloadAction<RemindedTrip>) {
+      state.remindedTrips = [...omitTrip(state.remindedTrips, trip), trip]
+        .sort(
+          (first, second) =>
+            toEpochMs(first.route.departAt) - toEpochMs(second.route.departAt)
+        )
+        .slice(-MAX_REMINDED_TRIP_COUNT);
     },
-    reminderRemoved(state, { payload: routeId }: PayloadAction<string>) {
-      state.remindedTrips = state.remindedTrips.filter(
-        ({ route }) => route.id !== routeId
-      );
+    reminderRemoved(state, { payload: trip }: PayloadAction<PlannedTrip>) {
+      state.remindedTrips = omitTrip(state.remindedTrips, trip);
     },
   },
 });
@@ -50,6 +57,6 @@ export const planSlice = createSlice({
 export const {
   resultsReceived,
   workArrivalTimeChanged,
-  reminderAdded,
+  reminderSaved,
   reminderRemoved,
 } = planSlice.actions;

@@ -1,5 +1,9 @@
 // The native notifications adapter, against Notifee's own mock.
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  EventType,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import { createNotificationsAdapter } from '../../src/adapters/native/notifications';
@@ -74,6 +78,27 @@ test('a notification scheduled for the future gets a trigger', async () => {
     jest.mocked(notifee.createTriggerNotification).mock.lastCall[1]
   ).toMatchObject({ timestamp });
 });
+
+test.each([
+  ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
+  ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE'],
+])(
+  'with exact alarms %s, a trigger uses %s',
+  async (setting, expectedAlarmType) => {
+    jest.mocked(notifee.getNotificationSettings).mockResolvedValueOnce({
+      android: { alarm: AndroidNotificationSetting[setting] },
+    });
+
+    await createNotificationsAdapter().schedule(
+      NOTIFICATION,
+      new Date(Date.now() + 60_000)
+    );
+
+    expect(
+      jest.mocked(notifee.createTriggerNotification).mock.lastCall[1]
+    ).toMatchObject({ alarmManager: { type: AlarmType[expectedAlarmType] } });
+  }
+);
 
 test('the press that launched the app is delivered', async () => {
   jest.mocked(notifee.getInitialNotification).mockResolvedValue(PRESS_DETAIL);

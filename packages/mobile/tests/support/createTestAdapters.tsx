@@ -91,6 +91,8 @@ export function createTestAdapters({
       requestPermission: createAsyncMock(true),
       display: createAsyncMock(),
       schedule: createAsyncMock(),
+      canScheduleExactly: createAsyncMock(true),
+      openExactAlarmSettings: createAsyncMock(),
       cancel: createAsyncMock(),
       cancelAll: createAsyncMock(),
       startOngoing: createAsyncMock(),

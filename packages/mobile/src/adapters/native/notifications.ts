@@ -3,6 +3,7 @@ import notifee, {
   AlarmType,
   AndroidForegroundServiceType,
   AndroidImportance,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -87,6 +88,14 @@ function convertPress({
   };
 }
 
+async function canScheduleExactly(): Promise<boolean> {
+  if (Platform.OS !== 'android') {
+    return true;
+  }
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
 export function createNotificationsAdapter(): NotificationsAdapter {
   const presses = createEmitter<NotificationPress>();
   let listenerCount = 0;
@@ -142,6 +151,10 @@ export function createNotificationsAdapter(): NotificationsAdapter {
     },
     async schedule(notification, displayAt) {
       const built = await buildNotification(notification);
+      // Both fire in Doze mode. An exact alarm without its permission would never fire.
+      const alarmType = (await canScheduleExactly())
+        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+        : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
       // Notifee rejects a trigger in the past.
       if (displayAt.getTime() <= Date.now()) {
         await notifee.displayNotification(built);
@@ -150,10 +163,11 @@ export function createNotificationsAdapter(): NotificationsAdapter {
       await notifee.createTriggerNotification(built, {
         type: TriggerType.TIMESTAMP,
         timestamp: displayAt.getTime(),
-        // Fires in Doze mode and needs no exact-alarm permission.
-        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        alarmManager: { type: alarmType },
       });
     },
+    canScheduleExactly,
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     cancel: notificationId => notifee.cancelNotification(notificationId),
     async cancelAll() {
       await stopOngoing();

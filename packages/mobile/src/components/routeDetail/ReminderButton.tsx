@@ -4,35 +4,48 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceAdapters } from '../../adapters';
+import { getReminderTime, getTripId } from '../../helpers/departureReminders';
 import type { PlannedTrip } from '../../helpers/routeSearch';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { getReminderTime, useReminders } from '../../hooks/useReminders';
+import {
+  useRemindedTrips,
+  useReminderActions,
+  type ReminderResult,
+} from '../../hooks/useReminders';
 import { Banner, Button } from '../common';
 
 /** Renders nothing once the reminder's time has passed. */
 export function ReminderButton({ trip }: { trip: PlannedTrip }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { linking } = useDeviceAdapters();
+  const { linking, notifications } = useDeviceAdapters();
   const now = useNow();
-  const { remindedTrips, addReminder, removeReminder } = useReminders();
-  const [failure, setFailure] = useState<'denied' | 'failed' | null>(null);
-  const remindedTrip = remindedTrips.find(
-    ({ route }) => route.id === trip.route.id
+  const { addReminder, removeReminder } = useReminderActions();
+  const [result, setResult] = useState<ReminderResult | 'failed' | null>(null);
+  const remindedTrip = useRemindedTrips().find(
+    candidate => !candidate.isBroken && getTripId(candidate) === getTripId(trip)
   );
   const reminderTime = getReminderTime(remindedTrip ?? trip);
 
   const toggleReminder = async (): Promise<void> => {
     try {
       if (remindedTrip) {
-        await removeReminder(trip.route.id);
+        await removeReminder(trip);
+        setResult(null);
       } else {
-        setFailure((await addReminder(trip)) ? null : 'denied');
+        setResult(await addReminder(trip));
       }
     } catch {
-      setFailure('failed');
+      setResult('failed');
     }
+  };
+
+  const openSettings = (): void => {
+    setResult(null);
+    void (result === 'inexact'
+      ? notifications.openExactAlarmSettings()
+      : linking.openAppSettings());
   };
 
   if (reminderTime <= now) {
@@ -53,14 +66,14 @@ export function ReminderButton({ trip }: { trip: PlannedTrip }) {
         }
         onPress={() => void toggleReminder()}
       />
-      {failure && (
-        <Banner tone="warning" message={t(`routeDetail.reminder.${failure}`)}>
-          {failure === 'denied' && (
+      {result && result !== 'scheduled' && (
+        <Banner tone="warning" message={t(`routeDetail.reminder.${result}`)}>
+          {result !== 'failed' && (
             <Button
               compact
               variant="plain"
               label={t('common.openSettings')}
-              onPress={() => void linking.openAppSettings()}
+              onPress={openSettings}
             />
           )}
         </Banner>
