@@ -32,11 +32,11 @@ const HAUPTPLATZ = { lat: 48.3059, lon: 14.2864 };
 const HAUPTBAHNHOF = { lat: 48.2904, lon: 14.2912 };
 const SIZE = { width: 400, height: 800 };
 
-function renderMap(props = {}) {
-  const ref = createRef();
-  render(
+const CAR_MARKER = { id: 'car', position: HAUPTPLATZ, content: null };
+
+function buildMap(props) {
+  return (
     <GoogleMapView
-      ref={ref}
       testID="map"
       accessibilityLabel="Map"
       colorScheme="light"
@@ -45,6 +45,11 @@ function renderMap(props = {}) {
       {...props}
     />
   );
+}
+
+function renderMap(props = {}) {
+  const ref = createRef();
+  render(buildMap({ ref, ...props }));
   fireEvent(screen.getByTestId('map'), 'layout', {
     nativeEvent: { layout: SIZE },
   });
@@ -74,6 +79,27 @@ test('a long press reports its coordinate', () => {
   });
 
   expect(onLongPress).toHaveBeenCalledWith(HAUPTPLATZ);
+});
+
+test('a marker keeps its press from reaching the map', () => {
+  renderMap({ markers: [CAR_MARKER] });
+
+  expect(screen.UNSAFE_getByType('Marker').props.stopPropagation).toBe(true);
+});
+
+test('a moving marker does not re-render the lines', () => {
+  const line = { id: 'ride', points: [HAUPTPLATZ, HAUPTBAHNHOF], width: 5 };
+  renderMap({ lines: [line], markers: [CAR_MARKER] });
+  const lineProps = screen.UNSAFE_getByType('Polyline').props;
+
+  screen.rerender(
+    buildMap({
+      lines: [{ ...line }],
+      markers: [{ ...CAR_MARKER, position: HAUPTBAHNHOF }],
+    })
+  );
+
+  expect(screen.UNSAFE_getByType('Polyline').props).toBe(lineProps);
 });
 
 test('a region change reports the zoom level and the bounds', () => {

@@ -39,6 +39,8 @@ export function GoogleMapMarker({
       anchor={ANCHORS[marker.anchor ?? 'center']}
       zIndex={marker.zIndex}
       tracksViewChanges={renderedContentKey !== contentKey}
+      // The press would otherwise bubble up as a press on the map.
+      stopPropagation
       onPress={() => marker.onPress?.()}
     >
       <View collapsable={false}>{marker.content}</View>

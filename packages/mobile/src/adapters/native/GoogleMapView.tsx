@@ -7,11 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, {
-  Polyline,
-  PROVIDER_GOOGLE,
-  type Region,
-} from 'react-native-maps';
+import MapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
 import type { LatLon } from '../location';
 import type { MapProps } from '../map';
@@ -20,8 +16,8 @@ import {
   convertRegion,
   convertToLatLng,
   convertToLatLon,
-  getDotPattern,
 } from './googleMapGeometry';
+import { GoogleMapLine } from './GoogleMapLine';
 import { GoogleMapMarker } from './GoogleMapMarker';
 import { GOOGLE_MAP_STYLES } from './googleMapStyle';
 
@@ -130,18 +126,7 @@ export function GoogleMapView({
       }
     >
       {lines.map((line, index) => (
-        <Polyline
-          key={line.id}
-          coordinates={line.points.map(convertToLatLng)}
-          strokeColor={line.color}
-          strokeWidth={line.width}
-          lineCap="round"
-          lineJoin="round"
-          lineDashPattern={
-            line.isDotted ? getDotPattern(line, zoom) : undefined
-          }
-          zIndex={index}
-        />
+        <GoogleMapLine key={line.id} {...line} zIndex={index} zoom={zoom} />
       ))}
       {markers.map(marker => (
         <GoogleMapMarker
