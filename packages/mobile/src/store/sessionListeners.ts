@@ -6,8 +6,14 @@ import { signedIn, signedOut } from './sessionSlice';
 export function addSessionListeners(startListening: StartAppListening): void {
   startListening({
     actionCreator: signedIn,
-    effect: ({ payload: token }, { extra }) =>
-      extra.deviceAdapters.tokenStorage.setItem('sessionToken', token),
+    effect: async ({ payload: token }, { extra }) => {
+      const { tokenStorage, notifications } = extra.deviceAdapters;
+      // The keychain can lose a token without a sign-out, which leaves that user's reminders.
+      await Promise.all([
+        tokenStorage.setItem('sessionToken', token),
+        notifications.cancelAll(),
+      ]);
+    },
   });
   startListening({
     actionCreator: signedOut,

@@ -15,10 +15,10 @@ import {
 } from '../support/renderWithProviders';
 import { HOME_PLACE, TEST_USER } from '../support/userFixtures';
 
-function createSignedInStore() {
+function createSignedInStore(deviceAdapters = createTestAdapters()) {
   const store = createStore({
     apiUrl: API_URL,
-    deviceAdapters: createTestAdapters(),
+    deviceAdapters,
     i18n: createI18n('de'),
   });
   store.dispatch(signedIn('first-token'));
@@ -102,6 +102,26 @@ it('ignores a 401 for an earlier session', async () => {
   await store.loadProfile();
 
   expect(store.getState().session.token).toBe('second-token');
+});
+
+it('cancels an earlier user’s reminders at sign-in', () => {
+  const deviceAdapters = createTestAdapters();
+
+  createSignedInStore(deviceAdapters);
+
+  expect(deviceAdapters.notifications.cancelAll).toHaveBeenCalled();
+});
+
+it('does not set the clock back by a response that was delivered late', async () => {
+  const date = new Date(getServerTime()).toUTCString();
+  fakeApi.onGet('/me').reply(() => {
+    jest.setSystemTime(Date.now() + 600_000);
+    return [200, TEST_USER, { date }];
+  });
+
+  await createSignedInStore().loadProfile();
+
+  expect(getServerTime()).toBe(Date.parse(date) + 600_000);
 });
 
 it('corrects the clock by the Date header', async () => {
