@@ -7,5 +7,6 @@ export const MAX_PREDICTION_AGE_MS = 90 * SECOND_MS;
 
 /** Returns whether predictions received at `receivedAt` may still be shown as live. */
 export function isPredictionFresh(receivedAt: number, now: number): boolean {
-  return now - receivedAt <= MAX_PREDICTION_AGE_MS;
+  // After a restart, `now` is the device's own clock, which may be far behind.
+  return Math.abs(now - receivedAt) <= MAX_PREDICTION_AGE_MS;
 }

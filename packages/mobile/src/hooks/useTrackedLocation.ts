@@ -11,13 +11,18 @@ export function useTrackedLocation(): ReturnType<typeof useDeviceLocation> {
     useIsScreenVisible() && deviceLocation.permission === 'granted';
   const [trackedPosition, setTrackedPosition] = useState<LatLon | null>(null);
 
-  useEffect(
-    () =>
-      isTracking
-        ? location.watchPosition({ onPosition: setTrackedPosition })
-        : undefined,
-    [isTracking, location]
-  );
+  useEffect(() => {
+    if (!isTracking) {
+      return;
+    }
+    const stopWatching = location.watchPosition({
+      onPosition: setTrackedPosition,
+    });
+    return () => {
+      stopWatching();
+      setTrackedPosition(null);
+    };
+  }, [isTracking, location]);
 
   const position =
     deviceLocation.permission === 'granted'

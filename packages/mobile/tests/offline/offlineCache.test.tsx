@@ -132,3 +132,15 @@ test('data of another schema version is discarded', async () => {
 
   expect(screen.getByPlaceholderText('Search stations')).toBeVisible();
 });
+
+test('a stored board is not live on a device whose clock is behind', async () => {
+  const cacheStorage = await fillCache();
+  jest.setSystemTime(Date.now() - 600_000);
+  fakeApi.reset();
+  fakeApi.onAny().reply(() => new Promise(() => undefined));
+
+  await renderApp({ cacheStorage });
+  await openTab('Departures');
+
+  expect(screen.getByTestId('departure')).toHaveTextContent(/no live data/);
+});
