@@ -1,7 +1,8 @@
 // Display rules of the departure board: live state, time and countdown of each row.
+import { shallowEqual } from 'react-redux';
 import type { Departure } from '../services/generated';
 import { isPredictionFresh, type LiveState } from './liveStatus';
-import { getMinutesBetween, MINUTE_MS, toEpochMs } from './time';
+import { getDayOffset, getMinutesBetween, MINUTE_MS, toEpochMs } from './time';
 
 const COUNTDOWN_LIMIT_MIN = 10;
 
@@ -14,6 +15,8 @@ export interface DepartureRow {
   delayMin: number;
   /** Null when the clock time is shown instead. */
   countdownMin: number | null;
+  /** The days from today to `time`. A time on another day shows its weekday. */
+  dayOffset: number;
 }
 
 interface BoardContext {
@@ -34,6 +37,7 @@ function buildRow(
       time: scheduled,
       delayMin: 0,
       countdownMin: null,
+      dayOffset: getDayOffset(scheduled, now),
     };
   }
   const isLive =
@@ -52,7 +56,17 @@ function buildRow(
       remainingMin >= 0 && remainingMin < COUNTDOWN_LIMIT_MIN
         ? remainingMin
         : null,
+    dayOffset: getDayOffset(time, now),
   };
+}
+
+/** Returns whether two rows look the same. Every refresh changes the fields that are left out. */
+export function isSameRow(first: DepartureRow, second: DepartureRow): boolean {
+  const pickDisplayedFields = ({ departure, time, ...row }: DepartureRow) => {
+    const { observedAt, expected, delaySec, ...fields } = departure;
+    return { ...fields, ...row, minute: getMinutesBetween(0, time) };
+  };
+  return shallowEqual(pickDisplayedFields(first), pickDisplayedFields(second));
 }
 
 /** A departure stays listed until the end of its minute. */
