@@ -14,8 +14,7 @@ export function listServerProcesses(
   ports: StackPorts
 ): ConcurrentlyCommandInput[] {
   const commands = {
-    // Verbosity 0 turns off the access log, whose query strings hold coordinates and tokens.
-    api: `daphne --verbosity 0 --port ${ports.api} config.asgi:application`,
+    api: `python -m config.server --port ${ports.api}`,
     // Threads share the process's settable clock; forked workers would not.
     worker:
       'celery --app config --quiet worker --pool threads --concurrency 2 --without-gossip --without-mingle',

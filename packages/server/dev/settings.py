@@ -54,3 +54,6 @@ STORAGES = {
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
 WHITENOISE_USE_FINDERS = WHITENOISE_AUTOREFRESH = True
+
+# Development data is not private, so tracebacks keep the values of their exceptions.
+LOGGING["formatters"]["default"] = {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}

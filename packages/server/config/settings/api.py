@@ -15,6 +15,10 @@ REST_FRAMEWORK = {
     "DEFAULT_PARSER_CLASSES": ["config.parsers.BoundedJSONParser"],
     "DEFAULT_PAGINATION_CLASS": "pendlo.common.pagination.NewestFirstPagination",
     "DEFAULT_SCHEMA_CLASS": "pendlo.common.schema.ApiSchema",
+    # An error message can quote a lone surrogate from the request, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
+    # OPTIONS is no part of the API.
+    "DEFAULT_METADATA_CLASS": None,
     "EXCEPTION_HANDLER": "pendlo.common.error_responses.handle_api_exception",
     "DEFAULT_THROTTLE_CLASSES": [
         "rest_framework.throttling.ScopedRateThrottle",

@@ -1,17 +1,18 @@
 """One check per dependency of the server."""
 
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import timedelta
 
 from django.core.cache import cache
 from django.db import OperationalError, connection, models
 from django.utils import timezone
 
 from pendlo.common.errors import ServiceUnavailableError
+from pendlo.health.tasks import HEARTBEAT_KEY, HEARTBEAT_LIFETIME_SECONDS
 from pendlo.mail.models import OutgoingEmail
 from pendlo.region.active import get_active_region
 
-EXPIRY_WARNING_PERIOD = timedelta(days=14)
+WARNING_DAY_COUNT = 14
 MAX_MAIL_DELAY = timedelta(minutes=15)
 
 
@@ -31,14 +32,14 @@ class CheckResult:
 
 
 def run_checks() -> list[CheckResult]:
-    redis_result = _check_redis()
+    redis_results = [_check_redis(), _check_jobs()]
     try:
         with connection.cursor() as cursor:
             cursor.execute("SELECT 1")
-        return [CheckResult("database"), redis_result, _check_timetable(), _check_mail()]
+        return [CheckResult("database"), *redis_results, _check_timetable(), _check_mail()]
     except OperationalError:
         detail = "PostgreSQL is unreachable."
-        return [CheckResult("database", HealthStatus.UNAVAILABLE, detail), redis_result]
+        return [CheckResult("database", HealthStatus.UNAVAILABLE, detail), *redis_results]
 
 
 def get_worst_status(results: list[CheckResult]) -> HealthStatus:
@@ -54,20 +55,26 @@ def _check_redis() -> CheckResult:
     return CheckResult("redis", HealthStatus.DEGRADED, detail)
 
 
+def _check_jobs() -> CheckResult:
+    if cache.get(HEARTBEAT_KEY):
+        return CheckResult("jobs")
+    detail = f"No heartbeat within {HEARTBEAT_LIFETIME_SECONDS} s. Check Celery's worker and beat."
+    return CheckResult("jobs", HealthStatus.DEGRADED, detail)
+
+
 def _check_timetable() -> CheckResult:
     try:
-        feeds = get_active_region().feeds
+        region = get_active_region()
     except ServiceUnavailableError as error:
         return CheckResult("timetable", HealthStatus.UNAVAILABLE, str(error))
-    end_dates: dict[str, date] = {}
-    for feed in sorted(feeds, key=lambda feed: feed.end_date):
-        end_dates.update(dict.fromkeys(feed.operator_names, feed.end_date))
-    warning_date = timezone.localdate() + EXPIRY_WARNING_PERIOD
-    warnings = [
-        f"The last day of {name} is {end_date}."
-        for name, end_date in end_dates.items()
-        if end_date < warning_date
-    ]
+    today = timezone.localdate()
+    # Counting down leaves each operator's earliest date.
+    uncovered_dates = {
+        name: day
+        for day in (today + timedelta(days=offset) for offset in range(WARNING_DAY_COUNT, -1, -1))
+        for name in region.list_uncovered_operators(day)
+    }
+    warnings = [f"{name} has no timetable for {day}." for name, day in uncovered_dates.items()]
     status = HealthStatus.DEGRADED if warnings else HealthStatus.OK
     return CheckResult("timetable", status, " ".join(warnings))
 

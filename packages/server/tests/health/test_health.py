@@ -1,29 +1,39 @@
 """GET /health."""
 
-from datetime import timedelta
-from types import SimpleNamespace
+from datetime import UTC, datetime, timedelta
 
 import pytest
+from django.core.cache import cache
 from django.utils import timezone
 
+from pendlo.health.tasks import HEARTBEAT_KEY, record_job_heartbeat
 from pendlo.mail.models import OutgoingEmail
 from pendlo.region.active import clear_region_cache
-from pendlo.region.models import Feed
+from tests.region.builders import REFERENCE_DATE, FeedBuilder
 
 pytestmark = pytest.mark.django_db
 
 
-@pytest.fixture
-def serve_feeds(monkeypatch):
-    """Serves a region with one feed of one operator per value of `remaining_days`."""
+@pytest.fixture(autouse=True)
+def record_heartbeat(time_machine):
+    time_machine.move_to(datetime(2026, 10, 13, 8, tzinfo=UTC))
+    record_job_heartbeat()
 
-    def serve(*remaining_days):
+
+@pytest.fixture
+def serve_feeds(activate_region):
+    """Serves one operator's feeds, each given as its first and last day, counted from today."""
+
+    def serve(*day_ranges):
         feeds = [
-            Feed(operator_names=["Tram"], end_date=timezone.localdate() + timedelta(days=days))
-            for days in remaining_days
+            FeedBuilder(
+                f"feed{first}",
+                start_date=REFERENCE_DATE + timedelta(days=first),
+                end_date=REFERENCE_DATE + timedelta(days=last),
+            ).add_trip("A 08:00, B 08:10")
+            for first, last in day_ranges
         ]
-        region = SimpleNamespace(feeds=feeds)
-        monkeypatch.setattr("pendlo.health.checks.get_active_region", lambda: region)
+        activate_region(*feeds)
 
     return serve
 
@@ -34,7 +44,7 @@ def get_failed_checks(response):
 
 
 def test_healthy_server_reports_ok(client, serve_feeds):
-    serve_feeds(14)
+    serve_feeds((0, 14))
 
     response = client.get("/health")
 
@@ -51,7 +61,7 @@ def test_server_without_a_region_is_unavailable(client):
 
 
 def test_expiring_timetable_is_degraded(client, serve_feeds):
-    serve_feeds(13)
+    serve_feeds((0, 13))
 
     response = client.get("/health")
 
@@ -60,13 +70,33 @@ def test_expiring_timetable_is_degraded(client, serve_feeds):
 
 
 def test_successor_feed_lifts_the_expiry_warning(client, serve_feeds):
-    serve_feeds(365, 3)
+    serve_feeds((4, 365), (0, 3))
 
     assert get_failed_checks(client.get("/health")) == {}
 
 
 def test_unsent_mail_is_degraded(client, serve_feeds):
-    serve_feeds(100)
+    serve_feeds((0, 100))
     OutgoingEmail.objects.create(created_at=timezone.now() - timedelta(minutes=16))
 
     assert get_failed_checks(client.get("/health")) == {"mail": "degraded"}
+
+
+@pytest.mark.parametrize(
+    ("day_ranges", "expected_date"),
+    [([(2, 365)], "2026-10-13"), ([(0, 3), (6, 365)], "2026-10-17")],
+    ids=["not_yet_valid", "gap_between_feeds"],
+)
+def test_first_date_without_a_timetable_is_named(client, serve_feeds, day_ranges, expected_date):
+    serve_feeds(*day_ranges)
+
+    details = [check["detail"] for check in client.get("/health").json()["checks"]]
+
+    assert f"City Transit has no timetable for {expected_date}." in details
+
+
+def test_missing_job_heartbeat_is_degraded(client, serve_feeds):
+    serve_feeds((0, 100))
+    cache.delete(HEARTBEAT_KEY)
+
+    assert get_failed_checks(client.get("/health")) == {"jobs": "degraded"}
