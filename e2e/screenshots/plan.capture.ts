@@ -14,6 +14,13 @@ import {
 } from './actions.ts';
 import { captureState } from './capture.ts';
 
+// Trams and city buses have live data.
+const URFAHR_HOME = {
+  address: 'Freistädter Straße 62, 4040 Linz',
+  lat: 48.3222,
+  lon: 14.2905,
+};
+
 test('plan', async ({ openApp }) => {
   await setClock('tuesday', '07:05');
   await setFeedScenario({ mode: 'normal' });
@@ -49,15 +56,6 @@ test('plan results', async ({ createUser, openApp }) => {
   await pressButton(page, 'Expand panel');
   await captureState(page, 'results-expanded');
 
-  for (const [name, label] of [
-    ['time', 'Leave now'],
-    ['sort', /^Sort by/],
-  ] as const) {
-    await pressButton(page, label);
-    await captureState(page, `results-${name}`);
-    await pressButton(page, 'Close');
-  }
-
   await page
     .getByTestId('route-card')
     .filter({ has: page.getByTestId('leg-car') })
@@ -65,6 +63,14 @@ test('plan results', async ({ createUser, openApp }) => {
     .click();
   await waitForText(page, 'Offer this as a ride');
   await captureState(page, 'route-car');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Leave now');
+  await captureState(page, 'results-time');
+  await pressButton(page, /^Close$/);
+
+  await pressButton(page, /^Sort by/);
+  await captureState(page, 'results-sort');
 });
 
 test('plan without results', async ({ createUser, openApp }) => {
@@ -76,7 +82,7 @@ test('plan without results', async ({ createUser, openApp }) => {
   const newUserPage = await openApp(await createUser({ home: null }), {
     location: '48.2082,16.3738',
   });
-  await waitForText(newUserPage, 'Add address');
+  await waitForText(newUserPage, 'Add home');
   await captureState(newUserPage, 'plan-empty');
 
   await pressButton(newUserPage, /^Work voestalpine/);
@@ -85,7 +91,9 @@ test('plan without results', async ({ createUser, openApp }) => {
 });
 
 test('route detail', async ({ createUser, openApp }) => {
-  const page = await openApp(await createUser({ defaultModes: ['transit'] }));
+  const page = await openApp(
+    await createUser({ defaultModes: ['transit'], home: URFAHR_HOME })
+  );
   const refresh = page.waitForResponse(
     response =>
       response.url().endsWith('/routes/refresh') &&

@@ -7,6 +7,7 @@ import { TextInput } from 'react-native';
 
 import { App } from '../src/App';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
+import { enableFontScaling } from './fontScale';
 
 declare const __API_URL__: string;
 
@@ -14,6 +15,8 @@ declare const __API_URL__: string;
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
+
+enableFontScaling();
 
 createRoot(document.getElementById('root')!).render(
   <App

@@ -29,6 +29,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .date-time-picker {
   display: flex;
   flex-wrap: wrap;

@@ -7,6 +7,7 @@ import type {
   LinkingAdapter,
 } from '../../src/adapters';
 import { openWebSocket } from '../../src/adapters/socket';
+import { setFontScale } from '../fontScale';
 import { createFakeMap } from '../map/FakeMap';
 import {
   createFakeLocation,
@@ -19,8 +20,11 @@ import { createToastNotifications } from './toastNotifications';
 
 declare global {
   interface Window {
-    /** Lets end-to-end tests and the browser console move the device. */
-    pendloPreview: { setPosition(position: DevicePosition): void };
+    /** Lets end-to-end tests and the browser console move the device and set its text size. */
+    pendloPreview: {
+      setPosition(position: DevicePosition): void;
+      setFontScale(fontScale: number): void;
+    };
   }
 }
 
@@ -95,7 +99,7 @@ export function createPreviewAdapters(apiUrl: string): DeviceAdapters {
   const location = createLocationFromSetting(
     sessionStorage.getItem('location')
   );
-  window.pendloPreview = { setPosition: location.setPosition };
+  window.pendloPreview = { setPosition: location.setPosition, setFontScale };
 
   return {
     MapView: createFakeMap(`${apiUrl}/dev/basemap`),

@@ -10,9 +10,10 @@ import {
   getSummaryLegs,
 } from '../../helpers/routeLegs';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Leg, Route } from '../../services/generated';
 import { spacing } from '../../theme';
-import { Icon, LineBadge, modeIcons, Row, Text } from '../common';
+import { Icon, InlineIcon, LineBadge, modeIcons, Row, Text } from '../common';
 
 interface LegBadgeProps {
   leg: Leg;
@@ -36,7 +37,7 @@ export function LegBadge({ leg, showsDistance }: LegBadgeProps) {
         role="img"
         aria-label={t('routeDetail.walk', { duration })}
       >
-        <Icon icon={modeIcons.walk} size={16} color="walk" />
+        <InlineIcon icon={modeIcons.walk} size={16} color="walk" />
         <Text variant="secondary" tabular style={styles.walkMinutes}>
           {distance ?? getLegMinutes(leg)}
         </Text>
@@ -59,9 +60,15 @@ export function LegChain({
   route: Route;
   children?: ReactNode;
 }) {
+  // Without the chevrons, a chain of three vehicles fits one line of a small phone.
+  const isCompact = useIsCompactLayout();
   const legs = getSummaryLegs(route);
   return (
-    <Row wrap gap="none" style={styles.chain}>
+    <Row
+      wrap
+      gap="none"
+      style={[styles.chain, isCompact && styles.compactChain]}
+    >
       {legs.map((leg, index) => (
         <Row
           key={index}
@@ -70,7 +77,7 @@ export function LegChain({
           style={styles.leg}
         >
           <LegBadge leg={leg} showsDistance={legs.length === 1} />
-          {index < legs.length - 1 && (
+          {!isCompact && index < legs.length - 1 && (
             <Icon icon={ChevronRight} size={12} color="strongBorder" />
           )}
         </Row>
@@ -82,6 +89,7 @@ export function LegChain({
 
 const styles = StyleSheet.create({
   chain: { rowGap: spacing.sm, columnGap: 2 },
+  compactChain: { columnGap: 6 },
   leg: { maxWidth: '100%', minHeight: 26, gap: 2 },
   walkMinutes: { marginLeft: 2 },
 });

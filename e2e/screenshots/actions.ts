@@ -1,0 +1,67 @@
+// Steps that the capture scripts share: pressing controls, and delaying or failing requests.
+import type { Page } from '@playwright/test';
+
+import { API_URL, expect } from '../support/index.ts';
+import { captureState } from './capture.ts';
+
+const OFFLINE_PATTERN = /^(Offline|You’re offline)/;
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).last().click();
+}
+
+export function pressTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  return expect(
+    page.getByText(text).filter({ visible: true }).first()
+  ).toBeVisible();
+}
+
+/**
+ * Runs `openScreen` while requests to `path` are pending and captures `name`-loading, then answers
+ * them with 500 and captures `name`-error. Finally it presses Retry against the real server.
+ */
+export async function captureLoadingAndError(
+  page: Page,
+  name: string,
+  path: string,
+  openScreen: () => Promise<unknown>
+): Promise<void> {
+  // The capture can outlast the app's request timeout.
+  await page.evaluate(
+    "Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { value: 0, writable: true })"
+  );
+  let releaseRequests = (): void => undefined;
+  const release = new Promise<void>(resolve => (releaseRequests = resolve));
+  await page.route(
+    url => url.origin === API_URL && url.pathname === path,
+    async route => {
+      await release;
+      await route.fulfill({
+        status: 500,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+      });
+    }
+  );
+  await openScreen();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureState(page, `${name}-loading`);
+
+  releaseRequests();
+  await waitForText(page, 'Retry');
+  await captureState(page, `${name}-error`);
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await pressButton(page, 'Retry');
+}
+
+export async function captureOffline(page: Page, name: string): Promise<void> {
+  await page.context().setOffline(true);
+  await waitForText(page, OFFLINE_PATTERN);
+  await captureState(page, `${name}-offline`);
+  await page.context().setOffline(false);
+  await expect(page.getByText(OFFLINE_PATTERN)).toHaveCount(0);
+}

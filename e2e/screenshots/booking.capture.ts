@@ -1,0 +1,144 @@
+// Ride detail in each booking state, and Chat.
+import type { Page } from '@playwright/test';
+
+import { advanceClock, test, type TestUser } from '../support/index.ts';
+import {
+  bookSeat,
+  DRIVER,
+  findRideToWork,
+  openFirstBooking,
+  publishOffer,
+} from '../support/rides.ts';
+import {
+  captureLoadingAndError,
+  captureOffline,
+  pressButton,
+  waitForText,
+} from './actions.ts';
+import { captureState } from './capture.ts';
+
+async function requestSeat(page: Page, driver: TestUser): Promise<string> {
+  await pressButton(page, 'Book seat');
+  await waitForText(page, 'Waiting for Markus');
+  const { results } = await driver.api.get<{ results: [{ id: string }] }>(
+    '/bookings',
+    { role: 'driver' }
+  );
+  return results[0].id;
+}
+
+test('booking', async ({ createUser, openApp }) => {
+  const driver = await createUser(DRIVER);
+  const offer = await publishOffer(driver, {
+    flexMin: 5,
+    maxDetourMin: 10,
+    note: 'Non-smoking car. There is room for a folding bike.',
+  });
+  const page = await openApp(await createUser());
+  await findRideToWork(page);
+  await captureLoadingAndError(page, 'ride', `/offers/${offer.id}`, () =>
+    page.getByTestId('match-card').click()
+  );
+  await page.getByTestId('booking-hint').waitFor();
+  await captureState(page, 'ride-bookable');
+  await captureOffline(page, 'ride');
+
+  await pressButton(page, 'Change pickup');
+  await waitForText(page, / away/);
+  await captureState(page, 'ride-pickup');
+  await pressButton(page, 'Close');
+
+  const bookingId = await requestSeat(page, driver);
+  await captureState(page, 'ride-requested');
+
+  await driver.api.post(`/bookings/${bookingId}/confirm`);
+  await waitForText(page, 'Your seat is booked');
+  await captureState(page, 'ride-confirmed');
+
+  await driver.api.post(`/offers/${offer.id}/cancel`);
+  await waitForText(page, 'Gets you there by');
+  await captureState(page, 'ride-cancelled');
+});
+
+test('failed requests', async ({ createUser, openApp }) => {
+  const driver = await createUser(DRIVER);
+  await publishOffer(driver);
+  const page = await openApp(await createUser());
+  await findRideToWork(page);
+  await page.getByTestId('match-card').click();
+  await driver.api.post(`/bookings/${await requestSeat(page, driver)}/decline`);
+  await waitForText(page, 'can’t take you this time');
+  await captureState(page, 'ride-declined');
+
+  await requestSeat(page, driver);
+  await advanceClock(61);
+  await page.reload();
+  await findRideToWork(page);
+  await page.getByTestId('match-card').click();
+  await waitForText(page, 'didn’t answer in time');
+  await captureState(page, 'ride-unanswered');
+});
+
+test('rides that cannot be booked', async ({ createUser, openApp }) => {
+  const driver = await createUser(DRIVER);
+  const offer = await publishOffer(driver, { seatsTotal: 1 });
+  await bookSeat(await createUser(), driver, offer);
+  const page = await openApp(await createUser());
+
+  for (const [name, text] of [
+    ['ride-full', 'All seats are taken'],
+    ['ride-closed', 'Booking closed'],
+  ] as const) {
+    await findRideToWork(page);
+    await page.getByTestId('match-card').click();
+    await waitForText(page, text);
+    await captureState(page, name);
+    await advanceClock(61);
+    await page.reload();
+  }
+});
+
+test('ride in a route', async ({ createUser, openApp }) => {
+  await publishOffer(await createUser(DRIVER));
+  const page = await openApp(await createUser({ defaultModes: ['ride'] }));
+  await pressButton(page, 'All routes');
+  await pressButton(page, 'Leave now');
+  await page.getByLabel('Time', { exact: true }).fill('11:45');
+  await pressButton(page, 'Done');
+  await page.getByTestId('route-card').first().click();
+  await pressButton(page, 'Expand panel');
+  await captureState(page, 'route-ride', page.getByText('Book seat'));
+});
+
+test('chat', async ({ createUser, openApp }) => {
+  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
+  const bookingId = await bookSeat(
+    passenger,
+    driver,
+    await publishOffer(driver)
+  );
+  const messagesPath = `/bookings/${bookingId}/messages`;
+  const page = await openApp(passenger);
+  await openFirstBooking(page);
+  await captureLoadingAndError(page, 'chat', messagesPath, () =>
+    pressButton(page, /^Message$/)
+  );
+  await waitForText(page, 'No messages yet');
+  await captureState(page, 'chat-empty');
+
+  for (const [sender, text] of [
+    [passenger, 'Thanks for the lift! Where exactly do you stop?'],
+    [driver, 'Right at the stop, on the side of the bakery.'],
+    [passenger, 'Perfect, see you there.'],
+    [driver, 'Running 5 min late'],
+  ] as const) {
+    await sender.api.post(messagesPath, { text });
+  }
+  await page.getByRole('article', { name: 'Running 5 min late' }).waitFor();
+  await captureState(page, 'chat');
+  await captureOffline(page, 'chat');
+
+  await driver.api.post(`/bookings/${bookingId}/cancel`);
+  await waitForText(page, 'its chat is closed');
+  await captureState(page, 'chat-closed');
+});

@@ -1,0 +1,64 @@
+// Ride detail during the trip, for the driver and the passenger.
+import type { Page } from '@playwright/test';
+
+import { advanceClock, test } from '../support/index.ts';
+import {
+  bookSeat,
+  DRIVER,
+  MEETING_POINT,
+  openFirstBooking,
+  openFirstOffer,
+  publishOffer,
+} from '../support/rides.ts';
+import { pressButton, waitForText } from './actions.ts';
+import { captureState } from './capture.ts';
+
+async function moveDevice(page: Page, lat: number, lon: number): Promise<void> {
+  await page.evaluate(
+    `pendloPreview.setPosition({ lat: ${lat}, lon: ${lon}, heading: 80 })`
+  );
+}
+
+test('trip', async ({ createUser, openApp }) => {
+  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
+  await bookSeat(passenger, driver, await publishOffer(driver));
+  await advanceClock(114);
+  const page = await openApp(passenger);
+  await openFirstBooking(page);
+  await waitForText(page, 'isn’t sharing their location yet');
+  await captureState(page, 'trip-not-sharing');
+
+  const driverPage = await openApp(driver, { location: '48.275,14.22' });
+  await openFirstOffer(driverPage);
+  await captureState(driverPage, 'drive-ready');
+
+  await pressButton(driverPage, 'Start sharing location');
+  await waitForText(page, /Arriving in/);
+  await captureState(driverPage, 'drive-sharing');
+  await captureState(page, 'trip-approaching');
+
+  await moveDevice(driverPage, MEETING_POINT.lat, MEETING_POINT.lon);
+  await waitForText(page, 'Markus is here');
+  await captureState(page, 'trip-at-pickup');
+
+  await advanceClock(8);
+  await page.reload();
+  await openFirstBooking(page);
+  await moveDevice(driverPage, 48.2882, 14.275);
+  await waitForText(page, /min to go/);
+  await captureState(page, 'trip-on-board');
+
+  await driverPage.context().setOffline(true);
+  await advanceClock(3);
+  await page.reload();
+  await openFirstBooking(page);
+  await waitForText(page, /^Last seen/);
+  await captureState(page, 'trip-stale');
+  await captureState(driverPage, 'drive-offline');
+
+  await driverPage.context().setOffline(false);
+  await pressButton(driverPage, 'End trip');
+  await driverPage.getByTestId('confirm-button').click();
+  await waitForText(page, 'This ride is over');
+  await captureState(page, 'trip-completed');
+});
