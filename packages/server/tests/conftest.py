@@ -7,7 +7,12 @@ import pytest
 import redis
 from django.conf import settings as django_settings
 
-pytest_plugins = ["tests.helpers.street_grid", "tests.region.fixtures", "tests.stack.fixtures"]
+pytest_plugins = [
+    "tests.accounts.fixtures",
+    "tests.helpers.street_grid",
+    "tests.region.fixtures",
+    "tests.stack.fixtures",
+]
 
 DEFAULT_REAL_DATA_DIRECTORY = Path(__file__).resolve().parents[4] / "shared" / "data"
 

@@ -10,9 +10,9 @@ OPENS_AT = time(7)
 CLOSES_AT = time(18)
 
 
-def is_within_support_hours(moment: datetime) -> bool:
-    local_moment = timezone.localtime(moment)
-    return is_business_day(local_moment.date()) and OPENS_AT <= local_moment.time() < CLOSES_AT
+def is_within_support_hours(timestamp: datetime) -> bool:
+    local_time = timezone.localtime(timestamp)
+    return is_business_day(local_time.date()) and OPENS_AT <= local_time.time() < CLOSES_AT
 
 
 def get_reply_due_date(created_at: datetime) -> date:

@@ -7,12 +7,6 @@ from tests.factories import UserFactory, create_api_client
 from tests.helpers.local_servers import find_free_port
 
 
-@pytest.fixture
-def operator_client(db, client):
-    client.force_login(User.objects.create_superuser("operator"))
-    return client
-
-
 def build_company_form(company, **overrides):
     fields = ["name", "email_domain", "oidc_issuer", "oidc_client_id"]
     return {**{field: getattr(company, field) for field in fields}, **overrides}

@@ -3,19 +3,9 @@
 import pytest
 
 from pendlo.accounts.services import MAX_PLACE_COUNT
-from tests.factories import PlaceFactory, UserFactory, create_api_client
+from tests.factories import PlaceFactory
 
 GYM = {"label": "Gym", "address": "Landstraße 12, 4020 Linz", "lat": 48.3035, "lon": 14.2885}
-
-
-@pytest.fixture
-def user(db):
-    return UserFactory()
-
-
-@pytest.fixture
-def api_client(user):
-    return create_api_client(user)
 
 
 def save_place(api_client, **overrides):

@@ -36,7 +36,7 @@ class OsmBuilder:
         """Each member is a tuple of type ("n" or "w"), id and role."""
         self._relations.append(mutable.Relation(id=next(self._ids), members=members, tags=tags))
 
-    def write(self, path):
+    def write_file(self, path):
         with osmium.SimpleWriter(path) as writer:
             for node in self._nodes:
                 writer.add_node(node)

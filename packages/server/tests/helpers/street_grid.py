@@ -34,7 +34,7 @@ def create_street_grid(radius_meters=GRID_RADIUS_METERS):
 
 @pytest.fixture(scope="session")
 def street_grid_path(tmp_path_factory):
-    return create_street_grid().write(tmp_path_factory.mktemp("osm") / "grid.osm.pbf")
+    return create_street_grid().write_file(tmp_path_factory.mktemp("osm") / "grid.osm.pbf")
 
 
 @pytest.fixture(scope="session")

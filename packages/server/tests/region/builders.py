@@ -123,7 +123,7 @@ class FeedBuilder:
     def render_files(self):
         return {file_name: _render_csv(rows) for file_name, rows in self.rows.items() if rows}
 
-    def write(self, output_directory):
+    def write_file(self, output_directory):
         return write_zip(output_directory / f"{self.name}.gtfs.zip", self.render_files())
 
     def _has_row(self, file_name, column, value):
@@ -140,7 +140,7 @@ def write_zip(path, files):
 
 def merge_builders(*feeds, reference_date=REFERENCE_DATE):
     with TemporaryDirectory() as directory:
-        paths = [feed.write(Path(directory)) for feed in feeds]
+        paths = [feed.write_file(Path(directory)) for feed in feeds]
         return merge_feeds(paths, BOUNDARY, reference_date)
 
 

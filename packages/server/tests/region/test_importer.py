@@ -27,7 +27,7 @@ pytestmark = pytest.mark.django_db
 
 @pytest.fixture
 def build_arguments(tmp_path):
-    osm_path = create_street_grid(radius_meters=500).write(tmp_path / "streets.osm.pbf")
+    osm_path = create_street_grid(radius_meters=500).write_file(tmp_path / "streets.osm.pbf")
     boundary_path = tmp_path / "boundary.geojson"
     boundary_path.write_text(shapely.to_geojson(BOUNDARY))
 
@@ -35,7 +35,7 @@ def build_arguments(tmp_path):
         feed = FeedBuilder(**feed_arguments).add_trip("A 08:00, B 08:10")
         return [
             "import_region",
-            f"--gtfs={feed.write(tmp_path)}",
+            f"--gtfs={feed.write_file(tmp_path)}",
             f"--osm={osm_path}",
             f"--boundary={boundary_path}",
             f"--reference-date={REFERENCE_DATE}",

@@ -7,6 +7,7 @@ from pendlo.region.active import get_active_region
 from pendlo.rides.locations import NamedPoint
 from pendlo.rides.services import bookings, offers
 from tests.factories import UserFactory
+from tests.helpers.api import format_point
 from tests.helpers.street_grid import get_grid_point
 
 # Tuesday, 10:00 in Vienna: outside the peaks.
@@ -73,19 +74,11 @@ def create_confirmed_booking(offer, passenger=None, **values):
     return booking
 
 
-def format_point(point):
-    return f"{point.lat},{point.lon}"
-
-
 def list_matches(client, start=ORIGIN, end=DESTINATION, time=DEPART_AT, **parameters):
     query = {"from": format_point(start), "to": format_point(end), "time": time.isoformat()}
     response = client.get("/offers/matches", query | parameters)
     assert response.status_code == 200, response.json()
     return response.json()["matches"]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def list_emails(user):

@@ -9,14 +9,9 @@ from pendlo.rides import limits
 from pendlo.rides.models import Booking
 from pendlo.rides.services.bookings import cancel_booking, decline_booking
 from pendlo.rides.services.offers import cancel_offer
+from tests.helpers.api import get_error
 from tests.helpers.street_grid import get_grid_point
-from tests.rides.helpers import (
-    DEPART_AT,
-    create_confirmed_booking,
-    create_offer,
-    create_request,
-    get_error,
-)
+from tests.rides.helpers import DEPART_AT, create_confirmed_booking, create_offer, create_request
 
 
 def post_booking(client, offer, **values):

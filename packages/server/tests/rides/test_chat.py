@@ -5,7 +5,8 @@ import uuid
 import pytest
 
 from pendlo.rides.services.bookings import decline_booking
-from tests.rides.helpers import create_request, get_error
+from tests.helpers.api import get_error
+from tests.rides.helpers import create_request
 
 
 @pytest.fixture

@@ -2,15 +2,8 @@
 
 import pytest
 
-from pendlo.accounts.models import User
 from pendlo.rides.models import Booking
 from tests.rides.helpers import create_confirmed_booking, create_offer, delete_emails, list_emails
-
-
-@pytest.fixture
-def operator_client(client):
-    client.force_login(User.objects.create_superuser("operator"))
-    return client
 
 
 def deactivate_user(operator_client, user):

@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from tests.factories import PlaceFactory, create_api_client
+from tests.helpers.api import format_point
 from tests.helpers.street_grid import get_grid_point
 from tests.rides.helpers import (
     DEPART_AT,
@@ -14,7 +15,6 @@ from tests.rides.helpers import (
     create_confirmed_booking,
     create_offer,
     create_request,
-    format_point,
 )
 
 HOME = get_grid_point(250, 1500)

@@ -8,6 +8,7 @@ from pendlo.common.choices import TimeKind
 from pendlo.rides.matching.criteria import TimeWindow
 from pendlo.rides.matching.search import find_rides_from_stations, find_rides_to_stations
 from tests.factories import create_api_client
+from tests.helpers.api import format_point, get_error
 from tests.helpers.street_grid import get_grid_point
 from tests.rides.helpers import (
     DEPART_AT,
@@ -22,8 +23,6 @@ from tests.rides.helpers import (
     create_confirmed_booking,
     create_offer,
     create_request,
-    format_point,
-    get_error,
     list_emails,
     list_matches,
 )

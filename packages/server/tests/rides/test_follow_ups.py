@@ -6,14 +6,9 @@ import pytest
 
 from pendlo.rides.locations import PassengerTrip
 from pendlo.rides.services.series import create_series
+from tests.helpers.api import get_error
 from tests.helpers.street_grid import get_grid_point
-from tests.rides.helpers import (
-    DESTINATION,
-    HILL,
-    build_details,
-    create_confirmed_booking,
-    get_error,
-)
+from tests.rides.helpers import DESTINATION, HILL, build_details, create_confirmed_booking
 
 HOME = get_grid_point(250, 1500)
 

@@ -8,6 +8,7 @@ from pendlo.common.choices import TimeKind
 from pendlo.rides.matching.search import find_usable_rides
 from pendlo.rides.services.offers import cancel_offer
 from tests.factories import UserFactory
+from tests.helpers.api import format_point, get_error
 from tests.helpers.street_grid import get_grid_point
 from tests.rides.helpers import (
     DEPART_AT,
@@ -15,8 +16,6 @@ from tests.rides.helpers import (
     ORIGIN,
     create_confirmed_booking,
     create_offer,
-    format_point,
-    get_error,
     list_matches,
 )
 

@@ -8,9 +8,12 @@ import pytest
 
 from pendlo.rides.models import RideOffer
 from tests.factories import UserFactory, create_api_client
+from tests.helpers.api import get_error
 from tests.rides.helpers import (
     DEPART_AT,
     DESTINATION,
+    MARKET,
+    MILL,
     NOW,
     ORIGIN,
     build_offer_body,
@@ -19,7 +22,6 @@ from tests.rides.helpers import (
     create_offer,
     create_request,
     delete_emails,
-    get_error,
     list_emails,
 )
 
@@ -44,6 +46,19 @@ def test_published_offer_is_listed_as_open_with_all_seats(driver_client):
     assert offer["departAt"] == "2026-10-13T12:00:00+02:00"
     assert offer["bookingClosesAt"] == "2026-10-13T11:00:00+02:00"
     assert offer["sharingStartsAt"] == "2026-10-13T11:45:00+02:00"
+
+
+@pytest.mark.parametrize(
+    ("destination", "expected_name"),
+    [(MILL, "Mill"), (build_stop(6125, 0), "Row 0"), (build_stop(6125, 3000), "48.3270, 14.3728")],
+)
+def test_ends_without_a_name_are_named(driver_client, destination, expected_name):
+    body = build_offer_body(originLon=MARKET.lon, destLat=destination.lat, destLon=destination.lon)
+    del body["meetingPointName"], body["destinationName"]
+
+    offer = driver_client.post("/offers", body, format="json").json()
+
+    assert (offer["meetingPointName"], offer["destinationName"]) == ("Market", expected_name)
 
 
 def test_offer_follows_the_streets(driver_client):

@@ -5,6 +5,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from pendlo.rides.services.chat import send_message
+from tests.helpers.api import format_point
 from tests.rides.helpers import (
     DEPART_AT,
     DESTINATION,
@@ -12,7 +13,6 @@ from tests.rides.helpers import (
     MILL,
     create_confirmed_booking,
     create_offer,
-    format_point,
 )
 
 MATCH_QUERY = {"from": format_point(HILL), "to": format_point(DESTINATION), "time": DEPART_AT}

@@ -8,13 +8,14 @@ from django.utils import timezone
 
 from pendlo.rides import tasks
 from pendlo.rides.models import OfferSeries, RideOffer
+from tests.helpers.api import get_error
 from tests.rides.helpers import (
     DESTINATION,
+    MILL,
     ORIGIN,
     build_offer_body,
     create_confirmed_booking,
     delete_emails,
-    get_error,
     list_emails,
 )
 
@@ -226,3 +227,12 @@ def test_repeated_request_id_creates_one_series(post_series):
 )
 def test_invalid_series_is_refused(post_series, values, expected_code):
     assert get_error(post_series(**values)) == (400, expected_code)
+
+
+def test_destination_without_a_name_is_named(driver_client):
+    body = build_offer_body(destLon=MILL.lon, weekdays=[WEDNESDAY], departTime="07:30")
+    del body["destinationName"]
+
+    driver_client.post("/offer-series", body, format="json")
+
+    assert {offer.destination_name for offer in list_offers()} == {"Mill"}

@@ -10,6 +10,7 @@ from pendlo.rides.services.bookings import cancel_booking
 from pendlo.rides.services.offers import update_offer
 from pendlo.rides.services.series import create_series
 from tests.factories import UserFactory
+from tests.helpers.api import get_error
 from tests.rides.helpers import (
     DEPART_AT,
     DESTINATION,
@@ -19,7 +20,6 @@ from tests.rides.helpers import (
     build_details,
     create_confirmed_booking,
     create_offer,
-    get_error,
     list_emails,
 )
 

@@ -8,6 +8,7 @@ from pendlo.common.errors import ConflictError
 from pendlo.rides.models import DriverLocation
 from pendlo.rides.services.offers import cancel_offer
 from pendlo.rides.services.trips import record_location
+from tests.helpers.api import get_error
 from tests.helpers.street_grid import get_grid_point
 from tests.rides.helpers import (
     DEPART_AT,
@@ -16,7 +17,6 @@ from tests.rides.helpers import (
     MILL,
     ORIGIN,
     create_confirmed_booking,
-    get_error,
 )
 
 

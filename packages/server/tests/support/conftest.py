@@ -1,8 +1,8 @@
-"""A signed-in user and a temporary file storage."""
+"""A named user and a temporary file storage."""
 
 import pytest
 
-from tests.factories import UserFactory, create_api_client
+from tests.factories import UserFactory
 
 
 @pytest.fixture(autouse=True)
@@ -15,8 +15,3 @@ def storage_directory(settings, tmp_path):
 @pytest.fixture
 def user(db):
     return UserFactory(display_name="Anna Gruber")
-
-
-@pytest.fixture
-def api_client(user):
-    return create_api_client(user)

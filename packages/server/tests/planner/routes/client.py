@@ -1,6 +1,7 @@
 """Calls the route endpoints and summarises their responses."""
 
 from tests.factories import create_api_client
+from tests.helpers.api import format_point
 from tests.region.builders import DEFAULT_STOP_POINTS
 
 TUESDAY = "2026-10-13"
@@ -14,8 +15,8 @@ class RoutesClient:
     def request_routes(self, origin, destination, time="07:55", modes="transit", **parameters):
         """An end is a point or a default stop's id. A `time` of "hh:mm" is on TUESDAY."""
         parameters |= {
-            "from": format_point(origin),
-            "to": format_point(destination),
+            "from": format_point(DEFAULT_STOP_POINTS.get(origin, origin)),
+            "to": format_point(DEFAULT_STOP_POINTS.get(destination, destination)),
             "time": f"{TUESDAY}T{time}:00+02:00" if len(time) == 5 else time,
             "modes": modes,
         }
@@ -39,11 +40,6 @@ class RoutesClient:
         response = self.request_refresh(route["refreshToken"])
         assert response.status_code == 200, response.json()
         return response.json()
-
-
-def format_point(point):
-    lat, lon = DEFAULT_STOP_POINTS[point] if isinstance(point, str) else point
-    return f"{lat},{lon}"
 
 
 def get_trip_ids(route):

@@ -101,7 +101,7 @@ def test_feed_names_must_differ():
 
 
 def test_truncated_download_is_rejected(tmp_path):
-    path = create_feed().write(tmp_path)
+    path = create_feed().write_file(tmp_path)
     path.write_bytes(path.read_bytes()[:-100])
 
     with expect_rejection("city.gtfs.zip: cannot be read as a zip archive"):
@@ -109,7 +109,7 @@ def test_truncated_download_is_rejected(tmp_path):
 
 
 def test_damaged_member_is_rejected(tmp_path):
-    path = create_feed().write(tmp_path)
+    path = create_feed().write_file(tmp_path)
     content = path.read_bytes()
     data_start = content.index(b"agency.txt") + len("agency.txt")
     path.write_bytes(content[:data_start] + bytes(8) + content[data_start + 8 :])

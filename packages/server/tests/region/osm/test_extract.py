@@ -36,7 +36,7 @@ def extract(tmp_path):
             if isinstance(source, str):
                 path.write_text(source)
             else:
-                source.write(path)
+                source.write_file(path)
         return extract_osm(paths, BOUNDARY, tmp_path / "work")
 
     return extract_sources
@@ -146,7 +146,7 @@ def test_broken_xml_file_is_named(extract, content):
 
 
 def test_truncated_pbf_file_is_named(tmp_path):
-    path = create_street_grid(radius_meters=1000).write(tmp_path / "austria.osm.pbf")
+    path = create_street_grid(radius_meters=1000).write_file(tmp_path / "austria.osm.pbf")
     path.write_bytes(path.read_bytes()[:-50])
 
     with pytest.raises(OsmError, match=r"austria\.osm\.pbf: not a readable OSM file"):

@@ -4,7 +4,7 @@ import pytest
 
 from pendlo.region.osm.extract import extract_osm
 from pendlo.region.osm.loading import load_search_rows
-from tests.factories import UserFactory, create_api_client
+from tests.factories import create_api_client
 from tests.region.builders import BOUNDARY
 from tests.region.search.sample import PARK_AND_RIDE_ENTRANCES, create_feed, create_map
 
@@ -12,7 +12,9 @@ from tests.region.search.sample import PARK_AND_RIDE_ENTRANCES, create_feed, cre
 @pytest.fixture(scope="session")
 def features(tmp_path_factory):
     directory = tmp_path_factory.mktemp("search")
-    return extract_osm([create_map().write(directory / "map.osm")], BOUNDARY, directory).features
+    return extract_osm(
+        [create_map().write_file(directory / "map.osm")], BOUNDARY, directory
+    ).features
 
 
 @pytest.fixture
@@ -20,11 +22,6 @@ def region(activate_region, features):
     region = activate_region(create_feed())
     load_search_rows(region.dataset, features, region.timetable, BOUNDARY, PARK_AND_RIDE_ENTRANCES)
     return region
-
-
-@pytest.fixture
-def user(db):
-    return UserFactory()
 
 
 @pytest.fixture

@@ -23,10 +23,6 @@ def get_house_point(number):
     return get_grid_point(-20 if number % 2 else 20, -10 * number)
 
 
-def format_point(point):
-    return f"{point.lat},{point.lon}"
-
-
 def create_feed():
     feed = FeedBuilder().add_route("1", route_type=TRAM_ROUTE_TYPE)
     feed.add_route("S1", route_type=RAIL_ROUTE_TYPE)

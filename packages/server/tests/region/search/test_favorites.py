@@ -89,3 +89,11 @@ def test_query_count_does_not_grow_with_the_favorites(client, django_assert_max_
 
     with django_assert_max_num_queries(3):
         assert len(list_stop_ids(client)) == 5
+
+
+def test_favorite_needs_no_filters(client):
+    [stop] = client.get("/stops", {"query": "Hauptplatz"}).json()["stops"]
+
+    client.put(f"/favorite-stops/{stop['id']}")
+
+    assert client.get("/favorite-stops").json() == [{"stop": stop, "vehicleKinds": [], "lines": []}]

@@ -4,8 +4,9 @@ import pytest
 
 from pendlo.region.geocoding.search import search_places
 from pendlo.routing.geometry import Point, compute_distance
+from tests.helpers.api import format_point
 from tests.helpers.street_grid import get_grid_point
-from tests.region.search.sample import VIENNA, WELS, format_point, get_house_point
+from tests.region.search.sample import VIENNA, WELS, get_house_point
 
 
 def find_first(region, query, proximity=None):

@@ -3,8 +3,9 @@
 import pytest
 
 from pendlo.routing.geometry import Point
+from tests.helpers.api import format_point
 from tests.helpers.street_grid import GRID_CENTER, get_grid_point
-from tests.region.search.sample import VIENNA, WELS, format_point
+from tests.region.search.sample import VIENNA, WELS
 
 
 def list_nearby(client, point):

@@ -21,7 +21,7 @@ def router(tmp_path_factory):
     for offset in offsets:
         builder.add_way([get_grid_point(5000 + east, offset) for east in offsets], STREET_TAGS)
         builder.add_way([get_grid_point(5000 + offset, north) for north in offsets], STREET_TAGS)
-    build_street_files(builder.write(directory / "map.osm"), directory / "streets")
+    build_street_files(builder.write_file(directory / "map.osm"), directory / "streets")
     return StreetRouter(directory / "streets")
 
 
@@ -53,7 +53,7 @@ def test_map_without_roads_fails_with_the_profile_name(tmp_path):
     builder.add_way([GRID_CENTER, get_grid_point(100, 0)], {"highway": "footway"})
 
     with pytest.raises(StreetBuildError, match="profile car"):
-        build_street_files(builder.write(tmp_path / "map.osm"), tmp_path / "streets")
+        build_street_files(builder.write_file(tmp_path / "map.osm"), tmp_path / "streets")
 
 
 def test_files_are_readable_by_other_users(street_directory):
