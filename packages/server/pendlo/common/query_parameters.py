@@ -35,7 +35,7 @@ class PointField(forms.Field):
 
 
 class TimestampField(IsoDateTimeField):
-    def to_python(self, value: str | None) -> datetime | None:
+    def to_python(self, value: Any) -> datetime | None:
         return super().to_python(value and DECODED_OFFSET_PATTERN.sub(r"\1+\2", value))
 
     def validate(self, value: datetime | None) -> None:

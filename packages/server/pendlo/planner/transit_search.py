@@ -25,27 +25,46 @@ class TransitResult:
     journey: Journey
     connection: Connection
 
+    @property
+    def walk_seconds(self) -> int:
+        return self.connection.access.walk_seconds + self.connection.egress.walk_seconds
+
 
 def find_transit_results(
     context: PlanningContext, query: RouteQuery, direct_walk_seconds: int
 ) -> list[TransitResult]:
     """Returns the first hour's journeys, widened to the nearest three if it holds fewer."""
+    max_seconds = 2 * direct_walk_seconds + SLOW_JOURNEY_MARGIN_SECONDS
+
+    def search_journeys(walks: list[PlatformTimes], window_seconds: int) -> list[TransitResult]:
+        # A journey with an overnight wait must not keep the search from reaching the morning.
+        results = _search_with_walks(context, query, walks, window_seconds)
+        return [
+            r
+            for r in results
+            if r.journey.duration_seconds <= max(max_seconds, NEAR_WINDOW_SECONDS)
+        ]
+
     points = (query.origin.point, query.destination.point)
     walks = [find_platform_walks(context.region, point, DEFAULT_WALK_SECONDS) for point in points]
-    results = _search_with_walks(context, query, walks, HOUR_SECONDS)
+    results = search_journeys(walks, HOUR_SECONDS)
     if not results:
         walks = [find_extended_walks(context.region, point) for point in points]
-        results = _search_with_walks(context, query, walks, HOUR_SECONDS)
+        results = search_journeys(walks, HOUR_SECONDS)
     if len(results) < MIN_JOURNEY_COUNT:
-        results = _search_with_walks(context, query, walks, NEAR_WINDOW_SECONDS)
-        results = results or _search_with_walks(context, query, walks, DAY_SECONDS)
+        results = search_journeys(walks, NEAR_WINDOW_SECONDS) or search_journeys(walks, DAY_SECONDS)
         results.sort(
             key=lambda result: query.get_time_distance(
                 result.journey.departure, result.journey.arrival
             )
         )
         results = results[:MIN_JOURNEY_COUNT]
-    return [result for result in results if _is_better_than_walking(result, direct_walk_seconds)]
+    return [
+        result
+        for result in results
+        if result.walk_seconds < direct_walk_seconds
+        and result.journey.duration_seconds <= max_seconds
+    ]
 
 
 def search_window(
@@ -83,10 +102,3 @@ def _search_with_walks(
         )
         results.append(TransitResult(journey, connection))
     return results
-
-
-def _is_better_than_walking(result: TransitResult, direct_walk_seconds: int) -> bool:
-    walk_seconds = result.connection.access.walk_seconds + result.connection.egress.walk_seconds
-    duration = result.journey.arrival - result.journey.departure
-    max_duration = 2 * direct_walk_seconds + SLOW_JOURNEY_MARGIN_SECONDS
-    return walk_seconds < direct_walk_seconds and duration <= max_duration

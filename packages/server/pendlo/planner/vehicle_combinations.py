@@ -60,7 +60,7 @@ def find_vehicle_combinations(
     results = [
         result
         for result in search_with_feeders(context, query, options, is_access, HOUR_SECONDS)
-        if result.journey.arrival - result.journey.departure <= max_seconds
+        if result.journey.duration_seconds <= max_seconds
         and saves_time(result.journey.departure, result.journey.arrival, plain_journeys)
     ]
     results.sort(key=lambda result: query.rank_journey(result.journey))

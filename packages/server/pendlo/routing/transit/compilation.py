@@ -19,4 +19,6 @@ def compile_inner_loop[Function: Callable[..., Any]](function: Function) -> Func
 
     Counting references to the arrays inside the tuples makes the search six times slower.
     """
-    return cast(Function, njit(cache=True, nogil=True, _nrt=False, forceinline=True)(function))
+    # Numba's type stubs lack the `_nrt` option.
+    options: dict[str, Any] = {"_nrt": False, "forceinline": True}
+    return cast(Function, njit(cache=True, nogil=True, **options)(function))

@@ -55,6 +55,10 @@ class Journey:
     segments: tuple[TripSegment, ...]
 
     @property
+    def duration_seconds(self) -> int:
+        return self.arrival - self.departure
+
+    @property
     def vehicle_count(self) -> int:
         return sum(not segment.stays_on_board for segment in self.segments)
 

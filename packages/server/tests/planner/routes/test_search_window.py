@@ -89,3 +89,10 @@ def test_longer_walks_keep_the_nearest_stations(planner, activate_region):
 
     # The school is 22 minutes away and station A 38.
     assert planner.list_trip_ids(get_grid_point(-7000, 3000), "H") == [["train"]]
+
+
+def test_overnight_wait_does_not_hide_the_morning(planner, activate_region):
+    feed = FeedBuilder().add_trip("A 22:55, E 23:00").add_trip("E 05:30, C 05:40", line="2")
+    activate_region(feed.add_trip("A 06:00, C 06:10", "morning", line="3"))
+
+    assert planner.list_trip_ids("A", "C", time="22:50") == [["morning"]]
