@@ -59,13 +59,27 @@ export function clampDeparture(departAt: string, now: number): string {
     : toIsoString(Math.ceil(earliestMs / TIME_STEP_MS) * TIME_STEP_MS);
 }
 
+/** An afternoon departure is the way home, whose way back is the next morning's commute. */
+function getDefaultReturn(departAt: string): string {
+  const clockTime = formatClockTime(departAt);
+  const isHomeward = clockTime >= '15:00' && clockTime < '20:00';
+  return toIsoString(
+    toEpochMs(departAt) +
+      (isHomeward ? -DEFAULT_WORKDAY_MS : DEFAULT_WORKDAY_MS)
+  );
+}
+
+export function isReturnOnNextDay(departAt: string, returnAt: string): boolean {
+  return formatClockTime(returnAt) < formatClockTime(departAt);
+}
+
 export function convertDefaults(defaults: OfferDefaults): OfferFormValues {
   return {
     ...defaults,
     isWeekly: false,
     weekdays: WORKING_WEEKDAYS,
     hasReturn: false,
-    returnAt: toIsoString(toEpochMs(defaults.departAt) + DEFAULT_WORKDAY_MS),
+    returnAt: getDefaultReturn(defaults.departAt),
     skipsHolidays: true,
   };
 }

@@ -149,16 +149,14 @@ describe('with a booking', () => {
   it('requests the return trip in one tap', async () => {
     const path = `/bookings/${BOOKING_ID}/follow-ups`;
     serveRides({ offer: buildBookedOffer() });
-    fakeApi
-      .onGet(path)
-      .reply(200, [
-        {
-          kind: 'returnTrip',
-          offerId: buildId(7),
-          pickupAt: toTimestamp('17:00'),
-          availability: 'bookable',
-        },
-      ]);
+    fakeApi.onGet(path).reply(200, [
+      {
+        kind: 'returnTrip',
+        offerId: buildId(7),
+        pickupAt: toTimestamp('17:00'),
+        availability: 'bookable',
+      },
+    ]);
     await openRide();
 
     await press('Request');

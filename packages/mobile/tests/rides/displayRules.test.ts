@@ -1,11 +1,13 @@
 // The pure rules behind the ride screens.
 import { getArrival } from '../../src/helpers/arrival';
-import { clampDeparture } from '../../src/helpers/offerForm';
+import { clampDeparture, convertOffer } from '../../src/helpers/offerForm';
 import { buildItinerary } from '../../src/helpers/rides';
+import { formatClockTime } from '../../src/helpers/time';
 import { formatWeekdays } from '../../src/helpers/weekdays';
 import {
   buildBookedOffer,
   buildLocation,
+  buildOffer,
   buildOwnOffer,
   OWN_PICKUP,
 } from '../support/rideFixtures';
@@ -40,6 +42,21 @@ it.each([
     Date.parse(toTimestamp(expected))
   );
 });
+
+it.each([
+  ['07:30', '16:30'],
+  ['16:30', '07:30'],
+  ['21:00', '06:00'],
+])(
+  'suggests for a departure at %s the way back at %s',
+  (departure, expected) => {
+    const { returnAt } = convertOffer(
+      buildOffer({ departAt: toTimestamp(departure) })
+    );
+
+    expect(formatClockTime(returnAt)).toBe(expected);
+  }
+);
 
 it('lists a passenger’s own stop between the offer’s ends, and a shared one once', () => {
   const offer = buildOwnOffer({ pickup: OWN_PICKUP });

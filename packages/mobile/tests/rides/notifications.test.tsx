@@ -52,13 +52,11 @@ it('does not notify about the user’s own actions', async () => {
 
 it('honours the switches in Profile', async () => {
   serveRides({ offer: buildBookedOffer() });
-  fakeApi
-    .onGet('/me')
-    .reply(200, {
-      ...TEST_USER,
-      rideNotificationsEnabled: false,
-      chatNotificationsEnabled: false,
-    });
+  fakeApi.onGet('/me').reply(200, {
+    ...TEST_USER,
+    rideNotificationsEnabled: false,
+    chatNotificationsEnabled: false,
+  });
   const device = await renderApp();
 
   await receiveFrame(device, buildBookingFrame());

@@ -62,7 +62,8 @@ export function Composer({
       <Row style={styles.inputRow}>
         <TextInput
           multiline
-          aria-label={t('chat.placeholder')}
+          accessibilityLabel={t('chat.placeholder')}
+          accessibilityHint={blocker && t(`chat.blockers.${blocker}`)}
           placeholder={t('chat.placeholder')}
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateTimePickerProps } from '../../adapters';
+import { isReturnOnNextDay } from '../../helpers/offerForm';
 import { ALL_WEEKDAYS, formatWeekday } from '../../helpers/weekdays';
 import { createStyles, MIN_TOUCH_SIZE, radii } from '../../theme';
 import {
@@ -94,9 +95,9 @@ export function ScheduleFields({
   mode,
 }: ControlProps & { mode: OfferFormMode }) {
   const { t } = useTranslation();
-  const [isWeekly, hasReturn] = useWatch({
+  const [isWeekly, hasReturn, departAt, returnAt] = useWatch({
     control,
-    name: ['isWeekly', 'hasReturn'],
+    name: ['isWeekly', 'hasReturn', 'departAt', 'returnAt'],
   });
   const startsSeries = isWeekly && mode === 'create';
   return (
@@ -139,7 +140,9 @@ export function ScheduleFields({
                 <TimeField
                   control={control}
                   name="returnAt"
-                  label={t('offerForm.returnAt')}
+                  label={t(
+                    `offerForm.${isReturnOnNextDay(departAt, returnAt) ? 'returnNextDay' : 'returnAt'}`
+                  )}
                   mode="time"
                 />
               )}

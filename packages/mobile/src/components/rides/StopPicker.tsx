@@ -1,7 +1,5 @@
 // Chooses a public place for a stop: a suggestion, a station or car park nearby, or a search result.
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LatLon } from '../../adapters';
 import { getDistanceMeters } from '../../helpers/geo';
@@ -14,7 +12,6 @@ import {
   Column,
   ErrorState,
   ListRow,
-  ModalSheet,
   SkeletonRows,
   Text,
   type IconComponent,
@@ -24,7 +21,7 @@ import { PlaceSearchModal } from '../placeSearch/PlaceSearchModal';
 interface StopPickerProps {
   title: string;
   hint: string;
-  /** Without it, the picker opens on the search. */
+  /** The point around which stations and car parks are listed. */
   near?: LatLon;
   suggestion?: { point: NamedPoint; note: string; icon: IconComponent };
   onSelect: (point: NamedPoint) => void;
@@ -51,7 +48,6 @@ function NearbyPoints({
     .map(point => (
       <ListRow
         key={`${point.lat},${point.lon}`}
-        testID="meeting-point"
         icon={MapPin}
         title={getShortName(point.name)}
         subtitle={t('rideDetail.stops.distance', {
@@ -70,52 +66,38 @@ export function StopPicker({
   onSelect,
   onClose,
 }: StopPickerProps) {
-  const { t } = useTranslation();
-  const [isSearching, setIsSearching] = useState(false);
   const selectPoint = (point: NamedPoint): void => {
     onSelect(toNamedPoint(point));
     onClose();
   };
-  const search = (
+  return (
     <PlaceSearchModal
-      visible={isSearching || !near}
+      visible
       title={title}
       showsSavedPlaces={false}
-      showsCurrentLocation={false}
       onSelect={selectPoint}
-      onClose={near ? () => setIsSearching(false) : onClose}
+      onClose={onClose}
+      suggestions={
+        <Column gap="none">
+          <Text variant="secondary">{hint}</Text>
+          {suggestion && (
+            <ListRow
+              icon={suggestion.icon}
+              iconTone="primary"
+              title={getShortName(suggestion.point.name)}
+              subtitle={suggestion.note}
+              onPress={() => selectPoint(suggestion.point)}
+            />
+          )}
+          {near && (
+            <NearbyPoints
+              near={near}
+              suggestion={suggestion}
+              onSelect={selectPoint}
+            />
+          )}
+        </Column>
+      }
     />
-  );
-  if (!near) {
-    return search;
-  }
-  // iOS presents a second modal only from inside the first.
-  return (
-    <ModalSheet visible title={title} onClose={onClose}>
-      <Text color="secondaryText">{hint}</Text>
-      <Column gap="none">
-        {suggestion && (
-          <ListRow
-            icon={suggestion.icon}
-            title={getShortName(suggestion.point.name)}
-            subtitle={suggestion.note}
-            onPress={() => selectPoint(suggestion.point)}
-          />
-        )}
-        <NearbyPoints
-          near={near}
-          suggestion={suggestion}
-          onSelect={selectPoint}
-        />
-        <ListRow
-          icon={Search}
-          iconTone="primary"
-          title={t('rideDetail.stops.search')}
-          divider={false}
-          onPress={() => setIsSearching(true)}
-        />
-      </Column>
-      {search}
-    </ModalSheet>
   );
 }

@@ -21,7 +21,6 @@ export const rideDetail: typeof english = {
     onRoute: 'Hier hält das Auto ohnehin',
     privacy: 'Wer fährt, sieht diesen Ort, aber nie dein Zuhause.',
     distance: '{{distance}} entfernt',
-    search: 'Anderen Ort suchen',
     navigate: 'Navigation zu {{place}}',
   },
   status: {

@@ -22,6 +22,7 @@ export const offerForm = {
   isWeeklyHint: 'The next two weeks stay published',
   hasReturn: 'Also offer the way back',
   returnAt: 'Way back',
+  returnNextDay: 'Way back, on the next day',
   skipsHolidays: 'Skip public holidays',
   passengers: 'Passengers',
   seats: 'Seats',

@@ -19,7 +19,6 @@ export const rideDetail = {
     onRoute: 'The driver stops here anyway',
     privacy: 'The driver sees this place, never your home.',
     distance: '{{distance}} away',
-    search: 'Search for another place',
     navigate: 'Navigate to {{place}}',
   },
   status: {
