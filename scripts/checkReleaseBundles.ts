@@ -1,34 +1,52 @@
-// Builds the Android and iOS release bundles and fails if they contain development code.
+// `npm run check:bundles`: runs the steps of both release builds that need no Apple or Google SDK.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, relative, resolve } from 'node:path';
+import { join, relative } from 'node:path';
 
-const MOBILE_DIRECTORY = resolve(import.meta.dirname, '../packages/mobile');
+import { checkAutolinking, checkCodegen } from './phone/nativeModules.ts';
+import {
+  MOBILE_DIRECTORY,
+  NODE_MODULES_DIRECTORY,
+  runReactNative,
+} from './phone/reactNative.ts';
+
+const HERMES_COMPILER_PATH = join(
+  NODE_MODULES_DIRECTORY,
+  'hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc'
+);
 const DEVELOPMENT_MODULE_PATTERN =
   /^(dev|tests)\/|node_modules\/(react-native-web|react-dom)\//;
 
 /** Returns the path of every bundled module, relative to the mobile package. */
 function buildBundle(platform: string, bundlePath: string): string[] {
   const sourceMapPath = `${bundlePath}.map`;
-  execFileSync(
-    'npx',
-    [
-      'react-native',
-      'bundle',
-      `--platform=${platform}`,
-      '--dev=false',
-      '--entry-file=index.js',
-      `--bundle-output=${bundlePath}`,
-      `--assets-dest=${bundlePath}.assets`,
-      `--sourcemap-output=${sourceMapPath}`,
-    ],
-    { cwd: MOBILE_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] }
-  );
+  runReactNative([
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundlePath}`,
+    `--assets-dest=${bundlePath}.assets`,
+    `--sourcemap-output=${sourceMapPath}`,
+  ]);
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {
     sources: string[];
   };
   return sources.map(source => relative(MOBILE_DIRECTORY, source));
+}
+
+/** Returns the size of the bytecode in bytes. Throws on syntax that Hermes does not support. */
+function compileBytecode(bundlePath: string): number {
+  const bytecodePath = `${bundlePath}.hbc`;
+  execFileSync(
+    HERMES_COMPILER_PATH,
+    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    { stdio: 'inherit' }
+  );
+  return statSync(bytecodePath).size;
 }
 
 function checkBundle(platform: string, outputDirectory: string): void {
@@ -46,16 +64,19 @@ function checkBundle(platform: string, outputDirectory: string): void {
       `The ${platform} bundle contains development modules: ${developmentPaths.join(', ')}`
     );
   }
-  const sizeMegabytes = (statSync(bundlePath).size / 1e6).toFixed(1);
+  const sizeMegabytes = (compileBytecode(bundlePath) / 1e6).toFixed(1);
   console.log(
-    `${platform}: ${modulePaths.length} modules, ${sizeMegabytes} MB, none from dev/`
+    `${platform}: ${modulePaths.length} modules, none from dev/, ${sizeMegabytes} MB of Hermes bytecode`
   );
 }
 
 const outputDirectory = mkdtempSync(join(tmpdir(), 'pendlo-bundles-'));
 try {
-  checkBundle('android', outputDirectory);
-  checkBundle('ios', outputDirectory);
+  for (const platform of ['android', 'ios'] as const) {
+    checkAutolinking(platform);
+    checkCodegen(platform, outputDirectory);
+    checkBundle(platform, outputDirectory);
+  }
 } finally {
   rmSync(outputDirectory, { recursive: true });
 }

@@ -1,0 +1,21 @@
+// Runs React Native's command line in the mobile package.
+import { execFileSync } from 'node:child_process';
+import { resolve } from 'node:path';
+
+export const MOBILE_DIRECTORY = resolve(
+  import.meta.dirname,
+  '../../packages/mobile'
+);
+export const NODE_MODULES_DIRECTORY = resolve(
+  import.meta.dirname,
+  '../../node_modules'
+);
+
+/** Returns the command's standard output. Throws if it fails. */
+export function runReactNative(args: string[]): string {
+  return execFileSync('npx', ['react-native', ...args], {
+    cwd: MOBILE_DIRECTORY,
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
