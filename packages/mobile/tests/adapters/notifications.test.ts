@@ -154,3 +154,18 @@ test('stopping during the start leaves no foreground service', async () => {
 
   expect(notifee.displayNotification).not.toHaveBeenCalled();
 });
+
+test('iOS shows the ongoing notification again after one of its actions', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  await createNotificationsAdapter().startOngoing({
+    ...NOTIFICATION,
+    actions: [],
+  });
+
+  await emitBackgroundEvent({
+    type: EventType.ACTION_PRESS,
+    detail: { ...PRESS_DETAIL, pressAction: { id: 'late' } },
+  });
+
+  expect(notifee.displayNotification).toHaveBeenCalledTimes(2);
+});

@@ -101,7 +101,7 @@ export function createNotificationsAdapter(): NotificationsAdapter {
   let listenerCount = 0;
   let undeliveredPress: NotificationPress | null = null;
   let hasReceivedPress = false;
-  let ongoingId: string | null = null;
+  let ongoing: OngoingNotification | null = null;
 
   function handlePress(detail: EventDetail): void {
     hasReceivedPress = true;
@@ -115,6 +115,20 @@ export function createNotificationsAdapter(): NotificationsAdapter {
   async function handleEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
       handlePress(detail);
+      // iOS removes a notification when it is pressed, and its actions with it.
+      if (Platform.OS === 'ios' && detail.notification?.id === ongoing?.id) {
+        await displayOngoing();
+      }
+    }
+  }
+
+  async function displayOngoing(): Promise<void> {
+    const notification = ongoing;
+    const built =
+      notification && (await buildOngoingNotification(notification));
+    // stopOngoing may have run while the channel was being created.
+    if (built && ongoing === notification) {
+      await notifee.displayNotification(built);
     }
   }
 
@@ -133,9 +147,9 @@ export function createNotificationsAdapter(): NotificationsAdapter {
   notifee.registerForegroundService(() => new Promise(() => undefined));
 
   async function stopOngoing(): Promise<void> {
-    const notificationId = ongoingId;
+    const notificationId = ongoing?.id;
     if (notificationId) {
-      ongoingId = null;
+      ongoing = null;
       await notifee.stopForegroundService();
       await notifee.cancelNotification(notificationId);
     }
@@ -173,13 +187,9 @@ export function createNotificationsAdapter(): NotificationsAdapter {
       await stopOngoing();
       await notifee.cancelAllNotifications();
     },
-    async startOngoing(notification) {
-      ongoingId = notification.id;
-      const built = await buildOngoingNotification(notification);
-      // stopOngoing may have run while the channel was being created.
-      if (ongoingId === notification.id) {
-        await notifee.displayNotification(built);
-      }
+    startOngoing(notification) {
+      ongoing = notification;
+      return displayOngoing();
     },
     stopOngoing,
     subscribeToPresses(listener) {
