@@ -226,3 +226,14 @@ test('a favourite that could not be saved is reported and undone', async () => {
   expect(screen.getByText('Your favourite wasn’t saved')).toBeOnTheScreen();
   expect(screen.getByLabelText('Add to favourites')).toBeOnTheScreen();
 });
+
+test('a full list of favourites is named as the reason', async () => {
+  fakeApi
+    .onPut(FAVORITE_PATH)
+    .reply(409, buildErrorBody('too_many_favorite_stops'));
+  await renderBoard();
+
+  await press(screen.getByLabelText('Add to favourites'));
+
+  expect(screen.getByText(/no room for more favourites/)).toBeOnTheScreen();
+});

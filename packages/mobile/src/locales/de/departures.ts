@@ -38,4 +38,8 @@ export const departures: typeof english = {
   noMatches: 'Keine Abfahrten für diesen Filter',
   showAll: 'Alle Linien anzeigen',
   stationGone: 'Diese Haltestelle ist nicht mehr im Fahrplan',
+  errors: {
+    too_many_favorite_stops:
+      'Du hast keinen Platz für weitere Favoriten. Entferne zuerst einen.',
+  },
 };

@@ -35,4 +35,8 @@ export const departures = {
   noMatches: 'No departures for this filter',
   showAll: 'Show all lines',
   stationGone: 'This station is no longer in the timetable',
+  errors: {
+    too_many_favorite_stops:
+      'You have no room for more favourites. Remove one first.',
+  },
 };
