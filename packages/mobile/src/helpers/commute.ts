@@ -1,11 +1,9 @@
 // Chooses the direction and the route of the commute card.
 import type { LatLon } from '../adapters';
-import type { Route } from '../services/generated';
+import type { CommuteDirection, Route } from '../services/generated';
 import { getDistanceMeters } from './geo';
 import { isScheduled } from './routeList';
 import { getMinutesBetween, toEpochMs } from './time';
-
-export type CommuteDirection = 'toWork' | 'toHome';
 
 // Large enough for an industrial site whose address is its gate.
 const WORK_RADIUS_METERS = 1500;

@@ -3,7 +3,7 @@ import { SECOND_MS } from './time';
 
 export type LiveState = 'onTime' | 'delayed' | 'cancelled' | 'noLiveData';
 
-export const MAX_PREDICTION_AGE_MS = 90 * SECOND_MS;
+const MAX_PREDICTION_AGE_MS = 90 * SECOND_MS;
 
 /** Returns whether predictions received at `receivedAt` may still be shown as live. */
 export function isPredictionFresh(receivedAt: number, now: number): boolean {

@@ -12,7 +12,7 @@ export function formatBoundingBox({
   north,
   east,
 }: MapBounds): string {
-  const snap = (
+  const snapToGrid = (
     degrees: number,
     round: (value: number) => number,
     limit: number
@@ -25,10 +25,10 @@ export function formatBoundingBox({
       )
     );
   return [
-    snap(south, Math.floor, 90),
-    snap(west, Math.floor, 180),
-    snap(north, Math.ceil, 90),
-    snap(east, Math.ceil, 180),
+    snapToGrid(south, Math.floor, 90),
+    snapToGrid(west, Math.floor, 180),
+    snapToGrid(north, Math.ceil, 90),
+    snapToGrid(east, Math.ceil, 180),
   ].join(',');
 }
 
@@ -45,19 +45,19 @@ export function removeOverlappingMarkers<Marker extends MarkerBox>(
   markers: Marker[],
   zoom: number
 ): Marker[] {
-  const placed: (Point & { marker: Marker })[] = [];
+  const keptMarkers: (Point & { marker: Marker })[] = [];
   for (const marker of markers) {
     const { x, y: positionY } = projectToWorld(marker.position, zoom);
     const y = positionY - (marker.elevation ?? 0);
-    const isBlocked = placed.some(
+    const isBlocked = keptMarkers.some(
       other =>
         other.marker.id === marker.id ||
         (Math.abs(other.x - x) < (other.marker.width + marker.width) / 2 &&
           Math.abs(other.y - y) < MARKER_HEIGHT)
     );
     if (!isBlocked) {
-      placed.push({ x, y, marker });
+      keptMarkers.push({ x, y, marker });
     }
   }
-  return placed.map(({ marker }) => marker);
+  return keptMarkers.map(({ marker }) => marker);
 }

@@ -3,7 +3,7 @@ export const TIME_ZONE = 'Europe/Vienna';
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+const DAY_MS = 24 * HOUR_MS;
 
 /** An ISO 8601 timestamp, epoch milliseconds or a Date. */
 export type Instant = string | number | Date;

@@ -1,11 +1,7 @@
 // The next way to work or home, for the commute card.
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import {
-  getCommuteDirection,
-  selectCommuteRoute,
-  type CommuteDirection,
-} from '../helpers/commute';
+import { getCommuteDirection, selectCommuteRoute } from '../helpers/commute';
 import {
   toRouteQuery,
   type PlannedTrip,
@@ -13,6 +9,7 @@ import {
   type SearchTime,
 } from '../helpers/routeSearch';
 import { getNextClockTime } from '../helpers/time';
+import type { CommuteDirection } from '../services/generated';
 import { routesApi } from '../services/routesApi';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { workArrivalTimeChanged } from '../store/planSlice';

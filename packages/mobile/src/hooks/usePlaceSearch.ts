@@ -1,15 +1,12 @@
 // Searches addresses, stations and places while the user types.
 import { skipToken } from '@reduxjs/toolkit/query';
-import { formatPoint } from '../helpers/geo';
 import { splitStationName } from '../helpers/stationName';
 import type { Waypoint } from '../helpers/waypoint';
 import type { SearchPlacesResponse } from '../services/generated';
 import { geocodeApi } from '../services/geocodeApi';
-import { useAppSelector } from '../store/hooks';
+import { useSearchProximity } from './useSearchProximity';
 
 export const MIN_QUERY_LENGTH = 2;
-// About 1 km: enough for ranking, and stable while the user moves.
-const PROXIMITY_FRACTION_DIGITS = 2;
 
 function toWaypoint({
   name,
@@ -32,10 +29,7 @@ function toWaypoint({
 }
 
 export function usePlaceSearch(query: string) {
-  const position = useAppSelector(state => state.location.position);
-  const proximity = position
-    ? formatPoint(position, PROXIMITY_FRACTION_DIGITS)
-    : undefined;
+  const proximity = useSearchProximity();
   const { data, error, isFetching, refetch } = geocodeApi.useSearchPlacesQuery(
     query.length >= MIN_QUERY_LENGTH ? { query, proximity } : skipToken
   );

@@ -5,20 +5,15 @@ import type { LatLon } from '../adapters';
 import { formatPoint, getDistanceMeters } from '../helpers/geo';
 import type { FavoriteStop } from '../services/generated';
 import { stopsApi } from '../services/stopsApi';
-import { useAppSelector } from '../store/hooks';
 import { useDebouncedValue } from './useDebouncedValue';
+import { useSearchProximity } from './useSearchProximity';
 
-// About 1 km: enough for ranking, and stable while the user moves.
-const PROXIMITY_FRACTION_DIGITS = 2;
 // Less than a minute's walk, and more than GPS jitter.
 const RELOAD_DISTANCE_METERS = 50;
 
 export function useStationSearch(text: string) {
   const query = useDebouncedValue(text);
-  const position = useAppSelector(state => state.location.position);
-  const proximity = position
-    ? formatPoint(position, PROXIMITY_FRACTION_DIGITS)
-    : undefined;
+  const proximity = useSearchProximity();
   const { data, error, isFetching, refetch } = stopsApi.useSearchStopsQuery({
     query,
     proximity,

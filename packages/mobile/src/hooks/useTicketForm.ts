@@ -1,6 +1,5 @@
 // The support form. A failed request keeps the input, and its retry creates no second ticket.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { nanoid } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useDeviceAdapters, type PickedImage } from '../adapters';
 import { isApiError } from '../helpers/apiError';
+import { createIdempotencyKey } from '../helpers/idempotencyKey';
 import { zNewTicketRequest } from '../services/generated/zod.gen';
 import { supportApi } from '../services/supportApi';
 import { countCharacters } from './formSchemas';
@@ -68,7 +68,9 @@ export function useTicketForm(onSent: () => void) {
       failedTicket?.text === values.text &&
       failedTicket.category === values.category &&
       failedTicket.screenshot?.uri === values.screenshot?.uri;
-    const idempotencyKey = isRetry ? failedTicket.idempotencyKey : nanoid();
+    const idempotencyKey = isRetry
+      ? failedTicket.idempotencyKey
+      : createIdempotencyKey();
     const result = await createTicket({
       ...values,
       screenshot,

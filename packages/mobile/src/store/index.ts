@@ -59,5 +59,3 @@ export function createStore(dependencies: StoreDependencies) {
       getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
-
-export type AppStore = ReturnType<typeof createStore>;
