@@ -14,6 +14,8 @@ from pendlo.routing.geometry import Location
 from pendlo.routing.transit.search import Journey, PlatformTimes
 
 SITE_WALK_SECONDS = 6 * 60
+# Per mode that is combined with transit.
+MAX_COMBINATION_COUNT = 2
 # A combination has to save this much against every plain transit journey to be worth a change.
 MIN_SAVED_SECONDS = 10 * 60
 

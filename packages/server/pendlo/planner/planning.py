@@ -82,8 +82,7 @@ def _add_combinations(
             direct_route = direct_routes.get(mode)
             connections += find_vehicle_combinations(context, query, mode, journeys, direct_route)
     if Mode.RIDE in query.modes:
-        offer_ids = {leg.ride_offer_id for route in ride_routes for leg in route.legs}
-        connections += find_ride_combinations(context, query, journeys, offer_ids)
+        connections += find_ride_combinations(context, query, journeys, ride_routes)
     return connections
 
 

@@ -1,13 +1,15 @@
 """Transit combined with a shared ride to or from a station."""
 
+import math
 from collections import defaultdict
-from collections.abc import Collection
 from dataclasses import replace
 from datetime import UTC, datetime
+from typing import NamedTuple
 
 from pendlo.common.choices import TimeKind
 from pendlo.planner.connections import Connection
 from pendlo.planner.feeder_search import (
+    MAX_COMBINATION_COUNT,
     FeederOption,
     get_trip_ends,
     saves_time,
@@ -15,7 +17,7 @@ from pendlo.planner.feeder_search import (
 )
 from pendlo.planner.query import PlanningContext, RouteQuery
 from pendlo.planner.ride_routes import build_ride_leg, get_ride_times
-from pendlo.planner.routes import Leg
+from pendlo.planner.routes import Leg, Route, count_clock_minutes
 from pendlo.planner.sites import list_station_groups, select_sites
 from pendlo.planner.street_legs import measure_connecting_walk
 from pendlo.rides.locations import NamedPoint
@@ -38,14 +40,22 @@ RIDE_WINDOW_SECONDS = 2 * HOUR_SECONDS
 MAX_OFFER_COUNT = 4
 
 
+class _Combination(NamedTuple):
+    duration_seconds: int
+    connection: Connection
+
+
 def find_ride_combinations(
     context: PlanningContext,
     query: RouteQuery,
     plain_journeys: list[Journey],
-    direct_offer_ids: Collection[str | None],
+    direct_rides: list[Route],
 ) -> list[Connection]:
-    """Returns at most one connection per offer, leaving out the offers that go all the way."""
-    connections = []
+    """Returns the fastest connections, at most one per offer that does not go all the way."""
+    if _has_fast_direct_ride(direct_rides, plain_journeys):
+        return []
+    direct_offer_ids = {leg.ride_offer_id for route in direct_rides for leg in route.legs}
+    combinations = []
     for is_access in (True, False):
         sites = _list_stations(context, query, is_access)
         matches_by_offer: dict[str, list[RideMatch]] = defaultdict(list)
@@ -53,8 +63,9 @@ def find_ride_combinations(
             if str(match.offer.id) not in direct_offer_ids:
                 matches_by_offer[str(match.offer.id)].append(match)
         for matches in list(matches_by_offer.values())[:MAX_OFFER_COUNT]:
-            connections += _connect_offer(context, query, matches, is_access, plain_journeys)
-    return connections
+            combinations += _connect_offer(context, query, matches, is_access, plain_journeys)
+    combinations.sort(key=lambda combination: combination.duration_seconds)
+    return [combination.connection for combination in combinations[:MAX_COMBINATION_COUNT]]
 
 
 def find_ride_feeder(
@@ -65,6 +76,12 @@ def find_ride_feeder(
         if str(match.offer.id) == offer_id:
             return build_ride_leg(context, match)
     return None
+
+
+def _has_fast_direct_ride(direct_rides: list[Route], plain_journeys: list[Journey]) -> bool:
+    """Returns whether a ride is at least as fast, door to door, as every plain journey."""
+    transit_minutes = [count_clock_minutes(j.departure, j.arrival) for j in plain_journeys]
+    return any(ride.duration_min <= min(transit_minutes, default=math.inf) for ride in direct_rides)
 
 
 def _list_stations(context: PlanningContext, query: RouteQuery, is_access: bool) -> list[Location]:
@@ -116,7 +133,7 @@ def _connect_offer(
     matches: list[RideMatch],
     is_access: bool,
     plain_journeys: list[Journey],
-) -> list[Connection]:
+) -> list[_Combination]:
     """Returns the best connection over the offer's stations, or none if that is not worth it."""
     # The search runs away from the ride: forwards from its start, or backwards from its end.
     anchor = get_ride_times(matches[0])[0 if is_access else 1]
@@ -142,7 +159,7 @@ def _connect_offer(
         0 <= query.get_time_distance(departure, arrival) <= HOUR_SECONDS
     )
     if is_in_time and saves_time(departure, arrival, plain_journeys):
-        return [result.build_connection(query, leg, is_access)]
+        return [_Combination(arrival - departure, result.build_connection(query, leg, is_access))]
     return []
 
 

@@ -9,6 +9,7 @@ import numpy as np
 from pendlo.common.choices import Mode
 from pendlo.planner.connections import Connection
 from pendlo.planner.feeder_search import (
+    MAX_COMBINATION_COUNT,
     FeederOption,
     get_trip_ends,
     saves_time,
@@ -23,7 +24,6 @@ from pendlo.routing.geometry import Location, compute_distance
 from pendlo.routing.service_days import HOUR_SECONDS
 from pendlo.routing.transit.search import Journey
 
-MAX_RESULT_COUNT = 2
 HOME_RADIUS_METERS = 500
 
 
@@ -67,7 +67,7 @@ def find_vehicle_combinations(
 
     near_end, _ = get_trip_ends(query, is_access)
     connections = []
-    for result in results[:MAX_RESULT_COUNT]:
+    for result in results[:MAX_COMBINATION_COUNT]:
         feeder = build_vehicle_feeder(context, query, mode, near_end, result.option, is_access)
         if feeder is not None:
             connections.append(result.build_connection(query, feeder, is_access))

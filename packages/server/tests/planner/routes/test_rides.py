@@ -1,5 +1,7 @@
 """Shared rides in the result list, alone and combined with transit."""
 
+from datetime import timedelta
+
 import pytest
 
 from pendlo.rides.services.offers import cancel_offer
@@ -115,6 +117,32 @@ class TestCombinedRide:
         create_offer(origin=STATION_H, destination=WORKS)
 
         assert list_combinations(planner, "A", WORKS.point, "11:45") == []
+
+    def test_is_omitted_beside_a_direct_ride_that_is_as_fast_as_transit(self, planner):
+        create_offer(origin=VILLAGE, destination=STATION_A)
+        create_offer(origin=VILLAGE, destination=STATION_H)
+
+        assert list_combinations(planner, VILLAGE.point, "H", "11:55") == []
+
+    def test_is_listed_beside_a_direct_ride_that_is_slower_than_transit(
+        self, planner, activate_region
+    ):
+        feed = FeedBuilder().add_route("S1", route_type=RAIL_ROUTE_TYPE)
+        feed.add_stop("village", VILLAGE.point).add_trip("village 12:45, H 13:00", line="2")
+        activate_region(feed.add_trip("A 12:20, H 12:32", line="S1"))
+        create_offer(origin=VILLAGE, destination=STATION_A)
+        create_offer(origin=VILLAGE, destination=STATION_H)
+
+        assert len(list_combinations(planner, VILLAGE.point, "H", "11:55")) == 1
+
+    def test_is_limited_to_the_two_fastest(self, planner):
+        for minutes in (-10, 0, -20, -5):
+            depart_at = DEPART_AT + timedelta(minutes=minutes)
+            create_offer(depart_at=depart_at, origin=VILLAGE, destination=STATION_A)
+
+        routes = list_combinations(planner, VILLAGE.point, "H", "11:45")
+
+        assert [get_clock_time(route["departAt"]) for route in routes] == ["12:00", "11:55"]
 
     def test_needs_the_ride_mode(self, planner):
         create_offer(origin=VILLAGE, destination=STATION_A)
