@@ -102,6 +102,16 @@ test('a moving marker does not re-render the lines', () => {
   expect(screen.UNSAFE_getByType('Polyline').props).toBe(lineProps);
 });
 
+test('a dotted line that turns solid is replaced', () => {
+  const line = { id: 'leg-0', points: [HAUPTPLATZ, HAUPTBAHNHOF], width: 5 };
+  renderMap({ lines: [{ ...line, isDotted: true }] });
+  const dottedLine = screen.UNSAFE_getByType('Polyline');
+
+  screen.rerender(buildMap({ lines: [line] }));
+
+  expect(screen.UNSAFE_getByType('Polyline') === dottedLine).toBe(false);
+});
+
 test('a region change reports the zoom level and the bounds', () => {
   const onRegionChange = jest.fn();
   renderMap({ onRegionChange });

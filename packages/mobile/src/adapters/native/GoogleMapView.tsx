@@ -126,7 +126,13 @@ export function GoogleMapView({
       }
     >
       {lines.map((line, index) => (
-        <GoogleMapLine key={line.id} {...line} zIndex={index} zoom={zoom} />
+        // Neither platform removes the dots from an existing line.
+        <GoogleMapLine
+          key={`${line.id}:${line.isDotted}`}
+          {...line}
+          zIndex={index}
+          zoom={zoom}
+        />
       ))}
       {markers.map(marker => (
         <GoogleMapMarker
