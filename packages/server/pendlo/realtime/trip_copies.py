@@ -17,16 +17,15 @@ class TripCopyIndex:
     def __init__(self, timetable: Timetable) -> None:
         self._timetable = timetable
         stop_times, first_rows = timetable.stop_times, timetable.trips.offsets[:-1]
-        # One integer per trip for its first platform and departure, which copies share.
-        self._start_keys = (stop_times.platform_index[first_rows].astype(np.int64) << 32) + (
-            stop_times.departure[first_rows]
-        )
+        first_stations = timetable.platforms.station_index[stop_times.platform_index[first_rows]]
+        # One integer per trip for its first station and departure, which copies share.
+        self._start_keys = first_stations.astype(np.int64) << 32 | stop_times.departure[first_rows]
         self._order = np.argsort(self._start_keys, kind="stable")
         self._sorted_start_keys = self._start_keys[self._order]
         self.list_copies = lru_cache(TRIP_RUN_CACHE_SIZE)(self._find_copies)
 
     def _find_copies(self, trip_run: TripRun) -> tuple[TripRun, ...]:
-        """Returns `trip_run` and the runs with its date, line, platforms and times, by index."""
+        """Returns `trip_run` and the runs with its date, line, stations and times, by index."""
         start_key = self._start_keys[trip_run.trip_index]
         first, last = self._sorted_start_keys.searchsorted([start_key, start_key + 1])
         is_active = get_active_services(self._timetable, trip_run.service_date)
@@ -46,7 +45,7 @@ class TripCopyIndex:
         rows = get_stop_time_range(timetable, trip_index)
         return (
             timetable.lines.name[timetable.trips.line_index[trip_index]],
-            timetable.stop_times.platform_index[rows].tobytes(),
+            timetable.platforms.station_index[timetable.stop_times.platform_index[rows]].tobytes(),
             timetable.stop_times.arrival[rows].tobytes(),
             timetable.stop_times.departure[rows].tobytes(),
         )

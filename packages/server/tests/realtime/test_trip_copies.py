@@ -3,7 +3,7 @@
 import pytest
 
 from tests.realtime.messages import build_alert, build_efa_row, build_trip_update
-from tests.region.builders import FeedBuilder
+from tests.region.builders import DEFAULT_STOP_POINTS, FeedBuilder
 
 for_each_copy = pytest.mark.parametrize("trip_id", ["first", "second"])
 
@@ -109,3 +109,14 @@ def test_trip_with_another_line_or_time_is_no_copy(
     feed_server.publish_entities(build_trip_update("cancelled", schedule_relationship="CANCELED"))
 
     assert get_transit_legs("A", "D")[0][0]["tripId"] == "other"
+
+
+def test_copy_may_use_another_platform(activate_region, feed_server, get_start_times):
+    feed = FeedBuilder().add_trip("A 08:30, D 08:50")
+    for platform_id in ("at:44:1:0:1", "at:44:1:0:2"):
+        feed.add_stop(platform_id, DEFAULT_STOP_POINTS["A"], "West")
+        feed.add_trip(f"{platform_id} 08:00, D 08:20", trip_id=platform_id)
+    activate_region(feed)
+    feed_server.publish_entities(build_trip_update("at:44:1:0:1", schedule_relationship="CANCELED"))
+
+    assert get_start_times() == ["08:30"]
