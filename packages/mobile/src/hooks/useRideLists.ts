@@ -37,19 +37,24 @@ export function usePagedList<Item>(
   };
 }
 
-export function useBookingList(role: RideRole, scope: RideScope) {
+export function useBookingList(
+  role: RideRole,
+  scope: RideScope,
+  isEnabled = true
+) {
   return usePagedList(
     bookingsApi.useListBookingsInfiniteQuery(
       { role, scope },
-      { refetchOnMountOrArgChange: true }
+      { refetchOnMountOrArgChange: true, skip: !isEnabled }
     )
   );
 }
 
-export function useOfferList(scope: RideScope) {
+export function useOfferList(scope: RideScope, isEnabled = true) {
   return usePagedList(
     offersApi.useListOffersInfiniteQuery(scope, {
       refetchOnMountOrArgChange: true,
+      skip: !isEnabled,
     })
   );
 }

@@ -8,6 +8,7 @@ import { countCharacters } from '../../hooks/formSchemas';
 import { MAX_MESSAGE_LENGTH, type SendingBlocker } from '../../hooks/useChat';
 import {
   createStyles,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
@@ -45,6 +46,7 @@ export function Composer({
       )}
       <ScrollView
         horizontal
+        scrollEnabled={!blocker}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.phrases}
@@ -67,6 +69,7 @@ export function Composer({
           placeholder={t('chat.placeholder')}
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={draft}
           onChangeText={setDraft}
           style={styles.input}

@@ -133,7 +133,7 @@ export function PassengerView({
       <PersonRow
         person={driver}
         detail={offer.carText}
-        trailing={
+        badge={
           driver.isColleague &&
           !isUnderWay && <Badge tone="primary" label={t('rides.colleague')} />
         }

@@ -9,7 +9,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { OfferDetail } from '../../services/generated';
-import { Column, Icon, Row, Text } from '../common';
+import { Column, InlineIcon, Row, Text } from '../common';
 
 export function RideFacts({ offer }: { offer: OfferDetail }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function RideFacts({ offer }: { offer: OfferDetail }) {
         offer.state !== 'cancelled' &&
         t('rideDetail.seats', {
           left: offer.seatsLeft,
-          total: offer.seatsTotal,
+          count: offer.seatsTotal,
         }),
     },
     {
@@ -54,7 +54,7 @@ export function RideFacts({ offer }: { offer: OfferDetail }) {
         ({ icon, text }, index) =>
           !!text && (
             <Row key={index} gap="md" style={styles.fact}>
-              <Icon icon={icon} color="secondaryText" />
+              <InlineIcon icon={icon} size={20} color="secondaryText" />
               <Text style={styles.text}>{text}</Text>
             </Row>
           )

@@ -88,24 +88,27 @@ export function RideMapLayout({
     ],
     [routePoints, stopPoints, colors]
   );
-  const isApproaching = liveCar?.phase === 'approaching';
+  const isBeforeBoarding = !!liveCar && liveCar.phase !== 'onBoard';
   const focusPoints = useStablePoints([
     ...(liveCar ? [liveCar.phaseStart] : []),
-    ...(isApproaching ? stops.slice(0, 1) : stops),
+    ...(isBeforeBoarding ? stops.slice(0, 1) : stops),
   ]);
   const fitPoints = useMemo(
-    () => (isApproaching ? focusPoints : [...focusPoints, ...routePoints]),
-    [isApproaching, focusPoints, routePoints]
+    () => (isBeforeBoarding ? focusPoints : [...focusPoints, ...routePoints]),
+    [isBeforeBoarding, focusPoints, routePoints]
   );
 
   const markers = stops.map((stop, index): MapMarker => {
     const isLast = index === stops.length - 1;
+    const isIntermediate = index > 0 && !isLast;
     return {
       id: `stop-${index}`,
       position: stop,
       accessibilityLabel: stop.name,
-      contentKey: `${isLast}:${isDark}`,
-      content: (
+      contentKey: `${isLast}:${isIntermediate}:${isDark}`,
+      content: isIntermediate ? (
+        <View style={styles.intermediateStop} />
+      ) : (
         <View style={[styles.stop, isLast && styles.lastStop]}>
           <Icon
             icon={isLast ? Flag : MapPin}
@@ -159,6 +162,14 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.card,
     backgroundColor: colors.text,
+  },
+  intermediateStop: {
+    width: 14,
+    height: 14,
+    borderRadius: radii.full,
+    borderWidth: 3,
+    borderColor: colors.ride,
+    backgroundColor: colors.card,
   },
   lastStop: { backgroundColor: colors.primary },
 }));

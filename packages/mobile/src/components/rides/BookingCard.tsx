@@ -37,7 +37,7 @@ export const BookingCard = memo(function BookingCard({
         <PersonRow
           person={offer.driver}
           detail={formatDay(booking.pickupAt)}
-          trailing={
+          badge={
             status === 'confirmed' && offer.state === 'started' ? (
               <OfferStateBadge state="started" />
             ) : (

@@ -5,13 +5,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMatches, type RideSearchState } from '../../hooks/useRideSearch';
 import { spacing } from '../../theme';
-import { Chip, EmptyState, Row } from '../common';
+import { Chip, EmptyState } from '../common';
 import { MatchCard } from './MatchCard';
-import { RideCards, RideListFrame } from './RideList';
+import { RideList } from './RideList';
 import { RideTimeSheet } from './RideTimeSheet';
 import { SubscribeButton, SubscriptionList } from './Subscriptions';
 
@@ -21,7 +21,12 @@ function SearchControls({ state }: { state: RideSearchState }) {
   const [isPickingTime, setIsPickingTime] = useState(false);
   const { time } = state;
   return (
-    <Row wrap gap="none" style={styles.controls}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.controls}
+      contentContainerStyle={styles.chips}
+    >
       {(['toWork', 'toHome'] as const).map(direction => (
         <Chip
           key={direction}
@@ -51,7 +56,7 @@ function SearchControls({ state }: { state: RideSearchState }) {
           onClose={() => setIsPickingTime(false)}
         />
       )}
-    </Row>
+    </ScrollView>
   );
 }
 
@@ -81,36 +86,35 @@ export function FindRide({ state }: { state: RideSearchState }) {
     );
   }
   return (
-    <RideListFrame onRefresh={list.reload}>
-      <SearchControls state={state} />
-      <RideCards
-        list={list}
-        renderItem={match =>
-          search && (
-            <MatchCard
-              key={match.offer.id}
-              match={match}
-              from={search.from}
-              to={search.to}
-            />
-          )
-        }
-        empty={
-          <EmptyState
-            icon={CarFront}
-            title={t('rides.noMatches.title')}
-            message={t('rides.noMatches.message')}
-          />
-        }
-      />
-      {search && hasNoSeat && (
-        <SubscribeButton key={search.time.at} search={search} />
-      )}
-      <SubscriptionList />
-    </RideListFrame>
+    <RideList
+      header={<SearchControls state={state} />}
+      list={list}
+      getKey={({ offer }) => offer.id}
+      renderItem={match =>
+        search ? (
+          <MatchCard match={match} from={search.from} to={search.to} />
+        ) : null
+      }
+      empty={
+        <EmptyState
+          icon={CarFront}
+          title={t('rides.noMatches.title')}
+          message={t('rides.noMatches.message')}
+        />
+      }
+      footer={
+        <>
+          {search && hasNoSeat && (
+            <SubscribeButton key={search.time.at} search={search} />
+          )}
+          <SubscriptionList />
+        </>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { columnGap: spacing.sm, marginVertical: -spacing.xs },
+  controls: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

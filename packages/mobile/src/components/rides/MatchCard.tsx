@@ -47,7 +47,7 @@ export const MatchCard = memo(function MatchCard({
     >
       <PersonRow
         person={offer.driver}
-        trailing={
+        badge={
           offer.driver.isColleague && (
             <Badge tone="primary" label={t('rides.colleague')} />
           )

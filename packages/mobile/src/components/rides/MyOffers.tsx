@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getShortName } from '../../helpers/rides';
 import { formatWeekdays } from '../../helpers/weekdays';
@@ -11,25 +12,11 @@ import {
   useOfferList,
   useSeriesList,
 } from '../../hooks/useRideLists';
-import type { OfferDetail, OfferSeries } from '../../services/generated';
+import type { OfferSeries } from '../../services/generated';
 import { Button, EmptyState, ListRow, Section } from '../common';
 import { OfferCard } from './OfferCard';
 import { RequestCard } from './RequestCard';
-import { NoPastRides, PastRides, RideCards, RideListFrame } from './RideList';
-
-function renderOffer(offer: OfferDetail) {
-  return <OfferCard key={offer.id} offer={offer} />;
-}
-
-function PastOffers() {
-  return (
-    <RideCards
-      list={useOfferList('past')}
-      renderItem={renderOffer}
-      empty={<NoPastRides />}
-    />
-  );
-}
+import { RideList } from './RideList';
 
 function SeriesRow({ series }: { series: OfferSeries }) {
   const { t } = useTranslation();
@@ -57,36 +44,16 @@ export function MyOffers({ onOfferRide }: { onOfferRide: () => void }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const offers = useOfferList('upcoming');
+  const [showsPast, setShowsPast] = useState(false);
+  const pastOffers = useOfferList('past', showsPast);
   const allSeries = useSeriesList();
   const bookings = useBookingList('driver', 'upcoming');
   const requests =
     bookings.items?.filter(({ state }) => state === 'requested') ?? [];
+  const hasHeader = requests.length + allSeries.length > 0;
 
-  const offerCards = (
-    <RideCards
-      list={offers}
-      renderItem={renderOffer}
-      empty={
-        <>
-          <EmptyState
-            icon={CarFront}
-            title={t('rides.noOffers.title')}
-            message={t('rides.noOffers.message')}
-          />
-          <Button
-            label={t('rides.offerRide')}
-            disabled={isOffline}
-            onPress={onOfferRide}
-          />
-        </>
-      }
-    />
-  );
-
-  return (
-    <RideListFrame
-      onRefresh={() => Promise.all([offers.reload(), bookings.reload()])}
-    >
+  const header = (
+    <>
       {requests.length > 0 && (
         <Section title={t('rides.requests.title')} gap="md">
           {requests.map(booking => (
@@ -105,18 +72,35 @@ export function MyOffers({ onOfferRide }: { onOfferRide: () => void }) {
           ))}
         </Section>
       )}
-      {requests.length + allSeries.length > 0 ? (
-        <Section title={t('rides.upcoming')} gap="md">
-          {offerCards}
-        </Section>
-      ) : (
-        offerCards
-      )}
-      {offers.items && (
-        <PastRides>
-          <PastOffers />
-        </PastRides>
-      )}
-    </RideListFrame>
+    </>
+  );
+
+  return (
+    <RideList
+      header={hasHeader && header}
+      title={hasHeader ? t('rides.upcoming') : undefined}
+      list={offers}
+      past={{
+        list: showsPast ? pastOffers : undefined,
+        onShow: () => setShowsPast(true),
+      }}
+      getKey={({ id }) => id}
+      renderItem={offer => <OfferCard offer={offer} />}
+      empty={
+        <>
+          <EmptyState
+            icon={CarFront}
+            title={t('rides.noOffers.title')}
+            message={t('rides.noOffers.message')}
+          />
+          <Button
+            label={t('rides.offerRide')}
+            disabled={isOffline}
+            onPress={onOfferRide}
+          />
+        </>
+      }
+      onRefresh={() => Promise.all([offers.reload(), bookings.reload()])}
+    />
   );
 }

@@ -1,7 +1,8 @@
-// The frame and the loading, error and paging states that the lists of the Rides tab share.
-import { useState, type ReactNode } from 'react';
+// The virtualized list of the Rides tab, with its loading, error, empty and paging states.
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../hooks/useConnection';
 import type { PagedList } from '../../hooks/useRideLists';
 import { radii, spacing } from '../../theme';
 import {
@@ -10,36 +11,29 @@ import {
   Column,
   ErrorState,
   Row,
-  Section,
   Skeleton,
   SkeletonGroup,
   Text,
+  useRefreshControl,
 } from '../common';
 import { RideOfflineBanner } from './RideOfflineBanner';
 
-export function RideListFrame({
-  onRefresh,
-  children,
-}: {
-  onRefresh: () => Promise<unknown>;
-  children: ReactNode;
-}) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const refreshList = (): void => {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
-  };
-  return (
-    <ScrollView
-      contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} />
-      }
-    >
-      <RideOfflineBanner />
-      {children}
-    </ScrollView>
-  );
+interface RideSection<Item> {
+  title?: string;
+  list: Pick<PagedList<Item>, 'items' | 'error' | 'reload'> &
+    Partial<PagedList<Item>>;
+  empty: ReactNode;
+}
+
+interface RideListProps<Item> extends RideSection<Item> {
+  renderItem: (item: Item) => ReactElement | null;
+  getKey: (item: Item) => string;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Past rides, which follow on request. `list` is undefined until `onShow` was called. */
+  past?: { list: PagedList<Item> | undefined; onShow: () => void };
+  /** Defaults to reloading `list`. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 export function RideSkeleton() {
@@ -58,18 +52,10 @@ export function RideSkeleton() {
   );
 }
 
-interface RideCardsProps<Item> {
-  list: Pick<PagedList<Item>, 'items' | 'error' | 'reload'> &
-    Partial<PagedList<Item>>;
-  renderItem: (item: Item) => ReactNode;
-  empty: ReactNode;
-}
-
-export function RideCards<Item>({
+function SectionStatus<Item>({
   list: { items, error, reload, loadMore, isLoadingMore },
-  renderItem,
   empty,
-}: RideCardsProps<Item>) {
+}: RideSection<Item>) {
   const { t } = useTranslation();
   if (!items) {
     return error ? (
@@ -86,46 +72,94 @@ export function RideCards<Item>({
     );
   }
   if (items.length === 0) {
-    return empty;
+    return (
+      <Column gap="lg" style={styles.item}>
+        {empty}
+      </Column>
+    );
   }
   return (
-    <Column gap="md">
-      {items.map(renderItem)}
-      {loadMore && (
-        <Button
-          variant="plain"
-          label={t('rides.showMore')}
-          loading={isLoadingMore}
-          onPress={loadMore}
-        />
-      )}
-    </Column>
+    loadMore && (
+      <Button
+        variant="plain"
+        label={t('rides.showMore')}
+        loading={isLoadingMore}
+        onPress={loadMore}
+      />
+    )
   );
 }
 
-export function NoPastRides() {
+export function RideList<Item>({
+  renderItem,
+  getKey,
+  header,
+  footer,
+  past,
+  onRefresh,
+  ...mainSection
+}: RideListProps<Item>) {
   const { t } = useTranslation();
-  return <Text color="secondaryText">{t('rides.noPast')}</Text>;
-}
-
-/** Mounts `children`, and so loads them, only on request. */
-export function PastRides({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
-  const [isShown, setIsShown] = useState(false);
-  return isShown ? (
-    <Section title={t('rides.past')} gap="md">
-      {children}
-    </Section>
-  ) : (
-    <Button
-      compact
-      variant="plain"
-      label={t('rides.showPast')}
-      onPress={() => setIsShown(true)}
+  const isOffline = useIsOffline();
+  const refreshControl = useRefreshControl(
+    onRefresh ?? mainSection.list.reload
+  );
+  const sections: RideSection<Item>[] = [mainSection];
+  if (past?.list) {
+    sections.push({
+      title: t('rides.past'),
+      list: past.list,
+      empty: <Text color="secondaryText">{t('rides.noPast')}</Text>,
+    });
+  }
+  return (
+    <SectionList
+      sections={sections.map(section => ({
+        ...section,
+        data: section.list.items ?? [],
+      }))}
+      keyExtractor={getKey}
+      renderItem={({ item }) => (
+        <View style={styles.item}>{renderItem(item)}</View>
+      )}
+      renderSectionHeader={({ section: { title } }) =>
+        title ? (
+          <Text variant="section" role="heading" style={styles.title}>
+            {title}
+          </Text>
+        ) : null
+      }
+      renderSectionFooter={({ section: { list, empty } }) => (
+        <SectionStatus list={list} empty={empty} />
+      )}
+      stickySectionHeadersEnabled={false}
+      ListHeaderComponent={
+        <Column gap="lg" style={(!!header || isOffline) && styles.item}>
+          <RideOfflineBanner />
+          {header}
+        </Column>
+      }
+      ListFooterComponent={
+        <Column gap="lg">
+          {footer}
+          {past && !past.list && mainSection.list.items && (
+            <Button
+              compact
+              variant="plain"
+              label={t('rides.showPast')}
+              onPress={past.onShow}
+            />
+          )}
+        </Column>
+      }
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  content: { padding: spacing.lg, paddingTop: spacing.sm },
+  item: { paddingBottom: spacing.md },
+  title: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

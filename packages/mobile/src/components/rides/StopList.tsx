@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { getShortName } from '../../helpers/rides';
 import { formatClockTime } from '../../helpers/time';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Column, Skeleton, Text } from '../common';
 import { EndpointDot } from '../plan/EndpointDot';
@@ -16,27 +17,33 @@ export interface ListedStop {
 }
 
 const TIME_WIDTH = 48;
-const MAX_FONT_SCALE = 2;
+
+function StopTime({ at }: Pick<ListedStop, 'at'>) {
+  return at === undefined ? (
+    <Skeleton width={44} height={20} />
+  ) : (
+    <Text variant="bodyStrong" tabular>
+      {at ? formatClockTime(at) : '–'}
+    </Text>
+  );
+}
 
 export function StopList({ stops }: { stops: ListedStop[] }) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View>
       {stops.map(({ name, at, note, action }, index) => {
         const isLast = index === stops.length - 1;
         return (
           <View key={index} testID="ride-stop" style={styles.stop}>
-            <View style={{ minWidth: TIME_WIDTH * fontScale }}>
-              {at === undefined ? (
-                <Skeleton width={44} height={20} />
-              ) : (
-                <Text variant="bodyStrong" tabular>
-                  {at ? formatClockTime(at) : '–'}
-                </Text>
-              )}
-            </View>
-            <View style={styles.rail}>
+            {!isLargeText && (
+              <View style={{ minWidth: TIME_WIDTH * fontScale }}>
+                <StopTime at={at} />
+              </View>
+            )}
+            <View style={[styles.rail, isLargeText && styles.lowRail]}>
               <EndpointDot endpoint={isLast ? 'to' : 'from'} />
               {!isLast && <View style={styles.line} />}
             </View>
@@ -48,6 +55,7 @@ export function StopList({ stops }: { stops: ListedStop[] }) {
                 !isLast && !!action && styles.touchable,
               ]}
             >
+              {isLargeText && <StopTime at={at} />}
               <Text>{getShortName(name)}</Text>
               {!!note && <Text variant="secondary">{note}</Text>}
             </Column>
@@ -62,6 +70,7 @@ export function StopList({ stops }: { stops: ListedStop[] }) {
 const useStyles = createStyles(({ colors }) => ({
   stop: { flexDirection: 'row', gap: spacing.sm },
   rail: { alignItems: 'center', paddingTop: spacing.xs, marginRight: 2 },
+  lowRail: { top: spacing.sm },
   line: {
     flex: 1,
     width: 2,

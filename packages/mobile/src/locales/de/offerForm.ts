@@ -7,7 +7,7 @@ export const offerForm: typeof english = {
     offer: 'Fahrt bearbeiten',
     series: 'Serie bearbeiten',
   },
-  publish: 'Angebot veröffentlichen',
+  publish: 'Veröffentlichen',
   route: 'Strecke',
   origin: 'Treffpunkt',
   destination: 'Ziel',

@@ -27,7 +27,7 @@ export const profile: typeof english = {
     transit: 'Bim, Bus und Zug, mit Echtzeit',
     bike: 'Von Tür zu Tür mit dem eigenen Rad',
     car: 'Mit dem eigenen Auto',
-    ride: 'Mit Leuten, die deinen Weg fahren',
+    ride: 'Mit Leuten, die deine Strecke fahren',
   },
   preferences: 'Einstellungen',
   notSaved: 'Änderung nicht gespeichert',

@@ -11,7 +11,8 @@ export const rideDetail: typeof english = {
   flexible: 'Kann bis zu {{minutes}} min früher oder später losfahren',
   maxDetour: 'Umwege bis {{minutes}} min',
   companyOnly: 'Nur für {{company}}',
-  seats: '{{left}} von {{total}} Plätzen frei',
+  seats_one: '{{left}} von {{count}} Platz frei',
+  seats_other: '{{left}} von {{count}} Plätzen frei',
   stops: {
     meetingPoint: 'Treffpunkt',
     pickup: 'Dein Einstieg',
@@ -43,7 +44,7 @@ export const rideDetail: typeof english = {
     approaching: 'In {{minutes}} min bei dir',
     onBoard: 'Noch {{minutes}} min',
     underWay: '{{name}} ist unterwegs',
-    eta: '{{time}} bei {{place}}',
+    eta: '{{time}} · {{place}}',
     onTime: 'pünktlich',
     late: '{{minutes}} min später',
     steps: { approaching: 'Anfahrt', atPickup: 'Einstieg', onBoard: 'Fahrt' },

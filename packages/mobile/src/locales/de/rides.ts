@@ -10,7 +10,7 @@ export const rides: typeof english = {
   showPast: 'Vergangene Fahrten anzeigen',
   past: 'Vergangene Fahrten',
   noPast: 'Noch keine vergangenen Fahrten.',
-  colleague: 'Aus deiner Firma',
+  colleague: 'Deine Firma',
   alongYourWay: 'Auf deinem Weg',
   weekly: 'Wöchentlich',
   seatsLeft_one: '{{count}} Platz frei',
@@ -48,13 +48,14 @@ export const rides: typeof english = {
   },
   missingPlace: {
     title: 'Wohin pendelst du?',
-    message: 'Speichere Zuhause und Arbeit, um zu sehen, wer deinen Weg fährt.',
+    message:
+      'Speichere Zuhause und Arbeit, um zu sehen, wer deine Strecke fährt.',
     home: 'Zuhause hinzufügen',
     work: 'Arbeit hinzufügen',
   },
   noMatches: {
     title: 'Noch keine Fahrten',
-    message: 'Um diese Zeit fährt niemand deinen Weg.',
+    message: 'Um diese Zeit fährt niemand deine Strecke.',
   },
   noBookings: {
     title: 'Noch keine Buchungen',
@@ -66,7 +67,7 @@ export const rides: typeof english = {
   },
   subscriptions: {
     title: 'Suchaufträge',
-    create: 'Bei neuer Fahrt benachrichtigen',
+    create: 'Benachrichtige mich',
     created: 'Wir melden uns, sobald es eine Fahrt gibt.',
     remove: 'Suchauftrag für {{time}} entfernen',
   },

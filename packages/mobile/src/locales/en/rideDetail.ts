@@ -9,7 +9,8 @@ export const rideDetail = {
   flexible: 'Can leave up to {{minutes}} min earlier or later',
   maxDetour: 'Detours up to {{minutes}} min',
   companyOnly: 'Only for {{company}}',
-  seats: '{{left}} of {{total}} seats free',
+  seats_one: '{{left}} of {{count}} seat free',
+  seats_other: '{{left}} of {{count}} seats free',
   stops: {
     meetingPoint: 'Meeting point',
     pickup: 'Your pickup',

@@ -1,7 +1,6 @@
 // The Rides tab: Find a ride, My bookings and My offers.
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   IconButton,
   ProfileButton,
@@ -16,7 +15,6 @@ import { useIsOffline } from '../../hooks/useConnection';
 import { useSectionCounts } from '../../hooks/useRideLists';
 import { useRideSearch } from '../../hooks/useRideSearch';
 import type { RidesSection, TabScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 
 const SECTIONS: RidesSection[] = ['find', 'bookings', 'offers'];
 
@@ -47,8 +45,7 @@ export function RidesScreen({ navigation, route }: TabScreenProps<'Rides'>) {
           <ProfileButton />
         </Row>
       }
-    >
-      <View style={styles.sections}>
+      toolbar={
         <SegmentedControl
           options={SECTIONS.map(value => ({
             value,
@@ -58,7 +55,8 @@ export function RidesScreen({ navigation, route }: TabScreenProps<'Rides'>) {
           value={section}
           onChange={showSection}
         />
-      </View>
+      }
+    >
       {section === 'find' && <FindRide state={searchState} />}
       {section === 'bookings' && (
         <MyBookings onFindRide={() => showSection('find')} />
@@ -67,7 +65,3 @@ export function RidesScreen({ navigation, route }: TabScreenProps<'Rides'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});
