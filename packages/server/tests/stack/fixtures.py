@@ -1,5 +1,6 @@
 """Fixtures of the tests that run against real processes."""
 
+import signal
 from contextlib import ExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -13,6 +14,9 @@ def session_deployment(tmp_path_factory):
     from tests.stack.deployment import Deployment
 
     with ExitStack() as exit_stack:
+        # By default, SIGTERM would end pytest without stopping the processes.
+        previous_handler = signal.signal(signal.SIGTERM, signal.default_int_handler)
+        exit_stack.callback(signal.signal, signal.SIGTERM, previous_handler)
         # Not under pytest's directory, which PostgreSQL's user may not enter.
         database_directory = Path(exit_stack.enter_context(TemporaryDirectory()))
         yield Deployment(tmp_path_factory.mktemp("deployment"), database_directory, exit_stack)
