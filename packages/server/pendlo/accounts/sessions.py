@@ -1,6 +1,7 @@
 """Issues, resolves and ends sessions."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -29,10 +30,14 @@ def create_session_token(user: User) -> str:
 
 
 def get_active_sessions() -> QuerySet[Session]:
+    return _get_enabled_sessions().filter(expires_at__gt=timezone.now())
+
+
+@cache
+def _get_enabled_sessions() -> QuerySet[Session]:
+    """Built once and never evaluated: resolving its joins would slow down every request."""
     return Session.objects.filter(
-        Q(user__company__isnull=True) | Q(user__company__is_active=True),
-        user__is_active=True,
-        expires_at__gt=timezone.now(),
+        Q(user__company__isnull=True) | Q(user__company__is_active=True), user__is_active=True
     )
 
 

@@ -33,7 +33,7 @@ def encode_screenshot(upload: File[Any]) -> bytes:
         ) from error
     # A new image inherits no EXIF block, comment or colour profile.
     flattened = Image.new("RGB", image.size, "white")
-    flattened.paste(image, mask=image)
+    flattened.paste(image, mask=image if image.mode == "RGBA" else None)
     output = BytesIO()
     flattened.save(output, "JPEG", quality=88)
     return output.getvalue()
@@ -46,7 +46,8 @@ def _decode_image(upload: File[Any]) -> Image.Image:
     if image.width * image.height > MAX_DECODED_PIXEL_COUNT:
         raise _create_pixel_count_error()
     image.thumbnail(MAX_STORED_SIZE)
-    return ImageOps.exif_transpose(image).convert("RGBA")
+    ImageOps.exif_transpose(image, in_place=True)
+    return image.convert("RGBA" if image.has_transparency_data else "RGB")
 
 
 def _create_pixel_count_error() -> InvalidInputError:
