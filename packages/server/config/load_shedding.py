@@ -14,6 +14,9 @@ type AsgiApplication = Callable[[Any, Any, Any], Awaitable[None]]
 BUSY_RUNNING_COUNT = 2
 CPU_SAMPLE_SECONDS = 0.01
 BUSY_CPU_SHARE = 0.25
+# A queue is full when it exceeds both, so a burst of cheap requests and one slow request pass.
+MAX_QUEUE_LENGTH = 10
+MAX_QUEUE_SECONDS = 0.5
 
 
 class ConcurrencyLimit:
@@ -26,7 +29,7 @@ class ConcurrencyLimit:
     def __init__(self, application: AsgiApplication, max_request_count: int) -> None:
         self.application = application
         self.max_request_count = max_request_count
-        self.queued_count = 0
+        self._arrival_times: list[float] = []
         self.running_count = 0
         self._queue_lock = asyncio.Lock()
         self._completion_event = asyncio.Event()
@@ -34,7 +37,7 @@ class ConcurrencyLimit:
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         # A refused health check would move this process's load to the others.
         if scope["path"] != "/health":
-            if self.queued_count + self.running_count >= self.max_request_count:
+            if self._is_full():
                 await _send_refusal(send)
                 return
             await self._wait_for_turn()
@@ -45,14 +48,22 @@ class ConcurrencyLimit:
             self.running_count -= 1
             self._completion_event.set()
 
+    def _is_full(self) -> bool:
+        queue_length = len(self._arrival_times)
+        return queue_length + self.running_count >= self.max_request_count or (
+            queue_length >= MAX_QUEUE_LENGTH
+            and time.monotonic() - self._arrival_times[0] > MAX_QUEUE_SECONDS
+        )
+
     async def _wait_for_turn(self) -> None:
-        self.queued_count += 1
+        arrival_time = time.monotonic()
+        self._arrival_times.append(arrival_time)
         try:
             async with self._queue_lock:
                 while self.running_count >= BUSY_RUNNING_COUNT and not await self._is_cpu_idle():
                     pass
         finally:
-            self.queued_count -= 1
+            self._arrival_times.remove(arrival_time)
 
     async def _is_cpu_idle(self) -> bool:
         """Samples this process's CPU time. A request that completes ends the sample with False."""

@@ -7,6 +7,7 @@ from itertools import count
 import pytest
 from channels.testing import HttpCommunicator
 
+from config import load_shedding
 from config.load_shedding import BUSY_RUNNING_COUNT, CPU_SAMPLE_SECONDS, ConcurrencyLimit
 
 TIMEOUT_SECONDS = 10
@@ -74,6 +75,18 @@ async def test_queued_requests_count_towards_the_limit(busy_cpu, send_requests):
     last_request = await send_requests("/a", "/b", "/c", "/d", "/e", "/f")
 
     assert (await last_request.receive_output(TIMEOUT_SECONDS))["status"] == 503
+
+
+@pytest.mark.parametrize(("max_queue_seconds", "is_refused"), [(0, True), (3600, False)])
+async def test_long_queue_refuses_only_when_it_is_slow(
+    monkeypatch, busy_cpu, send_requests, max_queue_seconds, is_refused
+):
+    monkeypatch.setattr(load_shedding, "MAX_QUEUE_LENGTH", 1)
+    monkeypatch.setattr(load_shedding, "MAX_QUEUE_SECONDS", max_queue_seconds)
+
+    last_request = await send_requests("/a", "/b", "/c", "/d")
+
+    assert await last_request.receive_nothing() is not is_refused
 
 
 async def test_health_check_skips_a_full_queue(busy_cpu, application, send_requests):

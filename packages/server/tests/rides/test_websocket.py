@@ -226,7 +226,7 @@ async def test_flood_is_throttled_then_closed_without_harm_to_others(
     assert (await driver_socket.receive_event("chat.message"))["data"]["text"] == "Spam"
 
 
-async def test_idle_socket_outlives_the_default_redis_timeout(open_socket, driver, booking):
+async def test_idle_socket_outlives_the_redis_timeout(open_socket, driver, booking):
     socket = await open_socket(driver)
     await asyncio.sleep(6.5)
 
