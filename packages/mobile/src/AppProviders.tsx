@@ -12,8 +12,8 @@ import {
   useDeviceAdapters,
   type DeviceAdapters,
 } from './adapters';
-import { useConnectionMonitor } from './hooks/useConnectionMonitor';
-import { useSettings } from './hooks/useSettings';
+import { useConnectionMonitor } from './hooks/common/useConnectionMonitor';
+import { useSettings } from './hooks/common/useSettings';
 import { createI18n, resolveLanguage } from './locales';
 import { createStore } from './store';
 import { darkTheme, lightTheme, ThemeContext } from './theme';

@@ -79,7 +79,7 @@ export function buildBookingNotification(
   ) {
     return undefined;
   }
-  const isStranded =
+  const needsFallback =
     role === 'passenger' && (change === 'declined' || change === 'cancelled');
   const time = formatDayAndTime(event.pickupAt);
   return buildNotification(t, 'rides', getRideTarget(event.offerId), {
@@ -87,7 +87,7 @@ export function buildBookingNotification(
     title: t(`rideAlerts.booking.${isUnanswered ? 'unanswered' : change}`, {
       name: getFirstName(event.counterpartName),
     }),
-    body: isStranded ? t('rideAlerts.fallback', { time }) : time,
+    body: needsFallback ? t('rideAlerts.fallback', { time }) : time,
   });
 }
 

@@ -71,8 +71,10 @@ export function getBookingStatus(
   if (booking.endReason === 'unanswered') {
     return 'unanswered';
   }
-  const isOver = booking.isDroppedOff || offer.state === 'completed';
-  return booking.state === 'confirmed' && isOver ? 'completed' : booking.state;
+  const hasEnded = booking.isDroppedOff || offer.state === 'completed';
+  return booking.state === 'confirmed' && hasEnded
+    ? 'completed'
+    : booking.state;
 }
 
 export function isSeated({ state }: Booking): boolean {

@@ -1,7 +1,7 @@
 // The Departures tab: the station list, and above it the open station's board.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { useOpenStation } from '../hooks/useOpenStation';
+import { useOpenStation } from '../hooks/stations/useOpenStation';
 import { DepartureBoardScreen } from '../screens/departures/DepartureBoardScreen';
 import { StationListScreen } from '../screens/departures/StationListScreen';
 import type { DeparturesStackParamList } from '../screens/departures/types';

@@ -1,8 +1,8 @@
 // The root stack: Sign-in, Onboarding, or the tabs and the screens that open above them.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { RideSocketProvider } from '../hooks/useRideSocket';
-import { useSession } from '../hooks/useSession';
-import { useSignedInUser } from '../hooks/useSignedInUser';
+import { useSession } from '../hooks/account/useSession';
+import { useSignedInUser } from '../hooks/account/useSignedInUser';
+import { RideSocketProvider } from '../hooks/rides/useRideSocket';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { RouteDetailScreen } from '../screens/plan/RouteDetailScreen';

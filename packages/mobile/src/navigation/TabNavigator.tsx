@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common';
 import { ReminderServices } from '../components/plan/ReminderServices';
 import { RideServices } from '../components/rides/RideServices';
-import { useAttentionCount } from '../hooks/useRideLists';
+import { useAttentionCount } from '../hooks/rides/useRideLists';
 import { MapScreen } from '../screens/map/MapScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { RidesScreen } from '../screens/rides/RidesScreen';

@@ -8,7 +8,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { RideTarget } from '../helpers/rides';
 import type { PlannedTrip, RouteSearch } from '../helpers/routeSearch';
 import type { Waypoint } from '../helpers/waypoint';
-import type { OfferFormSource } from '../hooks/useOfferForm';
+import type { OfferFormSource } from '../hooks/rides/useOfferForm';
 
 /** Values that replace those of the current search. */
 export type PlanPreset = Partial<RouteSearch>;

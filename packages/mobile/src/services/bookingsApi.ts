@@ -19,7 +19,8 @@ import {
   type RideRole,
 } from './generated';
 import type { RideScope } from './offersApi';
-import { CURSOR_PAGINATION, RIDE_CHANGE_TAGS, ridesApi } from './ridesApi';
+import { CURSOR_PAGINATION } from './pagination';
+import { RIDE_CHANGE_TAGS, ridesApi } from './ridesApi';
 
 export const bookingsApi = ridesApi.injectEndpoints({
   endpoints: build => {

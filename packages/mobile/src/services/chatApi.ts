@@ -8,7 +8,8 @@ import {
   type NewChatMessageRequest,
   type PaginatedChatMessageList,
 } from './generated';
-import { CURSOR_PAGINATION, ridesApi, UNREAD_COUNT_TAGS } from './ridesApi';
+import { CURSOR_PAGINATION } from './pagination';
+import { ridesApi, UNREAD_COUNT_TAGS } from './ridesApi';
 
 export const chatApi = ridesApi.injectEndpoints({
   endpoints: build => ({

@@ -24,7 +24,8 @@ import {
   type PatchedOfferUpdateRequest,
   type PatchedSeriesUpdateRequest,
 } from './generated';
-import { CURSOR_PAGINATION, RIDE_CHANGE_TAGS, ridesApi } from './ridesApi';
+import { CURSOR_PAGINATION } from './pagination';
+import { RIDE_CHANGE_TAGS, ridesApi } from './ridesApi';
 
 export type RideScope = 'upcoming' | 'past';
 

@@ -1,5 +1,4 @@
-// What all ride endpoints share: their cache tags and cursor pagination.
-import { parseQuery } from '../helpers/queryString';
+// The cache tags that all ride endpoints share.
 import { rideSummaryApi } from './rideSummaryApi';
 
 export const ridesApi = rideSummaryApi.enhanceEndpoints({
@@ -23,9 +22,3 @@ export const SOCKET_TAGS = [
   'Messages',
   'LiveCar',
 ] as const;
-
-export const CURSOR_PAGINATION = {
-  initialPageParam: '',
-  getNextPageParam: ({ next }: { next?: string | null }) =>
-    next ? parseQuery(next).get('cursor') : null,
-};

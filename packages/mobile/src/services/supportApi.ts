@@ -1,6 +1,5 @@
 // Endpoints for support tickets and support hours.
 import type { PickedImage } from '../adapters';
-import { parseQuery } from '../helpers/queryString';
 import { SECOND_MS } from '../helpers/time';
 import { api } from './api';
 import { callApi } from './callApi';
@@ -13,6 +12,7 @@ import {
   type SupportHours,
   type SupportTicket,
 } from './generated';
+import { CURSOR_PAGINATION } from './pagination';
 
 type NewTicket = Omit<NewTicketRequest, 'screenshot'> & {
   screenshot: PickedImage | null;
@@ -45,11 +45,7 @@ export const supportApi = api
         void,
         string
       >({
-        infiniteQueryOptions: {
-          initialPageParam: '',
-          getNextPageParam: ({ next }) =>
-            next ? parseQuery(next).get('cursor') : null,
-        },
+        infiniteQueryOptions: CURSOR_PAGINATION,
         queryFn: ({ pageParam }, context) =>
           callApi(context, options =>
             listSupportTickets({

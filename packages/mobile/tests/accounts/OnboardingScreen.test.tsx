@@ -1,14 +1,9 @@
 // Onboarding: its validation, going back, the location choice and saving.
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeApi, renderApp } from '../support/renderWithProviders';
+import { pressButton } from '../support/userActions';
 import { HOME_PLACE, TEST_USER } from '../support/userFixtures';
-import {
-  chooseGymAddress,
-  enterText,
-  getJsonBodies,
-  GYM,
-  pressButton,
-} from './actions';
+import { chooseGymAddress, enterText, getJsonBodies, GYM } from './actions';
 
 beforeEach(() => {
   fakeApi.onGet('/me').reply(200, { ...TEST_USER, isOnboarded: false });

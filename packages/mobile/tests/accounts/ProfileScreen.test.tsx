@@ -6,6 +6,7 @@ import {
   getRequests,
   renderApp,
 } from '../support/renderWithProviders';
+import { pressButton } from '../support/userActions';
 import { HOME_PLACE, TEST_USER, WORK_PLACE } from '../support/userFixtures';
 import {
   chooseGymAddress,
@@ -13,7 +14,6 @@ import {
   enterText,
   getJsonBodies,
   GYM,
-  pressButton,
 } from './actions';
 
 const GYM_PLACE = {

@@ -14,8 +14,9 @@ import {
   renderApp,
   API_URL,
 } from '../support/renderWithProviders';
+import { pressButton } from '../support/userActions';
 import { TEST_USER } from '../support/userFixtures';
-import { enterText, getJsonBodies, pressButton } from './actions';
+import { enterText, getJsonBodies } from './actions';
 
 const AUTHORIZATION_URL = 'http://api.test/auth/authorize?request=1';
 const CODE_LINK = 'pendlo://auth/callback?code=the-code';

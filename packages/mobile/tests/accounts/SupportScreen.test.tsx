@@ -3,8 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import type { SupportTicket } from '../../src/services/generated';
 import { fakeApi, NOW, renderApp } from '../support/renderWithProviders';
+import { pressButton } from '../support/userActions';
 import { TEST_USER } from '../support/userFixtures';
-import { confirmDialog, enterText, pressButton } from './actions';
+import { confirmDialog, enterText } from './actions';
 
 const NOTICE = 'Reply by e-mail by next business day';
 const TICKET: SupportTicket = {

@@ -1,17 +1,13 @@
 // User actions that the account tests share.
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, fakeApi } from '../support/renderWithProviders';
+import { pressButton } from '../support/userActions';
 
 export const GYM = {
   address: 'Landstraße 12, 4020 Linz',
   lat: 48.3035,
   lon: 14.2885,
 };
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
 
 export async function confirmDialog() {
   fireEvent.press(await screen.findByTestId('confirm-button'));

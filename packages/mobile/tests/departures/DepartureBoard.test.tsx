@@ -8,16 +8,15 @@ import {
   getRequests,
   renderApp,
 } from '../support/renderWithProviders';
+import { toTimestamp } from '../support/routeFixtures';
 import {
   buildDeparture,
-  getTimestamp,
   openBoard,
-  openTab,
-  press,
   replyWithBoard,
   replyWithStations,
   TAUBENMARKT,
 } from '../support/stationFixtures';
+import { openTab, pressElement } from '../support/userActions';
 
 const FAVORITE_PATH = `/favorite-stops/${encodeURIComponent(TAUBENMARKT.id)}`;
 const TRAM_AND_BUS = [
@@ -54,7 +53,7 @@ test('a delayed row shows direction, status, platform, countdown and both times'
   await renderBoard([
     buildDeparture('07:02', {
       status: 'delayed',
-      expected: getTimestamp('07:05'),
+      expected: toTimestamp('07:05'),
     }),
   ]);
 
@@ -93,7 +92,7 @@ test('the disruption banner opens every alert', async () => {
     ],
   });
 
-  await press(screen.getByText('and 1 more notice'));
+  await pressElement(screen.getByText('and 1 more notice'));
 
   expect(screen.getByText('Use the ramp.')).toBeOnTheScreen();
 });
@@ -145,7 +144,7 @@ test('a station that no longer exists leads back to the list', async () => {
   await renderApp();
   await openBoard();
 
-  await press(screen.getByText('Choose another station'));
+  await pressElement(screen.getByText('Choose another station'));
 
   expect(screen.getByPlaceholderText('Search stations')).toBeVisible();
 });
@@ -153,10 +152,10 @@ test('a station that no longer exists leads back to the list', async () => {
 test('Later departures continues from the last row', async () => {
   await renderBoard(TRAM_AND_BUS);
 
-  await press(screen.getByText('Later departures'));
+  await pressElement(screen.getByText('Later departures'));
 
   expect(Date.parse(getRequests('/departures').at(-1).params.time)).toBe(
-    Date.parse(getTimestamp('07:20'))
+    Date.parse(toTimestamp('07:20'))
   );
   expect(screen.getByText('From 07:20')).toBeOnTheScreen();
 });
@@ -164,7 +163,7 @@ test('Later departures continues from the last row', async () => {
 test('a vehicle chip filters the rows', async () => {
   await renderBoard(TRAM_AND_BUS);
 
-  await press(screen.getByRole('checkbox', { name: 'Bus' }));
+  await pressElement(screen.getByRole('checkbox', { name: 'Bus' }));
 
   expect(screen.getByTestId('departure')).toHaveTextContent(/Hafen/);
 });
@@ -172,7 +171,7 @@ test('a vehicle chip filters the rows', async () => {
 test('a line chip asks the server for that line', async () => {
   await renderBoard(TRAM_AND_BUS);
 
-  await press(screen.getByRole('checkbox', { name: 'Line 46' }));
+  await pressElement(screen.getByRole('checkbox', { name: 'Line 46' }));
 
   expect(getRequests('/departures').at(-1).params).toEqual({
     stopId: TAUBENMARKT.id,
@@ -184,7 +183,7 @@ test('offline, a chip filters the saved board', async () => {
   await renderBoard(TRAM_AND_BUS);
   fakeApi.onGet('/departures').networkError();
 
-  await press(screen.getByRole('checkbox', { name: 'Bus' }));
+  await pressElement(screen.getByRole('checkbox', { name: 'Bus' }));
 
   expect(screen.getByTestId('departure')).toHaveTextContent(
     /Hafen.*no live data/
@@ -196,9 +195,9 @@ test('a new favourite is saved with the current filter', async () => {
     .onPut(FAVORITE_PATH)
     .reply(200, { stop: TAUBENMARKT, vehicleKinds: [], lines: ['46'] });
   await renderBoard(TRAM_AND_BUS);
-  await press(screen.getByRole('checkbox', { name: 'Line 46' }));
+  await pressElement(screen.getByRole('checkbox', { name: 'Line 46' }));
 
-  await press(screen.getByLabelText('Add to favourites'));
+  await pressElement(screen.getByLabelText('Add to favourites'));
 
   expect(JSON.parse(getRequests(FAVORITE_PATH)[0].data)).toEqual({
     vehicleKinds: [],
@@ -221,7 +220,7 @@ test('a favourite that could not be saved is reported and undone', async () => {
   fakeApi.onPut(FAVORITE_PATH).reply(429, buildErrorBody('throttled'));
   await renderBoard();
 
-  await press(screen.getByLabelText('Add to favourites'));
+  await pressElement(screen.getByLabelText('Add to favourites'));
 
   expect(screen.getByText('Your favourite wasn’t saved')).toBeOnTheScreen();
   expect(screen.getByLabelText('Add to favourites')).toBeOnTheScreen();
@@ -233,7 +232,7 @@ test('a full list of favourites is named as the reason', async () => {
     .reply(409, buildErrorBody('too_many_favorite_stops'));
   await renderBoard();
 
-  await press(screen.getByLabelText('Add to favourites'));
+  await pressElement(screen.getByLabelText('Add to favourites'));
 
   expect(screen.getByText(/no room for more favourites/)).toBeOnTheScreen();
 });

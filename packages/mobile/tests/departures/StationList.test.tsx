@@ -7,11 +7,10 @@ import {
 } from '../support/renderWithProviders';
 import {
   openBoard,
-  openTab,
-  press,
   replyWithStations,
   TAUBENMARKT,
 } from '../support/stationFixtures';
+import { openTab, pressElement } from '../support/userActions';
 
 beforeEach(replyWithStations);
 
@@ -27,7 +26,7 @@ test('a search result opens its board', async () => {
   });
   await searchStations('wels hbf');
 
-  await press(await screen.findByText('Wels Hauptbahnhof'));
+  await pressElement(await screen.findByText('Wels Hauptbahnhof'));
 
   expect(getRequests('/departures')[0].params.stopId).toBe('at:44:1');
 });
@@ -44,7 +43,7 @@ test('a viewed station is listed as recent', async () => {
   await renderApp();
   await openBoard();
 
-  await press(screen.getByLabelText('Back'));
+  await pressElement(screen.getByLabelText('Back'));
 
   expect(screen.getByText('Recent')).toBeVisible();
 });
@@ -52,9 +51,9 @@ test('a viewed station is listed as recent', async () => {
 test('the same station opens again after going back', async () => {
   await renderApp();
   await openBoard();
-  await press(screen.getByLabelText('Back'));
+  await pressElement(screen.getByLabelText('Back'));
 
-  await press(screen.getAllByText('Taubenmarkt')[0]);
+  await pressElement(screen.getAllByText('Taubenmarkt')[0]);
 
   expect(screen.getByTestId('departure')).toBeVisible();
 });

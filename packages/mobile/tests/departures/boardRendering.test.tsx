@@ -2,9 +2,9 @@
 import { screen } from '@testing-library/react-native';
 import { LineBadge } from '../../src/components/common/LineBadge';
 import { advanceTime, renderApp } from '../support/renderWithProviders';
+import { toTimestamp } from '../support/routeFixtures';
 import {
   buildDeparture,
-  getTimestamp,
   openBoard,
   replyWithBoard,
   replyWithStations,
@@ -32,7 +32,7 @@ beforeEach(async () => {
 });
 
 test('a refresh re-renders only the row whose prediction changed', async () => {
-  const delay = { status: 'delayed', expected: getTimestamp('07:24') };
+  const delay = { status: 'delayed', expected: toTimestamp('07:24') };
   replyWithBoard([
     { ...TRAM, ...NEXT_OBSERVATION },
     { ...BUS, ...NEXT_OBSERVATION, ...delay },

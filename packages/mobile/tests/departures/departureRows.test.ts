@@ -9,12 +9,13 @@ import {
   getNextPageTime,
 } from '../../src/helpers/departureRows';
 import { NOW } from '../support/renderWithProviders';
-import { buildDeparture, getTimestamp } from '../support/stationFixtures';
+import { toTimestamp } from '../support/routeFixtures';
+import { buildDeparture } from '../support/stationFixtures';
 
 const now = Date.parse(NOW);
 const LATE_TRAM = buildDeparture('06:58', {
   status: 'delayed',
-  expected: getTimestamp('07:04'),
+  expected: toTimestamp('07:04'),
 });
 
 const buildRows = (departures, context = {}) =>
@@ -60,7 +61,7 @@ test.each([
 test('a cached row falls back to its scheduled time', () => {
   expect(buildRows([LATE_TRAM], { isCached: true })[0]).toMatchObject({
     state: 'noLiveData',
-    time: getTimestamp('06:58'),
+    time: toTimestamp('06:58'),
     delayMin: 0,
     countdownMin: null,
   });
@@ -85,7 +86,7 @@ test('a cached board from the past keeps its rows', () => {
 
 test('the next page advances even when all departures share one minute', () => {
   expect(Date.parse(getNextPageTime([buildDeparture('07:15')]))).toBe(
-    Date.parse(getTimestamp('07:16'))
+    Date.parse(toTimestamp('07:16'))
   );
 });
 

@@ -10,12 +10,8 @@ import {
   getRequests,
   renderApp,
 } from '../support/renderWithProviders';
-import {
-  openTab,
-  press,
-  replyWithStations,
-  TAUBENMARKT,
-} from '../support/stationFixtures';
+import { replyWithStations, TAUBENMARKT } from '../support/stationFixtures';
+import { openTab, pressElement } from '../support/userActions';
 
 const POINT = { lat: 48.31, lon: 14.3 };
 const REGION = {
@@ -74,7 +70,7 @@ test('nearby stations show their walking minutes', async () => {
 test('a station marker opens its departures', async () => {
   await renderMap();
 
-  await press(screen.getByTestId(`map-marker-stop-${TAUBENMARKT.id}`));
+  await pressElement(screen.getByTestId(`map-marker-stop-${TAUBENMARKT.id}`));
 
   expect(screen.getByTestId('departure')).toBeVisible();
 });
@@ -95,7 +91,7 @@ test('without permission the map shows the city centre and its stations', async 
 test('a denied permission leads to the system settings', async () => {
   const { linking } = await renderMap({ locationPermission: 'denied' });
 
-  await press(screen.getByText('Settings'));
+  await pressElement(screen.getByText('Settings'));
 
   expect(linking.openAppSettings).toHaveBeenCalled();
 });
@@ -103,7 +99,7 @@ test('a denied permission leads to the system settings', async () => {
 test('granting the permission centres the map on the position', async () => {
   const { mapCamera } = await renderMap({ locationPermission: 'requestable' });
 
-  await press(screen.getByText('Turn on'));
+  await pressElement(screen.getByText('Turn on'));
 
   expect(mapCamera.centerOnPoint).toHaveBeenCalledWith(
     expect.objectContaining({ lat: LINZ_POSITION.lat }),
@@ -134,7 +130,7 @@ test('the parking chip shows and hides its layer', async () => {
   await renderMap();
   await fireMapEvent('regionChange', REGION);
 
-  await press(screen.getByRole('checkbox', { name: 'Parking' }));
+  await pressElement(screen.getByRole('checkbox', { name: 'Parking' }));
   expect(getRequests('/pois')[0].params).toEqual({
     kind: 'parking',
     bbox: '48.29,14.28,48.32,14.3',
@@ -143,7 +139,7 @@ test('the parking chip shows and hides its layer', async () => {
     screen.getByLabelText('Car park Tiefgarage Promenade')
   ).toBeOnTheScreen();
 
-  await press(screen.getByRole('checkbox', { name: 'Parking' }));
+  await pressElement(screen.getByRole('checkbox', { name: 'Parking' }));
   expect(screen.queryByLabelText('Car park Tiefgarage Promenade')).toBeNull();
 });
 
@@ -151,7 +147,7 @@ test('"Set as destination" plans to the pressed point, not to its nearest addres
   await renderMap();
   await fireMapEvent('longPress', POINT);
 
-  await press(screen.getByText('Set as destination'));
+  await pressElement(screen.getByText('Set as destination'));
 
   expect(getRequests('/routes').at(-1).params.to).toBe('48.310000,14.300000');
 });
@@ -160,7 +156,7 @@ test('"Set as start" fills the start in Plan', async () => {
   await renderMap();
   await fireMapEvent('longPress', POINT);
 
-  await press(screen.getByText('Set as start'));
+  await pressElement(screen.getByText('Set as start'));
 
   expect(
     screen.getByLabelText(/^(From|Start).*Untere Donaulände 7/)
@@ -170,10 +166,10 @@ test('"Set as start" fills the start in Plan', async () => {
 test('a car park can be set as the destination under its own name', async () => {
   await renderMap();
   await fireMapEvent('regionChange', REGION);
-  await press(screen.getByRole('checkbox', { name: 'Parking' }));
-  await press(screen.getByLabelText('Car park Tiefgarage Promenade'));
+  await pressElement(screen.getByRole('checkbox', { name: 'Parking' }));
+  await pressElement(screen.getByLabelText('Car park Tiefgarage Promenade'));
 
-  await press(screen.getByText('Set as destination'));
+  await pressElement(screen.getByText('Set as destination'));
 
   expect(
     screen.getByLabelText('Destination: Tiefgarage Promenade')
@@ -226,8 +222,8 @@ test('an earlier position is not shown once the device has none', async () => {
 test('a closed search does not return when the Plan tab is pressed again', async () => {
   await renderMap();
   await fireMapEvent('longPress', POINT);
-  await press(screen.getByText('Set as destination'));
-  await press(screen.getByLabelText('Close search'));
+  await pressElement(screen.getByText('Set as destination'));
+  await pressElement(screen.getByLabelText('Close search'));
 
   await openTab('Map');
   await openTab('Plan');

@@ -8,11 +8,10 @@ import {
 } from '../support/renderWithProviders';
 import {
   openBoard,
-  openTab,
-  press,
   replyWithStations,
   TAUBENMARKT,
 } from '../support/stationFixtures';
+import { openTab, pressElement } from '../support/userActions';
 import { HOME_PLACE, TEST_USER } from '../support/userFixtures';
 
 beforeEach(replyWithStations);
@@ -84,7 +83,7 @@ test('favourites survive an offline restart', async () => {
     .reply(200, [{ stop: TAUBENMARKT, vehicleKinds: [], lines: ['1'] }]);
   await restartOffline({ cacheStorage: await fillCache() });
 
-  await press(screen.getByLabelText('Back'));
+  await pressElement(screen.getByLabelText('Back'));
 
   expect(screen.getByText('Linz/Donau · Line 1')).toBeVisible();
 });

@@ -17,11 +17,11 @@ import {
   RIDE_LEG,
   toTimestamp,
 } from '../support/routeFixtures';
+import { pressButton } from '../support/userActions';
 import { HOME_PLACE, TEST_USER, WORK_PLACE } from '../support/userFixtures';
 import {
   DIRECT_ROUTE,
   getLastRouteQuery,
-  pressButton,
   replyWithRoutes,
   TRANSFER_ROUTE,
 } from './planActions';

@@ -7,7 +7,7 @@ import {
   getRequests,
   renderWithProviders,
 } from '../support/renderWithProviders';
-import { pressButton } from './planActions';
+import { pressButton } from '../support/userActions';
 
 const STATION = {
   name: 'Linz/Donau Hauptbahnhof',

@@ -34,11 +34,6 @@ export function replyWithRoutes(...routes: Route[]) {
   fakeApi.onGet('/routes').reply(200, buildRoutePlan(routes));
 }
 
-export async function pressButton(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(0);
-}
-
 export async function searchRouteToWork(
   options?: Parameters<typeof renderApp>[0]
 ) {

@@ -9,12 +9,8 @@ import {
   RIDE_LEG,
   toTimestamp,
 } from '../support/routeFixtures';
-import {
-  DIRECT_ROUTE,
-  openRouteDetail,
-  pressButton,
-  replyWithRoutes,
-} from './planActions';
+import { pressButton } from '../support/userActions';
+import { DIRECT_ROUTE, openRouteDetail, replyWithRoutes } from './planActions';
 
 const BROKEN_NOTIFICATION = expect.objectContaining({
   title: 'This connection no longer works',

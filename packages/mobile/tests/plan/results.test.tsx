@@ -9,13 +9,13 @@ import {
   RIDE_LEG,
   toTimestamp,
 } from '../support/routeFixtures';
+import { pressButton } from '../support/userActions';
 import { TEST_USER } from '../support/userFixtures';
 import {
   DIRECT_ROUTE,
   getLastRouteQuery,
   getListedTimes,
   openRouteDetail,
-  pressButton,
   replyWithRoutes,
   searchRouteToWork,
   TRANSFER_ROUTE,

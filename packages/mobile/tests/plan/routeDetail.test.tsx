@@ -8,12 +8,8 @@ import {
   RIDE_LEG,
   toTimestamp,
 } from '../support/routeFixtures';
-import {
-  DIRECT_ROUTE,
-  openRouteDetail,
-  pressButton,
-  TRANSFER_ROUTE,
-} from './planActions';
+import { pressButton } from '../support/userActions';
+import { DIRECT_ROUTE, openRouteDetail, TRANSFER_ROUTE } from './planActions';
 
 function getTimeline() {
   return within(screen.getByTestId('route-timeline'));

@@ -22,11 +22,11 @@ import {
   buildTransitLeg,
   toTimestamp,
 } from '../support/routeFixtures';
+import { pressButton } from '../support/userActions';
 import { HOME_PLACE, WORK_PLACE } from '../support/userFixtures';
 import {
   getSentBodies,
   openRide,
-  press,
   receiveFrame,
   serveRides,
   setConnected,
@@ -52,7 +52,7 @@ describe('before booking', () => {
     });
     await openRide({ from: HOME_PLACE, to: WORK_PLACE, pickup: OWN_PICKUP });
 
-    await press('Book seat');
+    await pressButton('Book seat');
 
     expect(getSentBodies(BOOKINGS_PATH)).toEqual([
       {
@@ -75,8 +75,8 @@ describe('before booking', () => {
       .reply(409, buildErrorBody('detour_too_long'));
     await openRide();
 
-    await press('Change pickup');
-    await press(/^Gründberg/);
+    await pressButton('Change pickup');
+    await pressButton(/^Gründberg/);
 
     expect(screen.getByText(/detour is longer than/)).toBeOnTheScreen();
     expect(getBookButton()).toBeDisabled();
@@ -137,7 +137,7 @@ describe('with a booking', () => {
   it('withdraws a request only after a confirmation', async () => {
     serveRides({ offer: buildBookedOffer({ state: 'requested' }) });
     await openRide();
-    await press('Withdraw request');
+    await pressButton('Withdraw request');
     expect(getRequests(`/bookings/${BOOKING_ID}/cancel`)).toHaveLength(0);
 
     fireEvent.press(screen.getByTestId('confirm-button'));
@@ -159,7 +159,7 @@ describe('with a booking', () => {
     ]);
     await openRide();
 
-    await press('Request');
+    await pressButton('Request');
 
     expect(getSentBodies(path)).toEqual([{ kind: 'returnTrip' }]);
   });

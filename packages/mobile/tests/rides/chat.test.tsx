@@ -7,11 +7,11 @@ import {
   buildMessage,
   buildMessageFrame,
 } from '../support/rideFixtures';
+import { pressButton } from '../support/userActions';
 import { TEST_USER } from '../support/userFixtures';
 import {
   getSentBodies,
   openChat,
-  press,
   receiveFrame,
   serveRides,
   setConnected,
@@ -38,7 +38,7 @@ it('sends trimmed text on the booking’s channel', async () => {
   const { device } = await openEmptyChat();
 
   fireEvent.changeText(screen.getByLabelText('Write a message'), ' Hi \n');
-  await press('Send');
+  await pressButton('Send');
 
   expect(device.socketServer.receivedFrames).toEqual([
     {
@@ -51,7 +51,7 @@ it('sends trimmed text on the booking’s channel', async () => {
 
 it('replaces a pending message with its acknowledgement', async () => {
   const { device } = await openEmptyChat();
-  await press(PHRASE);
+  await pressButton(PHRASE);
   expect(listBubbleLabels()).toEqual([`You: ${PHRASE}, Sending …`]);
 
   await receiveFrame(device, buildMessageFrame(buildStoredMessage(device)));
@@ -61,10 +61,10 @@ it('replaces a pending message with its acknowledgement', async () => {
 
 it('resends an unacknowledged message with the same clientMessageId', async () => {
   const { device } = await openEmptyChat();
-  await press(PHRASE);
+  await pressButton(PHRASE);
   await advanceTime(11_000);
 
-  await press('Retry');
+  await pressButton('Retry');
 
   const [first, second] = device.socketServer.receivedFrames;
   expect(second).toEqual(first);
@@ -72,7 +72,7 @@ it('resends an unacknowledged message with the same clientMessageId', async () =
 
 it('marks a refused message as not sent', async () => {
   const { device } = await openEmptyChat();
-  await press(PHRASE);
+  await pressButton(PHRASE);
   const { clientMessageId } = buildStoredMessage(device);
 
   await receiveFrame(device, {
@@ -95,7 +95,7 @@ it('disables sending while the socket reconnects', async () => {
 
 it('reloads missed messages and a lost acknowledgement after reconnecting', async () => {
   const { server, device } = await openEmptyChat();
-  await press(PHRASE);
+  await pressButton(PHRASE);
 
   act(() => device.socketServer.closeConnections());
   server.messages = [buildMessage(2, 'Coming'), buildStoredMessage(device)];

@@ -12,11 +12,11 @@ import {
   OFFER_ID,
 } from '../support/rideFixtures';
 import { toTimestamp } from '../support/routeFixtures';
+import { pressButton } from '../support/userActions';
 import {
   getSentBodies,
   openRide,
   openRidesTab,
-  press,
   serveRides,
 } from './rideActions';
 
@@ -34,7 +34,7 @@ async function openForm() {
     companyOnly: false,
   });
   await openRidesTab('My offers');
-  await press('Offer a ride');
+  await pressButton('Offer a ride');
 }
 
 async function toggleSwitch(name: string, value: boolean) {
@@ -59,7 +59,7 @@ it.each([
     await openForm();
 
     setDeparture(clockTime);
-    await press('Publish offer');
+    await pressButton('Publish offer');
 
     expect(getSentBodies('/offers')).toHaveLength(expectedCount);
   }
@@ -69,7 +69,7 @@ it('refuses a note over 200 characters', async () => {
   await openForm();
 
   fireEvent.changeText(screen.getByLabelText('Note'), 'x'.repeat(201));
-  await press('Publish offer');
+  await pressButton('Publish offer');
 
   expect(
     screen.getAllByText('Use at most 200 characters.')[0]
@@ -80,7 +80,7 @@ it('refuses a note over 200 characters', async () => {
 it('stops the seat stepper at 4', async () => {
   await openForm();
 
-  await press('More seats');
+  await pressButton('More seats');
 
   expect(screen.getByRole('button', { name: 'More seats' })).toBeDisabled();
 });
@@ -91,7 +91,7 @@ it('shows a rejected destination at its field', async () => {
     .onPost('/offers')
     .reply(400, buildErrorBody('outside_service_area', 'destLat'));
 
-  await press('Publish offer');
+  await pressButton('Publish offer');
 
   expect(
     screen.getByRole('button', { name: /^Destination/ })
@@ -102,8 +102,8 @@ it('repeats a failed request with the same requestId', async () => {
   await openForm();
   fakeApi.onPost('/offers').reply(500);
 
-  await press('Publish offer');
-  await press('Publish offer');
+  await pressButton('Publish offer');
+  await pressButton('Publish offer');
 
   const [first, second] = getSentBodies('/offers');
   expect(first.requestId).toHaveLength(36);
@@ -114,7 +114,7 @@ it('asks before it discards typed text', async () => {
   await openForm();
   fireEvent.changeText(screen.getByLabelText('Note'), 'At the bakery');
 
-  await press('Back');
+  await pressButton('Back');
 
   expect(screen.getByTestId('confirm-button')).toBeOnTheScreen();
 });
@@ -123,10 +123,10 @@ it('publishes a series with weekdays, return time and the holidays switch', asyn
   await openForm();
 
   await toggleSwitch('Repeat every week', true);
-  await press('Friday', 'checkbox');
+  await pressButton('Friday', 'checkbox');
   await toggleSwitch('Also offer the way back', true);
   await toggleSwitch('Skip public holidays', false);
-  await press('Publish offer');
+  await pressButton('Publish offer');
 
   expect(getSentBodies('/offer-series')).toMatchObject([
     {
@@ -142,10 +142,10 @@ it('publishes a series with weekdays, return time and the holidays switch', asyn
 it('edits an offer inside the last hour while its time is unchanged', async () => {
   serveRides({ offer: buildOwnOffer({}, { departAt: toTimestamp('07:30') }) });
   await openRide();
-  await press('Edit ride');
+  await pressButton('Edit ride');
 
   fireEvent.changeText(screen.getByLabelText('Car'), 'Red Fiat');
-  await press('Save');
+  await pressButton('Save');
 
   expect(getSentBodies(`/offers/${OFFER_ID}`)).toMatchObject([
     { carText: 'Red Fiat', departAt: toTimestamp('07:30') },

@@ -15,6 +15,7 @@ import {
 } from '../support/renderWithProviders';
 import { BOOKING_ID, OFFER_ID } from '../support/rideFixtures';
 import { toTimestamp } from '../support/routeFixtures';
+import { pressButton } from '../support/userActions';
 
 export type Device = Awaited<ReturnType<typeof renderApp>>;
 type DeviceOptions = Parameters<typeof renderApp>[0];
@@ -39,12 +40,12 @@ export function serveRides(initialState: Partial<RideServer> = {}): RideServer {
       ...booking,
       offer: server.offer,
     })) ?? [];
-  const serve = (
+  const serveJson = (
     path: string,
     getBody: (params: Record<string, string>) => unknown
   ) => fakeApi.onGet(path).reply(({ params }) => [200, getBody(params)]);
 
-  serve('/rides/summary', () => ({
+  serveJson('/rides/summary', () => ({
     unreadCount: listBookings()[0]?.chatThread.unreadCount ?? 0,
     openRequestCount: 0,
     nextBooking: null,
@@ -54,34 +55,29 @@ export function serveRides(initialState: Partial<RideServer> = {}): RideServer {
       toHomeAt: toTimestamp('16:30'),
     },
   }));
-  serve('/offers/matches', () => ({ matches: server.matches }));
-  serve('/offers', () => ({
+  serveJson('/offers/matches', () => ({ matches: server.matches }));
+  serveJson('/offers', () => ({
     results: server.offer?.availability === 'own' ? [server.offer] : [],
   }));
-  serve(`/offers/${OFFER_ID}`, () => server.offer);
-  serve('/bookings', ({ role }) => ({
+  serveJson(`/offers/${OFFER_ID}`, () => server.offer);
+  serveJson('/bookings', ({ role }) => ({
     results: listBookings().filter(booking => booking.role === role),
   }));
-  serve(`/bookings/${BOOKING_ID}`, () => listBookings()[0]);
-  serve(`/bookings/${BOOKING_ID}/messages`, () => ({
+  serveJson(`/bookings/${BOOKING_ID}`, () => listBookings()[0]);
+  serveJson(`/bookings/${BOOKING_ID}/messages`, () => ({
     results: server.messages,
   }));
-  serve(`/bookings/${BOOKING_ID}/location`, () => ({
+  serveJson(`/bookings/${BOOKING_ID}/location`, () => ({
     location: server.location,
   }));
   fakeApi.onPost(`/bookings/${BOOKING_ID}/messages/read`).reply(204);
   return server;
 }
 
-export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(0);
-}
-
 export async function openRidesTab(section: string, options?: DeviceOptions) {
   const device = await renderApp(options);
   fireEvent.press(screen.getByTestId('tab-Rides'));
-  await press(section, 'tab');
+  await pressButton(section, 'tab');
   return device;
 }
 

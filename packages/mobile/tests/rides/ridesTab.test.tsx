@@ -1,5 +1,6 @@
 // The Rides tab's three sections.
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import {
   buildErrorBody,
   fakeApi,
@@ -15,11 +16,11 @@ import {
   OWN_PICKUP,
 } from '../support/rideFixtures';
 import { toTimestamp } from '../support/routeFixtures';
+import { pressButton } from '../support/userActions';
 import { HOME_PLACE, WORK_PLACE } from '../support/userFixtures';
 import {
   getSentBodies,
   openRidesTab,
-  press,
   serveRides,
   setConnected,
 } from './rideActions';
@@ -53,7 +54,7 @@ describe('Find a ride', () => {
     serveRides();
     await openRidesTab('Find a ride');
 
-    await press('To home', 'radio');
+    await pressButton('To home', 'radio');
 
     expect(getRequests('/offers/matches').at(-1)?.params).toMatchObject({
       from: '48.278100,14.323400',
@@ -78,7 +79,7 @@ describe('Find a ride', () => {
     await openRidesTab('Find a ride');
     serveRides({ matches: [DETOUR_MATCH] });
 
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(screen.getByTestId('match-card')).toBeOnTheScreen();
   });
@@ -96,7 +97,7 @@ describe('Find a ride', () => {
     fakeApi.onPost('/offer-subscriptions').reply(201, stored);
     fakeApi.onGet('/offer-subscriptions').reply(200, [stored]);
 
-    await press('Tell me when a ride appears');
+    await pressButton('Tell me when a ride appears');
 
     expect(getSentBodies('/offer-subscriptions')).toEqual([subscription]);
     expect(screen.getByText(/We’ll tell you as soon/)).toBeOnTheScreen();
@@ -109,7 +110,7 @@ it('opens the chat from a booking’s unread count', async () => {
   serveRides({ offer });
   await openRidesTab('My bookings');
 
-  await press('2 new messages');
+  await pressButton('2 new messages');
 
   expect(screen.getByLabelText('Write a message')).toBeOnTheScreen();
 });
@@ -139,7 +140,7 @@ describe('My offers', () => {
       .reply(409, buildErrorBody('offer_full'));
     await openRidesTab('My offers');
 
-    await press('Accept');
+    await pressButton('Accept');
 
     expect(screen.getByText('All seats are taken.')).toBeOnTheScreen();
   });
@@ -154,5 +155,31 @@ describe('My offers', () => {
     expect(
       screen.getByText(/offering and chat need a connection/)
     ).toBeOnTheScreen();
+  });
+});
+
+describe('the lists', () => {
+  it('load past rides only on request', async () => {
+    serveRides();
+    await openRidesTab('My bookings');
+    const listScopes = () =>
+      getRequests('/bookings').map(({ params }) => params.scope);
+    expect(listScopes()).not.toContain('past');
+
+    await pressButton('Show past rides');
+
+    expect(listScopes()).toContain('past');
+    expect(await screen.findByText('No past rides yet.')).toBeVisible();
+  });
+
+  it('show a new match when pulled', async () => {
+    const server = serveRides();
+    await openRidesTab('Find a ride');
+    await screen.findByText('No rides yet');
+    server.matches = [DETOUR_MATCH];
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByTestId('match-card')).toBeVisible();
   });
 });

@@ -13,10 +13,10 @@ import {
   OFFER_ID,
 } from '../support/rideFixtures';
 import { toTimestamp } from '../support/routeFixtures';
+import { pressButton } from '../support/userActions';
 import {
   getSentBodies,
   openRide,
-  press,
   pressNotification,
   receiveFrame,
   serveRides,
@@ -29,7 +29,7 @@ async function startSharing(options?: Parameters<typeof openRide>[1]) {
   serveRides({ offer: OFFER });
   fakeApi.onPost(`/offers/${OFFER_ID}/start`).reply(200, OFFER);
   const device = await openRide({}, options);
-  await press('Start sharing location');
+  await pressButton('Start sharing location');
   return device;
 }
 
@@ -57,7 +57,7 @@ it('offers no sharing more than 15 minutes before the departure', async () => {
 it('sends a position at once and every 10 s, after the screen has closed', async () => {
   const device = await startSharing();
 
-  await press('Back');
+  await pressButton('Back');
   device.location.setPosition({ lat: 48.31, lon: 14.3, heading: 45 });
   await advanceTime(20_000);
 
@@ -80,7 +80,7 @@ it('never repeats a position when the GPS signal is lost', async () => {
       return () => undefined;
     });
 
-  await press('Start sharing location');
+  await pressButton('Start sharing location');
   await advanceTime(61_000);
 
   expect(countUpdates(device)).toBe(1);
@@ -99,7 +99,7 @@ it('does not start the offer without the location permission', async () => {
 it('opens the meeting point in the navigation app', async () => {
   const device = await startSharing();
 
-  await press('Navigate to meeting point');
+  await pressButton('Navigate to meeting point');
 
   expect(device.linking.openNavigationApp).toHaveBeenCalledWith(MEETING_POINT);
 });

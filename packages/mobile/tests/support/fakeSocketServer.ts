@@ -14,7 +14,9 @@ export function createFakeSocketServer() {
   const connections = new Map<SocketHandlers, () => void>();
 
   function sendText(text: string): void {
-    connections.forEach((_release, handlers) => handlers.onMessage(text));
+    connections.forEach((_releaseConnection, handlers) =>
+      handlers.onMessage(text)
+    );
   }
 
   const openSocket: OpenSocket = (url, handlers) => {
@@ -28,11 +30,11 @@ export function createFakeSocketServer() {
       }
     };
     const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
-    const release = (): void => {
+    const releaseConnection = (): void => {
       clearInterval(heartbeatTimer);
       connections.delete(handlers);
     };
-    connections.set(handlers, release);
+    connections.set(handlers, releaseConnection);
     void Promise.resolve().then(() => {
       if (!connections.has(handlers)) {
         return;
@@ -45,7 +47,7 @@ export function createFakeSocketServer() {
     });
     return {
       send: text => server.receivedFrames.push(JSON.parse(text) as Frame),
-      close: release,
+      close: releaseConnection,
     };
   };
 
@@ -66,8 +68,8 @@ export function createFakeSocketServer() {
       );
     },
     closeConnections(code = CLOSE_ABNORMAL): void {
-      [...connections].forEach(([handlers, release]) => {
-        release();
+      [...connections].forEach(([handlers, releaseConnection]) => {
+        releaseConnection();
         handlers.onClose(code);
       });
     },

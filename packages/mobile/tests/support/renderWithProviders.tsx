@@ -5,7 +5,7 @@ import MockAdapter from 'axios-mock-adapter';
 import type { ReactElement } from 'react';
 import { App } from '../../src/App';
 import { AppProviders } from '../../src/AppProviders';
-import { useSession } from '../../src/hooks/useSession';
+import { useSession } from '../../src/hooks/account/useSession';
 import { ThemedNavigationContainer } from '../../src/navigation/ThemedNavigationContainer';
 import { client } from '../../src/services/generated/client.gen';
 import { createTestAdapters } from './createTestAdapters';

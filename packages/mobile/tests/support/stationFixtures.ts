@@ -1,6 +1,8 @@
 // Stations and departure boards for the Departures, Map and offline tests.
-import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, fakeApi, NOW } from './renderWithProviders';
+import { screen } from '@testing-library/react-native';
+import { fakeApi, NOW } from './renderWithProviders';
+import { toTimestamp } from './routeFixtures';
+import { openTab, pressElement } from './userActions';
 
 export const TAUBENMARKT = {
   id: 'at:44:41171',
@@ -16,10 +18,6 @@ export const NEARBY_TAUBENMARKT = {
   isEstimated: false,
 };
 
-/** Returns `clockTime` (`HH:mm`) on the date of NOW. */
-export const getTimestamp = (clockTime: string) =>
-  `2026-10-13T${clockTime}:00+02:00`;
-
 /** Builds an on-time departure, observed at NOW. */
 export function buildDeparture(clockTime = '07:15', overrides = {}) {
   return {
@@ -31,8 +29,8 @@ export function buildDeparture(clockTime = '07:15', overrides = {}) {
     color: null,
     textColor: null,
     headsign: 'Linz/Donau Auwiesen',
-    scheduled: getTimestamp(clockTime),
-    expected: getTimestamp(clockTime),
+    scheduled: toTimestamp(clockTime),
+    expected: toTimestamp(clockTime),
     delaySec: 0,
     observedAt: NOW,
     platform: 'A',
@@ -71,15 +69,7 @@ export function replyWithStations() {
   replyWithBoard();
 }
 
-export async function press(element) {
-  fireEvent.press(element);
-  await advanceTime(0);
-}
-
-export const openTab = (name: string) =>
-  press(screen.getByTestId(`tab-${name}`));
-
 export async function openBoard() {
   await openTab('Departures');
-  await press((await screen.findAllByText('Taubenmarkt'))[0]);
+  await pressElement((await screen.findAllByText('Taubenmarkt'))[0]);
 }

@@ -4,8 +4,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, TextInput } from 'react-native';
-import { countCharacters } from '../../hooks/formSchemas';
-import { MAX_MESSAGE_LENGTH, type SendingBlocker } from '../../hooks/useChat';
+import { countCharacters } from '../../hooks/common/formSchemas';
+import {
+  MAX_MESSAGE_LENGTH,
+  type SendingBlocker,
+} from '../../hooks/rides/useChat';
 import {
   createStyles,
   MAX_FONT_SCALE,

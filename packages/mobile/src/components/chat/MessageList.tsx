@@ -3,7 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { getDayOffset } from '../../helpers/time';
-import type { ChatState } from '../../hooks/useChat';
+import type { ChatState } from '../../hooks/rides/useChat';
 import { radii, spacing } from '../../theme';
 import { EmptyState, ErrorState, Skeleton, SkeletonGroup } from '../common';
 import { MessageBubble, PendingBubble } from './MessageBubble';
@@ -21,7 +21,10 @@ export function MessageList({
 
   if (!messages) {
     return history.error ? (
-      <ErrorState error={history.error} onRetry={() => void history.reload()} />
+      <ErrorState
+        error={history.error}
+        onRetry={() => void history.refetch()}
+      />
     ) : (
       <View style={styles.content}>
         <SkeletonGroup>

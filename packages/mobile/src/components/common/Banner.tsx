@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Instant } from '../../helpers/time';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import { radii, spacing, toneColors, useTheme, type Tone } from '../../theme';
 import type { IconComponent } from './Icon';
 import { InlineIcon } from './InlineIcon';

@@ -2,7 +2,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { createStyles, spacing, type Tone } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { IconCircle } from './IconCircle';

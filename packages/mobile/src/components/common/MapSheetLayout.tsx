@@ -16,7 +16,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { createStyles, floatingShadow, radii, spacing } from '../../theme';
 import { IsInSheetContext } from './IsInSheetContext';
 import { ThemedMap, type ThemedMapProps } from './ThemedMap';

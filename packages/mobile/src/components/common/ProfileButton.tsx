@@ -1,7 +1,7 @@
 // The round avatar button on each tab, which opens Profile.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { createStyles, floatingShadow, radii } from '../../theme';
 import { Avatar } from './Avatar';
 import { Touchable } from './Touchable';

@@ -1,7 +1,7 @@
 // A text input with its label, error or hint, and an optional character counter.
 import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { countCharacters } from '../../hooks/formSchemas';
+import { countCharacters } from '../../hooks/common/formSchemas';
 import {
   createStyles,
   MAX_FONT_SCALE,

@@ -2,14 +2,14 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-/** Returns a `refreshControl` that spins until `reload` settles. */
+/** Returns a `refreshControl` that spins until `refetch` settles. */
 export function useRefreshControl(
-  reload: () => Promise<unknown>
+  refetch: () => Promise<unknown>
 ): ReactElement<RefreshControlProps> {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refreshContent = (): void => {
     setIsRefreshing(true);
-    void reload().finally(() => setIsRefreshing(false));
+    void refetch().finally(() => setIsRefreshing(false));
   };
   return (
     <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />

@@ -1,7 +1,7 @@
 // Chooses the time from which the board lists departures.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { Button, Column, DateTimeInput, ModalSheet } from '../common';
 
 interface BoardTimeSheetProps {

@@ -8,7 +8,7 @@ import {
   toggleLine,
   type DepartureFilter,
 } from '../../helpers/departureFilter';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import type { DepartureBoard } from '../../services/generated';
 import { spacing } from '../../theme';
 import { Chip, modeIcons } from '../common';

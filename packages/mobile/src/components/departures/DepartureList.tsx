@@ -3,16 +3,16 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { isApiError } from '../../helpers/apiError';
 import {
   EMPTY_FILTER,
   type DepartureFilter,
 } from '../../helpers/departureFilter';
 import { getNextPageTime } from '../../helpers/departureRows';
-import type { useDepartureBoard } from '../../hooks/useDepartureBoard';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import type { useDepartureBoard } from '../../hooks/stations/useDepartureBoard';
 import { spacing } from '../../theme';
 import {
   Banner,
@@ -22,6 +22,7 @@ import {
   ErrorState,
   OfflineBanner,
   Text,
+  useRefreshControl,
 } from '../common';
 import { DepartureListItem } from './DepartureListItem';
 import { DepartureSkeleton } from './DepartureSkeleton';
@@ -80,7 +81,7 @@ function BoardPlaceholder({
   board,
   isFiltered,
   error,
-  refresh,
+  refetch,
   onFilterChange,
   onChooseStation,
 }: DepartureListProps) {
@@ -100,7 +101,7 @@ function BoardPlaceholder({
   }
   if (!board) {
     return error ? (
-      <ErrorState error={error} onRetry={refresh} />
+      <ErrorState error={error} onRetry={refetch} />
     ) : (
       <DepartureSkeleton />
     );
@@ -149,7 +150,8 @@ function BoardFooter({ board, isOffline, onTimeChange }: DepartureListProps) {
 }
 
 export function DepartureList(props: DepartureListProps) {
-  const { rows, isRefreshing, refresh } = props;
+  const { rows, refetch } = props;
+  const refreshControl = useRefreshControl(refetch);
   return (
     <FlatList
       data={rows}
@@ -159,9 +161,7 @@ export function DepartureList(props: DepartureListProps) {
       ListHeaderComponent={<BoardBanners {...props} />}
       ListEmptyComponent={<BoardPlaceholder {...props} />}
       ListFooterComponent={<BoardFooter {...props} />}
-      refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
   );

@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { isSameRow, type DepartureRow } from '../../helpers/departureRows';
 import { splitStationName } from '../../helpers/stationName';
 import { formatClockTime } from '../../helpers/time';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import { useIsCompactLayout } from '../../hooks/common/useIsCompactLayout';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import {
   createStyles,
   MAX_HEADING_FONT_SCALE,
@@ -114,6 +115,7 @@ function DepartureStatus({ row: { state, delayMin } }: DepartureRowProps) {
 function RowContent({ row }: DepartureRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isCompact = useIsCompactLayout();
   const {
     line,
@@ -125,30 +127,35 @@ function RowContent({ row }: DepartureRowProps) {
     isByArrangement,
   } = row.departure;
   const isCancelled = row.state === 'cancelled';
+  // With large text it takes a line of its own.
+  const direction = (
+    <Row gap="xs" fill={!isLargeText}>
+      <Text
+        variant="bodyStrong"
+        color={isCancelled ? 'secondaryText' : 'text'}
+        struckThrough={isCancelled}
+        numberOfLines={2}
+        style={styles.headsign}
+      >
+        {splitStationName(headsign).name}
+      </Text>
+      {alertText !== null && (
+        <View role="img" aria-label={alertText}>
+          <Icon icon={TriangleAlert} size={14} color="warning" />
+        </View>
+      )}
+    </Row>
+  );
   return (
     <View accessible role="group" testID="departure" style={styles.row}>
-      <Row gap="md">
+      <Row spread gap="md">
         <View style={styles.line}>
           <LineBadge name={line} kind={vehicleKind} color={color} />
         </View>
-        <Row gap="xs" fill>
-          <Text
-            variant="bodyStrong"
-            color={isCancelled ? 'secondaryText' : 'text'}
-            struckThrough={isCancelled}
-            numberOfLines={2}
-            style={styles.headsign}
-          >
-            {splitStationName(headsign).name}
-          </Text>
-          {alertText !== null && (
-            <View role="img" aria-label={alertText}>
-              <Icon icon={TriangleAlert} size={14} color="warning" />
-            </View>
-          )}
-        </Row>
+        {!isLargeText && direction}
         <PrimaryTime row={row} />
       </Row>
+      {isLargeText && direction}
       <Row style={[styles.secondLine, !isCompact && styles.indented]}>
         <Row wrap fill style={styles.details}>
           {platform !== null && (

@@ -46,10 +46,16 @@ export function StationMarker({
 }
 
 /** A post lifts the sign above a station at the same position. */
-export function PoiMarker({ poi, hasPost }: { poi: Poi; hasPost: boolean }) {
+export function PoiMarker({
+  poi,
+  postHeight,
+}: {
+  poi: Poi;
+  postHeight: number;
+}) {
   const styles = useStyles();
   return (
-    <View style={[styles.touchArea, hasPost && styles.signArea]}>
+    <View style={[styles.touchArea, postHeight > 0 && styles.signArea]}>
       <View style={[styles.pill, styles.sign]}>
         <View style={[styles.symbol, styles[poi.kind]]}>
           {poi.kind === 'taxi' ? (
@@ -61,7 +67,7 @@ export function PoiMarker({ poi, hasPost }: { poi: Poi; hasPost: boolean }) {
           )}
         </View>
       </View>
-      {hasPost && <View style={styles.post} />}
+      <View style={[styles.post, { height: postHeight }]} />
     </View>
   );
 }
@@ -104,7 +110,6 @@ const useStyles = createStyles(({ colors }) => ({
   signArea: { alignItems: 'center', paddingBottom: 0 },
   post: {
     width: 2,
-    height: 18,
     borderRadius: radii.full,
     backgroundColor: colors.secondaryText,
   },

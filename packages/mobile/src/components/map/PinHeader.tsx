@@ -3,7 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Waypoint } from '../../helpers/waypoint';
-import { usePinnedWaypoint, type MapPin } from '../../hooks/usePinnedWaypoint';
+import {
+  usePinnedWaypoint,
+  type MapPin,
+} from '../../hooks/stations/usePinnedWaypoint';
 import { spacing } from '../../theme';
 import {
   Button,

@@ -25,7 +25,7 @@ type SizedMarker = MapMarker & MarkerBox;
 
 const SYMBOL_WIDTH = 30;
 const LABELED_WIDTH = 68;
-const POI_ELEVATION = 32;
+const POI_POST_HEIGHTS = [0, 18, 44];
 const MIN_WALK_TIME_ZOOM = 14;
 
 export function buildMapMarkers(
@@ -56,31 +56,30 @@ export function buildMapMarkers(
     zIndex: 0,
     onPress: () => onStopPress(stop),
   });
-  const buildPoiMarker = (poi: Poi, hasPost: boolean): SizedMarker => ({
+  const buildPoiMarker = (poi: Poi, postHeight: number): SizedMarker => ({
     id: `${poi.kind}-${poi.id}`,
     position: poi,
-    anchor: hasPost ? 'bottom' : 'center',
+    anchor: postHeight > 0 ? 'bottom' : 'center',
     width: SYMBOL_WIDTH,
-    elevation: hasPost ? POI_ELEVATION : 0,
-    content: <PoiMarker poi={poi} hasPost={hasPost} />,
-    contentKey: String(hasPost),
+    elevation: postHeight > 0 ? postHeight + SYMBOL_WIDTH / 2 : 0,
+    content: <PoiMarker poi={poi} postHeight={postHeight} />,
+    contentKey: String(postHeight),
     accessibilityLabel: `${t(`map.poiKinds.${poi.kind}`)} ${poi.name}`,
     zIndex: 1,
     onPress: () => onPoiPress(poi),
   });
 
   // In order of priority. A station whose walking time does not fit falls back to its symbol, and
-  // a POI that would cover a station stands on a post.
+  // a POI that would cover a station takes the shortest post that clears it.
   const markers: MapMarker[] = removeOverlappingMarkers(
     [
       ...(zoom >= MIN_WALK_TIME_ZOOM ? nearbyStops : []).flatMap(stop => [
         buildStopMarker(stop, `${stop.walkMin} min`),
         buildStopMarker(stop),
       ]),
-      ...pois.flatMap(poi => [
-        buildPoiMarker(poi, false),
-        buildPoiMarker(poi, true),
-      ]),
+      ...pois.flatMap(poi =>
+        POI_POST_HEIGHTS.map(postHeight => buildPoiMarker(poi, postHeight))
+      ),
       ...visibleStops.map(stop => buildStopMarker(stop)),
     ],
     zoom

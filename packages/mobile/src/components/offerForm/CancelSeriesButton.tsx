@@ -1,9 +1,9 @@
 // Cancels a whole weekly series, after a confirmation.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useCancelSeries } from '../../hooks/useRide';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
+import { useCancelSeries } from '../../hooks/rides/useRide';
 import { Button, ConfirmDialog } from '../common';
 
 export function CancelSeriesButton({

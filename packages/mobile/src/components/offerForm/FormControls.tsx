@@ -10,7 +10,7 @@ import {
   MAX_SEAT_COUNT,
   MIN_SEAT_COUNT,
   type OfferFormState,
-} from '../../hooks/useOfferForm';
+} from '../../hooks/rides/useOfferForm';
 import {
   Chip,
   Column,

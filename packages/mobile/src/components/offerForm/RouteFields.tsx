@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getShortName } from '../../helpers/rides';
-import { useSavedPlaces } from '../../hooks/useSavedPlaces';
+import { useSavedPlaces } from '../../hooks/account/useSavedPlaces';
 import { spacing } from '../../theme';
 import {
   Card,

@@ -5,8 +5,8 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toPlaceLocation } from '../../helpers/savedPlace';
-import { useSignOut } from '../../hooks/useAccount';
-import type { OnboardingForm } from '../../hooks/useOnboarding';
+import { useSignOut } from '../../hooks/account/useAccount';
+import type { OnboardingForm } from '../../hooks/account/useOnboarding';
 import { spacing } from '../../theme';
 import {
   Banner,

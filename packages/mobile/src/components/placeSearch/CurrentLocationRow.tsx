@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDeviceAdapters } from '../../adapters';
 import { createCurrentLocation, type Waypoint } from '../../helpers/waypoint';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useDeviceLocation } from '../../hooks/common/useDeviceLocation';
 import { Banner, Button, ListRow } from '../common';
 import { waypointIcons } from './waypointIcons';
 

@@ -5,10 +5,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Waypoint } from '../../helpers/waypoint';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { MIN_QUERY_LENGTH, usePlaceSearch } from '../../hooks/usePlaceSearch';
-import { useRecentPlaces } from '../../hooks/useRecentPlaces';
-import { useSavedPlaces } from '../../hooks/useSavedPlaces';
+import { useSavedPlaces } from '../../hooks/account/useSavedPlaces';
+import { useDebouncedValue } from '../../hooks/common/useDebouncedValue';
+import {
+  MIN_QUERY_LENGTH,
+  usePlaceSearch,
+} from '../../hooks/plan/usePlaceSearch';
+import { useRecentPlaces } from '../../hooks/plan/useRecentPlaces';
 import { spacing } from '../../theme';
 import {
   Column,
@@ -71,10 +74,10 @@ interface SearchResultsProps extends Pick<PlaceSearchProps, 'onSelect'> {
 
 function SearchResults({ query, isTyping, onSelect }: SearchResultsProps) {
   const { t } = useTranslation();
-  const { results, isFetching, error, retry } = usePlaceSearch(query);
+  const { results, isFetching, error, refetch } = usePlaceSearch(query);
   const isSearching = isTyping || isFetching;
   if (error && !isSearching) {
-    return <ErrorState error={error} onRetry={retry} />;
+    return <ErrorState error={error} onRetry={refetch} />;
   }
   if (results.length > 0) {
     return <WaypointList waypoints={results} onSelect={onSelect} />;

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PlannedTrip } from '../../helpers/routeSearch';
 import { getMinutesBetween } from '../../helpers/time';
-import type { Commute } from '../../hooks/useCommute';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useNow } from '../../hooks/useNow';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import { useNow } from '../../hooks/common/useNow';
+import type { Commute } from '../../hooks/plan/useCommute';
 import { spacing } from '../../theme';
 import {
   Banner,
@@ -57,7 +57,7 @@ function NextTrip({
 }: Omit<CommuteCardProps, 'onShowAllRoutes'>) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { trip, isLoading, error, retry } = commute;
+  const { trip, isLoading, error, refetch } = commute;
   if (trip) {
     return (
       <Touchable
@@ -82,7 +82,7 @@ function NextTrip({
         compact
         variant="plain"
         label={t('common.retry')}
-        onPress={retry}
+        onPress={refetch}
       />
     </Banner>
   ) : (

@@ -1,7 +1,7 @@
 // Stands in for the commute card until both home and work are saved.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { Button, Card, Column, Text } from '../common';
 
 export function CommuteSetupCard() {

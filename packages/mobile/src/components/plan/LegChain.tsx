@@ -9,8 +9,8 @@ import {
   getLegMinutes,
   getSummaryLegs,
 } from '../../helpers/routeLegs';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import { useIsCompactLayout } from '../../hooks/common/useIsCompactLayout';
 import type { Leg, Route } from '../../services/generated';
 import { spacing } from '../../theme';
 import { Icon, InlineIcon, LineBadge, modeIcons, Row, Text } from '../common';

@@ -1,7 +1,7 @@
 // One toggle per travel mode, each with that mode's best time.
 import { useTranslation } from 'react-i18next';
 import { ALL_MODES, toggleMode } from '../../helpers/routeSearch';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import type { BestDurations, Mode } from '../../services/generated';
 import { createStyles, MAX_HEADING_FONT_SCALE, radii } from '../../theme';
 import { Icon, modeIcons, Row, Text, Touchable } from '../common';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PlannedTrip, RouteSearch } from '../../helpers/routeSearch';
 import type { Waypoint } from '../../helpers/waypoint';
-import type { Commute } from '../../hooks/useCommute';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useRecentPlaces } from '../../hooks/useRecentPlaces';
-import { useSavedPlaces } from '../../hooks/useSavedPlaces';
+import { useSavedPlaces } from '../../hooks/account/useSavedPlaces';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
+import type { Commute } from '../../hooks/plan/useCommute';
+import { useRecentPlaces } from '../../hooks/plan/useRecentPlaces';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import {
   Button,

@@ -1,7 +1,7 @@
 // Watches the trips that have a departure reminder, whichever screen is open. It renders nothing.
 import { getTripId, type RemindedTrip } from '../../helpers/departureReminders';
-import { useRemindedTrips } from '../../hooks/useReminders';
-import { useReminderUpdates } from '../../hooks/useReminderUpdates';
+import { useRemindedTrips } from '../../hooks/plan/useReminders';
+import { useReminderUpdates } from '../../hooks/plan/useReminderUpdates';
 
 function ReminderService({ trip }: { trip: RemindedTrip }) {
   useReminderUpdates(trip);

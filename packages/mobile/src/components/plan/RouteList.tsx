@@ -12,9 +12,9 @@ import {
   type PlannedTrip,
   type RouteSearch,
 } from '../../helpers/routeSearch';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import type { RouteResults } from '../../hooks/useRouteResults';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
+import type { RouteResults } from '../../hooks/plan/useRouteResults';
 import {
   Banner,
   Button,
@@ -74,10 +74,13 @@ function NoRoutes({ search, onEdit, onWidenFilter }: RouteListProps) {
   );
 }
 
-function SearchFailure({ results: { error, retry }, onEdit }: RouteListProps) {
+function SearchFailure({
+  results: { error, refetch },
+  onEdit,
+}: RouteListProps) {
   const { t } = useTranslation();
   if (getErrorCode(error) !== 'outside_service_area') {
-    return <ErrorState error={error} onRetry={retry} />;
+    return <ErrorState error={error} onRetry={refetch} />;
   }
   const endpoint =
     isApiError(error) && error.fields[0]?.field === 'from' ? 'from' : 'to';
@@ -136,7 +139,7 @@ export function RouteList(props: RouteListProps) {
             compact
             variant="plain"
             label={t('common.retry')}
-            onPress={results.retry}
+            onPress={results.refetch}
           />
         </Banner>
       )}

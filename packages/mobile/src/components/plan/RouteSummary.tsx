@@ -10,8 +10,8 @@ import {
 } from '../../helpers/routeList';
 import type { SearchTime } from '../../helpers/routeSearch';
 import { formatClockTime, getDayOffset } from '../../helpers/time';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsLive } from '../../hooks/useIsLive';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import { useIsLive } from '../../hooks/plan/useIsLive';
 import type { Route } from '../../services/generated';
 import { spacing } from '../../theme';
 import { Badge, Column, Icon, LiveStatus, Row, Text } from '../common';

@@ -7,7 +7,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouteSort, SearchTime } from '../../helpers/routeSearch';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import { Chip, OptionSheet, Row } from '../common';
 
 interface SearchControlsProps {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SearchTime } from '../../helpers/routeSearch';
 import { MINUTE_MS } from '../../helpers/time';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import {
   Button,
   Column,

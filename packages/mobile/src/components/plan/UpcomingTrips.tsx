@@ -10,9 +10,9 @@ import {
 } from '../../helpers/rides';
 import type { PlannedTrip } from '../../helpers/routeSearch';
 import { getWaypointName } from '../../helpers/waypoint';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useNextBooking } from '../../hooks/useNextBooking';
-import { useRemindedTrips } from '../../hooks/useReminders';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import { useRemindedTrips } from '../../hooks/plan/useReminders';
+import { useNextBooking } from '../../hooks/rides/useNextBooking';
 import type { BookingDetail } from '../../services/generated';
 import { Avatar, Badge, ListRow, Section } from '../common';
 

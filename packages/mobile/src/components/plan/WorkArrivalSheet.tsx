@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatClockTime, resolveClockTime } from '../../helpers/time';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { Button, Column, DateTimeInput, ModalSheet, Text } from '../common';
 
 interface WorkArrivalSheetProps {

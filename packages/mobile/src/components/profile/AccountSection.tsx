@@ -4,8 +4,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccountDeletion, useSignOut } from '../../hooks/useAccount';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useAccountDeletion, useSignOut } from '../../hooks/account/useAccount';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { ConfirmDialog, ListRow, Section } from '../common';
 
 export function AccountSection({ companyName }: { companyName?: string }) {

@@ -1,6 +1,6 @@
 // Who publishes the region's data, and how long each timetable is valid.
 import { useTranslation } from 'react-i18next';
-import { useDataCredits } from '../../hooks/useProfile';
+import { useDataCredits } from '../../hooks/account/useProfile';
 import {
   Column,
   ErrorState,

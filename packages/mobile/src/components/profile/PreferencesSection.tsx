@@ -4,7 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSettings } from '../../hooks/useSettings';
+import { useSettings } from '../../hooks/common/useSettings';
 import type { Mode } from '../../services/generated';
 import { Button, ListRow, ModalSheet, OptionSheet, Section } from '../common';
 import { ModeChecklist } from './ModeChecklist';

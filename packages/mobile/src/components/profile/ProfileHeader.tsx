@@ -2,9 +2,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useDisplayNameForm } from '../../hooks/useProfile';
+import { useDisplayNameForm } from '../../hooks/account/useProfile';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import type { User } from '../../services/generated';
 import {
   Avatar,
@@ -27,10 +27,8 @@ function DisplayNameForm({
 }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { field, fieldState, submit, isSaving, saveError } = useDisplayNameForm(
-    displayName,
-    onSaved
-  );
+  const { field, fieldState, submitForm, isSaving, saveError } =
+    useDisplayNameForm(displayName, onSaved);
   return (
     <>
       <TextField
@@ -39,7 +37,7 @@ function DisplayNameForm({
         hint={t('profile.name.hint')}
         value={field.value}
         onChangeText={field.onChange}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         error={fieldState.error?.message}
         autoComplete="name"
         autoCapitalize="words"
@@ -48,7 +46,11 @@ function DisplayNameForm({
       {saveError && (
         <Banner tone="error" message={getErrorMessage(saveError)} />
       )}
-      <Button label={t('common.save')} loading={isSaving} onPress={submit} />
+      <Button
+        label={t('common.save')}
+        loading={isSaving}
+        onPress={submitForm}
+      />
     </>
   );
 }

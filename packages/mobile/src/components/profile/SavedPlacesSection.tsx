@@ -1,7 +1,7 @@
 // The list of saved places: home, work, the others, and a row to add one.
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { usePlaces } from '../../hooks/useProfile';
+import { usePlaces } from '../../hooks/account/useProfile';
 import type { RootStackParamList } from '../../navigation/types';
 import type { User } from '../../services/generated';
 import { ErrorState, ListRow, Section, SkeletonRows } from '../common';

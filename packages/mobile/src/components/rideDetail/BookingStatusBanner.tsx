@@ -4,7 +4,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { getBookingStatus, getFirstName } from '../../helpers/rides';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import type { Booking, RideOffer } from '../../services/generated';
 import { Banner } from '../common';
 

@@ -1,7 +1,7 @@
 // Confirms the withdrawal of a request or the cancellation of a booking, in either role.
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useCancelBooking } from '../../hooks/useRide';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
+import { useCancelBooking } from '../../hooks/rides/useRide';
 import type { Booking } from '../../services/generated';
 import { ConfirmDialog } from '../common';
 

@@ -8,7 +8,7 @@ import {
   getShortName,
   isSeated,
 } from '../../helpers/rides';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsOffline } from '../../hooks/common/useConnection';
 import type { Booking, OfferDetail } from '../../services/generated';
 import { IconButton, Row, Section, Text } from '../common';
 import { ChatButton } from '../rides/ChatButton';

@@ -8,10 +8,10 @@ import {
   getFirstName,
   type RideTarget,
 } from '../../helpers/rides';
-import { useBookingDraft } from '../../hooks/useBookingDraft';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useHasPassed } from '../../hooks/useHasPassed';
-import { useAvailability } from '../../hooks/useRide';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useHasPassed } from '../../hooks/common/useHasPassed';
+import { useBookingDraft } from '../../hooks/rides/useBookingDraft';
+import { useAvailability } from '../../hooks/rides/useRide';
 import type { Booking, OfferDetail } from '../../services/generated';
 import { Badge, Button, Divider, Row } from '../common';
 import { PersonRow } from '../rides/PersonRow';

@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { useDeviceAdapters } from '../../adapters';
 import { STALE_POSITION_AGE_MS } from '../../helpers/arrival';
 import { getOrigin } from '../../helpers/rides';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useHasPassed } from '../../hooks/useHasPassed';
-import { useIsSocketReady } from '../../hooks/useRideSocket';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
+import { useHasPassed } from '../../hooks/common/useHasPassed';
+import { useIsSocketReady } from '../../hooks/rides/useRideSocket';
 import {
   useSharedPosition,
   useSharingControls,
-} from '../../hooks/useSharingControls';
+} from '../../hooks/rides/useSharingControls';
 import type { RideOffer } from '../../services/generated';
 import { Banner, Button, Column, ConfirmDialog, Text } from '../common';
 import { ErrorBanner } from '../rides/ErrorBanner';

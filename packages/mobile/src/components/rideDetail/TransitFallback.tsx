@@ -2,8 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatClockTime, HOUR_MS, toEpochMs } from '../../helpers/time';
-import { useHasPassed } from '../../hooks/useHasPassed';
-import { useTransitFallback } from '../../hooks/useTransitFallback';
+import { useHasPassed } from '../../hooks/common/useHasPassed';
+import { useTransitFallback } from '../../hooks/rides/useTransitFallback';
 import type { PassengerTrip } from '../../services/generated';
 import { Card, ErrorState, Section, SkeletonGroup, Text } from '../common';
 import { RouteSkeleton } from '../plan/RouteSkeleton';
@@ -15,7 +15,7 @@ const GRACE_PERIOD_MS = HOUR_MS;
 function Connection({ passengerTrip }: { passengerTrip: PassengerTrip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { trip, arrivesLate, isLoading, error, reload } =
+  const { trip, arrivesLate, isLoading, error, refetch } =
     useTransitFallback(passengerTrip);
   if (isLoading) {
     return (
@@ -27,7 +27,7 @@ function Connection({ passengerTrip }: { passengerTrip: PassengerTrip }) {
     );
   }
   if (error) {
-    return <ErrorState error={error} onRetry={reload} />;
+    return <ErrorState error={error} onRetry={refetch} />;
   }
   if (!trip) {
     return <Text color="secondaryText">{t('rideDetail.fallback.none')}</Text>;

@@ -5,8 +5,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getBookingStatus } from '../../helpers/rides';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useHasPassed } from '../../hooks/useHasPassed';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import { useHasPassed } from '../../hooks/common/useHasPassed';
 import type { BookingDetail } from '../../services/generated';
 import { spacing } from '../../theme';
 import { Button, Card, Icon, modeIcons, Row, Text, Touchable } from '../common';
@@ -24,7 +24,7 @@ export const BookingCard = memo(function BookingCard({
   const { formatDay } = useFormatters();
   const { offer, chatThread } = booking;
   const status = getBookingStatus(booking, offer);
-  const isOver = useHasPassed(booking.dropoffAt);
+  const hasEnded = useHasPassed(booking.dropoffAt);
 
   return (
     <Card testID="booking-card">
@@ -51,7 +51,7 @@ export const BookingCard = memo(function BookingCard({
             { name: booking.dropoff.name, at: booking.dropoffAt },
           ]}
         />
-        {booking.endReason !== null && !isOver && (
+        {booking.endReason !== null && !hasEnded && (
           <Row>
             <Icon icon={modeIcons.transit} size={16} color="primary" />
             <Text variant="label" color="primary" style={styles.hint}>

@@ -1,5 +1,5 @@
 // The cause of a failed action, or nothing.
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { Banner } from '../common';
 
 export function ErrorBanner({ error }: { error: unknown }) {

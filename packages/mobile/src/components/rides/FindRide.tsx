@@ -6,8 +6,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useMatches, type RideSearchState } from '../../hooks/useRideSearch';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import {
+  useMatches,
+  type RideSearchState,
+} from '../../hooks/rides/useRideSearch';
 import { spacing } from '../../theme';
 import { Chip, EmptyState } from '../common';
 import { MatchCard } from './MatchCard';

@@ -2,7 +2,7 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBookingList } from '../../hooks/useRideLists';
+import { useBookingList } from '../../hooks/rides/useRideLists';
 import { EmptyState } from '../common';
 import { BookingCard } from './BookingCard';
 import { RideList } from './RideList';

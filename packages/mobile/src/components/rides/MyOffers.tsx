@@ -6,12 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getShortName } from '../../helpers/rides';
 import { formatWeekdays } from '../../helpers/weekdays';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsOffline } from '../../hooks/common/useConnection';
 import {
   useBookingList,
   useOfferList,
   useSeriesList,
-} from '../../hooks/useRideLists';
+} from '../../hooks/rides/useRideLists';
 import type { OfferSeries } from '../../services/generated';
 import { Button, EmptyState, ListRow, Section } from '../common';
 import { OfferCard } from './OfferCard';
@@ -100,7 +100,7 @@ export function MyOffers({ onOfferRide }: { onOfferRide: () => void }) {
           />
         </>
       }
-      onRefresh={() => Promise.all([offers.reload(), bookings.reload()])}
+      onRefresh={() => Promise.all([offers.refetch(), bookings.refetch()])}
     />
   );
 }

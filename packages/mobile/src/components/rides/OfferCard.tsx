@@ -5,7 +5,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFirstName, isSeated } from '../../helpers/rides';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import type { OfferDetail } from '../../services/generated';
 import { Badge, Card, modeIcons, Row, Text } from '../common';
 import { OfferStateBadge } from './StatusBadges';

@@ -1,7 +1,7 @@
 // A driver or passenger: initials, name and a line of detail.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import type { RideUser } from '../../services/generated';
 import { spacing } from '../../theme';
 import { Avatar, Column, Row, Text } from '../common';

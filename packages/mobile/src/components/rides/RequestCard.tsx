@@ -2,10 +2,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useHasPassed } from '../../hooks/useHasPassed';
-import { useConfirmBooking, useDeclineBooking } from '../../hooks/useRide';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import { useHasPassed } from '../../hooks/common/useHasPassed';
+import {
+  useConfirmBooking,
+  useDeclineBooking,
+} from '../../hooks/rides/useRide';
 import type { Booking, RideOffer } from '../../services/generated';
 import { Badge, Button, Card, Row, Text } from '../common';
 import { ChatButton } from './ChatButton';

@@ -2,8 +2,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { useIsOffline } from '../../hooks/useConnection';
-import type { PagedList } from '../../hooks/useRideLists';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import type { PagedList } from '../../hooks/rides/useRideLists';
 import { radii, spacing } from '../../theme';
 import {
   Button,
@@ -20,7 +20,7 @@ import { RideOfflineBanner } from './RideOfflineBanner';
 
 interface RideSection<Item> {
   title?: string;
-  list: Pick<PagedList<Item>, 'items' | 'error' | 'reload'> &
+  list: Pick<PagedList<Item>, 'items' | 'error' | 'refetch'> &
     Partial<PagedList<Item>>;
   empty: ReactNode;
 }
@@ -53,13 +53,13 @@ export function RideSkeleton() {
 }
 
 function SectionStatus<Item>({
-  list: { items, error, reload, loadMore, isLoadingMore },
+  list: { items, error, refetch, loadMore, isLoadingMore },
   empty,
 }: RideSection<Item>) {
   const { t } = useTranslation();
   if (!items) {
     return error ? (
-      <ErrorState error={error} onRetry={() => void reload()} />
+      <ErrorState error={error} onRetry={() => void refetch()} />
     ) : (
       <SkeletonGroup>
         <Card>
@@ -102,7 +102,7 @@ export function RideList<Item>({
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const refreshControl = useRefreshControl(
-    onRefresh ?? mainSection.list.reload
+    onRefresh ?? mainSection.list.refetch
   );
   const sections: RideSection<Item>[] = [mainSection];
   if (past?.list) {

@@ -1,7 +1,7 @@
 // Runs what must go on whichever screen is open. It renders nothing, so it re-renders no screen.
-import { useRideNotifications } from '../../hooks/useRideNotifications';
-import { useRideReminders } from '../../hooks/useRideReminders';
-import { useSharingService } from '../../hooks/useSharingService';
+import { useRideNotifications } from '../../hooks/rides/useRideNotifications';
+import { useRideReminders } from '../../hooks/rides/useRideReminders';
+import { useSharingService } from '../../hooks/rides/useSharingService';
 
 export function RideServices() {
   useRideNotifications();

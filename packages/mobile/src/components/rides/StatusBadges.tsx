@@ -1,7 +1,7 @@
 // The badges that tell the state of an offer or a booking.
 import { useTranslation } from 'react-i18next';
 import type { BookingStatus } from '../../helpers/rides';
-import { useAvailability } from '../../hooks/useRide';
+import { useAvailability } from '../../hooks/rides/useRide';
 import type {
   Availability,
   OfferDetail,

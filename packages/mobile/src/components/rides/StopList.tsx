@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { getShortName } from '../../helpers/rides';
 import { formatClockTime } from '../../helpers/time';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { createStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Column, Skeleton, Text } from '../common';
 import { EndpointDot } from '../plan/EndpointDot';

@@ -5,8 +5,11 @@ import type { LatLon } from '../../adapters';
 import { getDistanceMeters } from '../../helpers/geo';
 import { getShortName } from '../../helpers/rides';
 import { isSamePoint } from '../../helpers/waypoint';
-import { toNamedPoint, useMeetingPoints } from '../../hooks/useBookingDraft';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import {
+  toNamedPoint,
+  useMeetingPoints,
+} from '../../hooks/rides/useBookingDraft';
 import type { NamedPoint } from '../../services/generated';
 import {
   Column,
@@ -35,10 +38,10 @@ function NearbyPoints({
 }: Pick<StopPickerProps, 'suggestion' | 'onSelect'> & { near: LatLon }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const { points, error, reload } = useMeetingPoints(near);
+  const { points, error, refetch } = useMeetingPoints(near);
   if (!points) {
     return error ? (
-      <ErrorState error={error} onRetry={reload} />
+      <ErrorState error={error} onRetry={refetch} />
     ) : (
       <SkeletonRows rowCount={3} />
     );

@@ -3,14 +3,14 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import {
   useDeleteSubscription,
   useSearchSubscription,
   useSubscriptions,
   type RideSearch,
-} from '../../hooks/useRideSearch';
+} from '../../hooks/rides/useRideSearch';
 import {
   Banner,
   Button,
@@ -24,7 +24,7 @@ import { ErrorBanner } from './ErrorBanner';
 export function SubscribeButton({ search }: { search: RideSearch }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { isSubscribed, subscribe, isLoading, error } =
+  const { isSubscribed, subscribeToSearch, isLoading, error } =
     useSearchSubscription(search);
   if (isSubscribed) {
     return (
@@ -43,7 +43,7 @@ export function SubscribeButton({ search }: { search: RideSearch }) {
         label={t('rides.subscriptions.create')}
         loading={isLoading}
         disabled={isOffline}
-        onPress={subscribe}
+        onPress={subscribeToSearch}
       />
     </Column>
   );

@@ -8,7 +8,7 @@ import {
   MAX_TIGHT_TRANSFER_MIN,
   type FootSegment,
 } from '../../helpers/timeline';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import { spacing } from '../../theme';
 import { Column, modeIcons } from '../common';
 import { SegmentNote } from './SegmentNote';

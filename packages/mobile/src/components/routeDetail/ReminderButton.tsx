@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useDeviceAdapters } from '../../adapters';
 import { getReminderTime, getTripId } from '../../helpers/departureReminders';
 import type { PlannedTrip } from '../../helpers/routeSearch';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useNow } from '../../hooks/useNow';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import { useNow } from '../../hooks/common/useNow';
 import {
   useRemindedTrips,
   useReminderActions,
   type ReminderResult,
-} from '../../hooks/useReminders';
+} from '../../hooks/plan/useReminders';
 import { Banner, Button } from '../common';
 
 /** Renders nothing once the reminder's time has passed. */

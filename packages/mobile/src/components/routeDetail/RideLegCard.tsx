@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { PlannedTrip } from '../../helpers/routeSearch';
 import { toEpochMs } from '../../helpers/time';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useNow } from '../../hooks/useNow';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import { useNow } from '../../hooks/common/useNow';
 import type { Leg } from '../../services/generated';
 import { Avatar, Badge, Button, Card, Column, Row, Text } from '../common';
 

@@ -12,7 +12,7 @@ import {
 } from '../../helpers/routeLegs';
 import { splitStationName } from '../../helpers/stationName';
 import { formatClockTime } from '../../helpers/time';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import type { Leg, TransitDetails } from '../../services/generated';
 import { MIN_TOUCH_SIZE, spacing, typography, useTheme } from '../../theme';
 import {

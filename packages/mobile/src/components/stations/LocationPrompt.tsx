@@ -2,9 +2,9 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 import { useDeviceAdapters } from '../../adapters';
-import type { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import type { useDeviceLocation } from '../../hooks/common/useDeviceLocation';
 import { createStyles, radii, spacing } from '../../theme';
-import { Button, Icon, Row, Text } from '../common';
+import { Button, InlineIcon, Row, Text } from '../common';
 
 const ACTION_LABEL_KEYS = {
   granted: 'common.retry',
@@ -25,7 +25,7 @@ export function LocationPrompt({
   }
   return (
     <Row wrap style={styles.prompt}>
-      <Icon icon={LocateOff} size={18} color="secondaryText" />
+      <InlineIcon icon={LocateOff} size={18} color="secondaryText" />
       <Text variant="secondary" color="text" style={styles.message}>
         {t(
           permission === 'granted'

@@ -1,7 +1,7 @@
 // The stations within walking distance, with the list's loading, empty and error states.
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import type { useNearbyStations } from '../../hooks/useStations';
+import type { useNearbyStations } from '../../hooks/stations/useStations';
 import type { Stop } from '../../services/generated';
 import { Column, EmptyState, ErrorState, SkeletonRows } from '../common';
 import { StationRow } from './StationRow';
@@ -14,7 +14,7 @@ interface NearbyStationListProps {
 }
 
 export function NearbyStationList({
-  nearby: { stops, error, retry },
+  nearby: { stops, error, refetch },
   emptyMessage,
   emptyAction,
   onSelect,
@@ -22,7 +22,7 @@ export function NearbyStationList({
   const { t } = useTranslation();
   if (!stops) {
     return error ? (
-      <ErrorState error={error} onRetry={retry} />
+      <ErrorState error={error} onRetry={refetch} />
     ) : (
       <SkeletonRows />
     );

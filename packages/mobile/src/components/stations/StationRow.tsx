@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { splitStationName } from '../../helpers/stationName';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import type { NearbyStop, Stop } from '../../services/generated';
 import { radii, useTheme } from '../../theme';
 import { Icon, InlineIcon, ListRow, modeIcons, Row, Text } from '../common';

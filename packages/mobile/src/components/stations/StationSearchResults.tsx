@@ -1,7 +1,7 @@
 // The stations that match a search text.
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { useStationSearch } from '../../hooks/useStations';
+import { useStationSearch } from '../../hooks/stations/useStations';
 import type { Stop } from '../../services/generated';
 import { Column, EmptyState, ErrorState, SkeletonRows } from '../common';
 import { StationRow } from './StationRow';
@@ -16,9 +16,9 @@ export function StationSearchResults({
   onSelect,
 }: StationSearchResultsProps) {
   const { t } = useTranslation();
-  const { stops, isSearching, error, retry } = useStationSearch(query);
+  const { stops, isSearching, error, refetch } = useStationSearch(query);
   if (error) {
-    return <ErrorState error={error} onRetry={retry} />;
+    return <ErrorState error={error} onRetry={refetch} />;
   }
   if (stops.length === 0) {
     return isSearching ? (

@@ -2,13 +2,13 @@
 import { useTranslation } from 'react-i18next';
 import { describeFilter } from '../../helpers/departureFilter';
 import { CITY_CENTER } from '../../helpers/geo';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
-import { useRecentStations } from '../../hooks/useOpenStation';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useDeviceLocation } from '../../hooks/common/useDeviceLocation';
+import { useRecentStations } from '../../hooks/stations/useOpenStation';
 import {
   useFavoriteStations,
   useNearbyStations,
-} from '../../hooks/useStations';
+} from '../../hooks/stations/useStations';
 import type { Stop } from '../../services/generated';
 import { OfflineBanner, Section } from '../common';
 import { LocationPrompt } from './LocationPrompt';

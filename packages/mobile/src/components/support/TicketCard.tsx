@@ -8,7 +8,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import type { SupportTicket } from '../../services/generated';
 import {
   Badge,

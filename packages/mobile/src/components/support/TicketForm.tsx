@@ -8,7 +8,7 @@ import {
   MAX_TICKET_LENGTH,
   TICKET_CATEGORIES,
   type TicketFormState,
-} from '../../hooks/useTicketForm';
+} from '../../hooks/account/useTicketForm';
 import { createStyles, radii } from '../../theme';
 import {
   Button,

@@ -3,8 +3,8 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useSupportTickets } from '../../hooks/useSupport';
+import { useSupportTickets } from '../../hooks/account/useSupport';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { spacing } from '../../theme';
 import {
   Banner,

@@ -9,9 +9,12 @@ import {
   PlacesStep,
 } from '../../components/onboarding/OnboardingSteps';
 import { StepProgress } from '../../components/onboarding/StepProgress';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { ONBOARDING_STEPS, useOnboarding } from '../../hooks/useOnboarding';
+import {
+  ONBOARDING_STEPS,
+  useOnboarding,
+} from '../../hooks/account/useOnboarding';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
+import { useHardwareBack } from '../../hooks/common/useHardwareBack';
 import type { User } from '../../services/generated';
 
 export function OnboardingScreen({ user }: { user: User }) {

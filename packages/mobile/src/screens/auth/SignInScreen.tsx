@@ -11,8 +11,8 @@ import {
   Text,
   TextField,
 } from '../../components/common';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { useSignInForm } from '../../hooks/useSignInForm';
+import { useSignInForm } from '../../hooks/account/useSignInForm';
+import { useIsKeyboardVisible } from '../../hooks/common/useIsKeyboardVisible';
 import { spacing } from '../../theme';
 
 export function SignInScreen() {
@@ -43,7 +43,7 @@ export function SignInScreen() {
           placeholder={t('signIn.emailPlaceholder')}
           value={form.email}
           onChangeText={form.changeEmail}
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
           error={form.errorMessage}
           inputMode="email"
           enterKeyHint="go"
@@ -54,7 +54,7 @@ export function SignInScreen() {
         <Button
           label={t(form.canRetry ? 'common.retry' : 'signIn.continue')}
           loading={form.isPending}
-          onPress={form.submit}
+          onPress={form.submitForm}
         />
         <Text variant="secondary" centered>
           {t('signIn.privacy')}

@@ -8,9 +8,9 @@ import { DepartureFilterBar } from '../../components/departures/DepartureFilterB
 import { DepartureList } from '../../components/departures/DepartureList';
 import { describeFilter } from '../../helpers/departureFilter';
 import { splitStationName } from '../../helpers/stationName';
-import { useDepartureBoard } from '../../hooks/useDepartureBoard';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { useStationPreferences } from '../../hooks/useStationPreferences';
+import { useIsCompactLayout } from '../../hooks/common/useIsCompactLayout';
+import { useDepartureBoard } from '../../hooks/stations/useDepartureBoard';
+import { useStationPreferences } from '../../hooks/stations/useStationPreferences';
 import type { StationReference } from '../../store/departuresSlice';
 import type { DeparturesScreenProps } from './types';
 

@@ -22,10 +22,10 @@ import {
   type PlannedTrip,
   type RouteSearch,
 } from '../../helpers/routeSearch';
-import { useCommute } from '../../hooks/useCommute';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { useRouteResults } from '../../hooks/useRouteResults';
-import { useRouteSearch } from '../../hooks/useRouteSearch';
+import { useHardwareBack } from '../../hooks/common/useHardwareBack';
+import { useCommute } from '../../hooks/plan/useCommute';
+import { useRouteResults } from '../../hooks/plan/useRouteResults';
+import { useRouteSearch } from '../../hooks/plan/useRouteSearch';
 import type { TabScreenProps } from '../../navigation/types';
 
 const SHEET_HEIGHT_RATIO = 0.55;

@@ -13,10 +13,10 @@ import { BrokenConnectionBanner } from '../../components/routeDetail/BrokenConne
 import { ReminderButton } from '../../components/routeDetail/ReminderButton';
 import { RouteTimeline } from '../../components/routeDetail/RouteTimeline';
 import type { PlannedTrip } from '../../helpers/routeSearch';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
-import { useLiveTrip } from '../../hooks/useLiveTrip';
-import { useReminderActions } from '../../hooks/useReminders';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useDeviceLocation } from '../../hooks/common/useDeviceLocation';
+import { useLiveTrip } from '../../hooks/plan/useLiveTrip';
+import { useReminderActions } from '../../hooks/plan/useReminders';
 import type { RootScreenProps } from '../../navigation/types';
 
 const SHEET_HEIGHT_RATIO = 0.6;

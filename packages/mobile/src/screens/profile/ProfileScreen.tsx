@@ -19,9 +19,9 @@ import { NotificationsSection } from '../../components/profile/NotificationsSect
 import { PreferencesSection } from '../../components/profile/PreferencesSection';
 import { ProfileHeader } from '../../components/profile/ProfileHeader';
 import { SavedPlacesSection } from '../../components/profile/SavedPlacesSection';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useProfile } from '../../hooks/useProfile';
+import { useProfile } from '../../hooks/account/useProfile';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {

@@ -15,9 +15,9 @@ import { PlaceSearchModal } from '../../components/placeSearch/PlaceSearchModal'
 import { waypointIcons } from '../../components/placeSearch/waypointIcons';
 import { DiscardChangesDialog } from '../../components/profile/DiscardChangesDialog';
 import { PlacePreview } from '../../components/profile/PlacePreview';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { usePlaces } from '../../hooks/useProfile';
-import { useSavedPlaceForm } from '../../hooks/useSavedPlaceForm';
+import { usePlaces } from '../../hooks/account/useProfile';
+import { useSavedPlaceForm } from '../../hooks/account/useSavedPlaceForm';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { RootScreenProps } from '../../navigation/types';
 
 const SEARCH_OPTIONS = { showsCurrentLocation: false, showsSavedPlaces: false };

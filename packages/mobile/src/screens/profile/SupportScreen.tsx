@@ -13,11 +13,11 @@ import { DiscardChangesDialog } from '../../components/profile/DiscardChangesDia
 import { SupportHoursCard } from '../../components/support/SupportHoursCard';
 import { TicketForm } from '../../components/support/TicketForm';
 import { TicketList } from '../../components/support/TicketList';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useSupportHours } from '../../hooks/useSupport';
-import { useTicketForm } from '../../hooks/useTicketForm';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useSupportHours } from '../../hooks/account/useSupport';
+import { useTicketForm } from '../../hooks/account/useTicketForm';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { RootScreenProps } from '../../navigation/types';
 
 const SECTIONS = ['form', 'tickets'] as const;

@@ -9,8 +9,8 @@ import {
   getFirstName,
   getShortName,
 } from '../../helpers/rides';
-import { useChat } from '../../hooks/useChat';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/common/useFormatters';
+import { useChat } from '../../hooks/rides/useChat';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>) {

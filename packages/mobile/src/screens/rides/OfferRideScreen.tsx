@@ -24,14 +24,14 @@ import {
 import { DiscardChangesDialog } from '../../components/profile/DiscardChangesDialog';
 import { RideOfflineBanner } from '../../components/rides/RideOfflineBanner';
 import type { OfferFormValues } from '../../helpers/offerForm';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useIsOffline } from '../../hooks/common/useConnection';
 import {
   MAX_NOTE_LENGTH,
   useInitialOfferValues,
   useOfferForm,
   type OfferFormSource,
-} from '../../hooks/useOfferForm';
+} from '../../hooks/rides/useOfferForm';
 import type { RootScreenProps } from '../../navigation/types';
 
 interface OfferFormProps {
@@ -142,7 +142,7 @@ export function OfferRideScreen({
   route: { params: source = {} },
 }: RootScreenProps<'OfferRide'>) {
   const { t } = useTranslation();
-  const { values, error, reload } = useInitialOfferValues(source);
+  const { values, error, refetch } = useInitialOfferValues(source);
   if (values) {
     return (
       <OfferForm
@@ -158,7 +158,7 @@ export function OfferRideScreen({
       onBack={navigation.goBack}
     >
       {error ? (
-        <ErrorState error={error} onRetry={reload} />
+        <ErrorState error={error} onRetry={refetch} />
       ) : (
         <SkeletonRows rowCount={6} />
       )}

@@ -10,7 +10,7 @@ import { DriverView } from '../../components/rideDetail/DriverView';
 import { PassengerView } from '../../components/rideDetail/PassengerView';
 import { RideSkeleton } from '../../components/rides/RideList';
 import { getErrorCode } from '../../helpers/apiError';
-import { useOffer } from '../../hooks/useRide';
+import { useOffer } from '../../hooks/rides/useRide';
 import type { RootScreenProps } from '../../navigation/types';
 import { radii } from '../../theme';
 
@@ -19,13 +19,13 @@ export function RideDetailScreen({
   route: { params },
 }: RootScreenProps<'RideDetail'>) {
   const { t } = useTranslation();
-  const { offer, error, reload } = useOffer(params.offerId);
+  const { offer, error, refetch } = useOffer(params.offerId);
 
   if (!offer || getErrorCode(error) === 'not_found') {
     return (
       <Screen title={t('rideDetail.title')} onBack={navigation.goBack}>
         {error ? (
-          <ErrorState error={error} onRetry={reload} />
+          <ErrorState error={error} onRetry={refetch} />
         ) : (
           <SkeletonGroup>
             <Skeleton height={240} radius={radii.lg} />

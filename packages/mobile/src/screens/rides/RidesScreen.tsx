@@ -11,9 +11,9 @@ import {
 import { FindRide } from '../../components/rides/FindRide';
 import { MyBookings } from '../../components/rides/MyBookings';
 import { MyOffers } from '../../components/rides/MyOffers';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useSectionCounts } from '../../hooks/useRideLists';
-import { useRideSearch } from '../../hooks/useRideSearch';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useSectionCounts } from '../../hooks/rides/useRideLists';
+import { useRideSearch } from '../../hooks/rides/useRideSearch';
 import type { RidesSection, TabScreenProps } from '../../navigation/types';
 
 const SECTIONS: RidesSection[] = ['find', 'bookings', 'offers'];

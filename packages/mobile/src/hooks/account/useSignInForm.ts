@@ -1,0 +1,49 @@
+// The work e-mail field of the Sign-in screen.
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { isNetworkError } from '../../helpers/apiError';
+import { useErrorMessage } from '../common/useErrorMessage';
+import { useSignIn } from './useSignIn';
+
+export function useSignInForm() {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const schema = z.object({
+    email: z
+      .string()
+      .transform(text => text.replace(/\s/g, '').toLowerCase())
+      .pipe(
+        z.email({
+          pattern: z.regexes.unicodeEmail,
+          error: t('signIn.emailInvalid'),
+        })
+      ),
+  });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { email: '' },
+  });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'email',
+  });
+  const { startSignIn, clearError, error, ...status } = useSignIn(email =>
+    form.setValue('email', email)
+  );
+
+  return {
+    ...status,
+    email: field.value,
+    changeEmail(email: string): void {
+      field.onChange(email);
+      clearError();
+    },
+    submitForm: () =>
+      void form.handleSubmit(({ email }) => startSignIn(email))(),
+    errorMessage:
+      fieldState.error?.message ?? (error && getErrorMessage(error)),
+    canRetry: isNetworkError(error),
+  };
+}

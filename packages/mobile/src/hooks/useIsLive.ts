@@ -1,9 +1,0 @@
-// Whether predictions may be presented as live.
-import { isPredictionFresh } from '../helpers/liveStatus';
-import { useIsOffline } from './useConnection';
-import { useNow } from './useNow';
-
-export function useIsLive(receivedAt: number): boolean {
-  const now = useNow();
-  return !useIsOffline() && isPredictionFresh(receivedAt, now);
-}
