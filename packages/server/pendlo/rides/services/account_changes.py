@@ -21,7 +21,8 @@ def end_all_rides(user: User, **kwargs: Any) -> None:
     """The cascade deletes the rows afterwards."""
     lock_user(user)
     OfferSeries.objects.filter(driver=user).delete()
-    booked_offer_ids = Booking.objects.filter(passenger=user).values("offer")
+    # With a subquery instead of a list, the OR would scan all offers.
+    booked_offer_ids = list(Booking.objects.filter(passenger=user).values_list("offer", flat=True))
     _end_rides({user.id}, RideOffer.objects.filter(Q(driver=user) | Q(id__in=booked_offer_ids)))
 
 

@@ -1,7 +1,7 @@
 """Keeps the next two weeks of each series published as ordinary offers."""
 
 import logging
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Mapping, Sequence
 from copy import copy
 from datetime import date, datetime, timedelta
 from functools import cache, partial
@@ -20,7 +20,7 @@ from pendlo.region.active import Region
 from pendlo.rides import limits
 from pendlo.rides.choices import UNSTARTED_OFFER_STATES, OfferState
 from pendlo.rides.local_time import combine_local_time
-from pendlo.rides.models import OfferSeries, RideOffer, SubscriptionCheck
+from pendlo.rides.models import Booking, OfferSeries, RideOffer, SubscriptionCheck
 from pendlo.rides.services import offer_rules
 from pendlo.rides.services.locking import lock_offers
 from pendlo.rides.services.offers import update_locked_offer
@@ -84,10 +84,8 @@ def update_series(region: Region, driver: User, series_id: UUID, **values: Any) 
 def cancel_series(driver: User, series_id: UUID) -> None:
     series = _lock_own_series(driver, series_id)
     offers = series.offers.filter(depart_at__gt=timezone.now())
-    for offer in lock_offers(
-        offers.filter(state__in=(*UNSTARTED_OFFER_STATES, OfferState.CANCELLED))
-    ):
-        _remove_occurrence(offer)
+    offers = offers.filter(state__in=(*UNSTARTED_OFFER_STATES, OfferState.CANCELLED))
+    _remove_occurrences(list(lock_offers(offers)))
     series.delete()
 
 
@@ -175,7 +173,7 @@ def _update_occurrence(
     assert offer.series_date is not None
     depart_at = _get_departure(series, offer.series_date, offer.is_return)
     if depart_at is None:
-        _remove_occurrence(offer)
+        _remove_occurrences([offer])
         return
     values = _select_offer_values(changes, offer.is_return)
     is_time_changed = depart_at != _get_departure(previous, offer.series_date, offer.is_return)
@@ -185,13 +183,14 @@ def _update_occurrence(
         update_locked_offer(region, offer, values)
 
 
-def _remove_occurrence(offer: RideOffer) -> None:
-    """Keeps the row only for the passengers, who see the cancellation on their booking."""
-    if not offer.bookings.exists():
-        offer.delete()
-        return
-    offer.series, offer.series_date = None, None
-    cancel_locked_offer(offer)
+def _remove_occurrences(offers: Sequence[RideOffer]) -> None:
+    """Keeps a row only for its passengers, who see the cancellation on their booking."""
+    booked_ids = set(Booking.objects.filter(offer__in=offers).values_list("offer", flat=True))
+    RideOffer.objects.filter(id__in={offer.id for offer in offers} - booked_ids).delete()
+    for offer in offers:
+        if offer.id in booked_ids:
+            offer.series, offer.series_date = None, None
+            cancel_locked_offer(offer)
 
 
 def _select_offer_values(series_values: Mapping[str, Any], is_return: bool) -> dict[str, Any]:
