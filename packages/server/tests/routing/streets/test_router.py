@@ -4,7 +4,8 @@ import numpy as np
 import pytest
 
 from pendlo.routing.geometry import Point, compute_distance, compute_path_length
-from pendlo.routing.streets import Profile, compute_walk_seconds
+from pendlo.routing.streets import Profile, StreetRouter, build_street_files, compute_walk_seconds
+from tests.helpers.osm_files import OsmBuilder
 from tests.helpers.street_grid import GRID_CENTER, get_grid_point
 
 WELS = Point(48.1575, 14.0289)
@@ -81,22 +82,33 @@ def test_measured_walks_equal_single_walks(street_router, origin):
     assert meters == pytest.approx(expected, rel=0.01)
 
 
+@pytest.fixture(scope="module")
+def tree_router(tmp_path_factory):
+    """One main street with dead ends. On a grid, OSRM may choose among paths of equal weight."""
+    builder, offsets = OsmBuilder(), range(-1500, 1501, 250)
+    tags = {"highway": "residential"}
+    builder.add_way([get_grid_point(east, 0) for east in offsets], tags)
+    for east in offsets:
+        builder.add_way([get_grid_point(east, north) for north in offsets], tags)
+    directory = tmp_path_factory.mktemp("tree")
+    build_street_files(builder.write_file(directory / "tree.osm.pbf"), directory / "streets")
+    return StreetRouter(directory / "streets")
+
+
 @pytest.mark.parametrize("profile", Profile)
 @pytest.mark.parametrize(("source_count", "target_count"), [(2, 30), (30, 1), (4, 5)])
-def test_measured_durations_equal_single_routes(street_router, profile, source_count, target_count):
+def test_measured_durations_equal_single_routes(tree_router, profile, source_count, target_count):
     offsets = np.random.default_rng(1).uniform(-1500, 1500, (source_count + target_count, 2))
     points = [get_grid_point(*offset) for offset in offsets]
     sources, targets = points[:source_count], points[source_count:]
 
-    seconds = street_router.measure_durations(profile, sources, targets)
+    seconds = tree_router.measure_durations(profile, sources, targets)
 
     expected = [
-        [street_router.find_route(profile, source, target).duration_seconds for target in targets]
+        [tree_router.find_route(profile, source, target).duration_seconds for target in targets]
         for source in sources
     ]
-    # OSRM's import is not deterministic. Among the grid's equally long paths, some builds give a
-    # single route that is up to 12 s slower than the table's.
-    assert seconds == pytest.approx(np.array(expected), abs=15)
+    assert seconds == pytest.approx(np.array(expected), abs=2)
 
 
 def test_duration_is_infinite_only_for_the_point_outside_the_street_data(street_router):
