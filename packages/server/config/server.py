@@ -13,6 +13,7 @@ from daphne.server import Server
 from twisted.web.http_headers import Headers
 
 from config.error_views import create_error_response
+from pendlo.routing.transit.warm_up import compile_search
 
 # The largest screenshot, and room for the rest of its form.
 MAX_BODY_BYTES = 11 * 1024 * 1024
@@ -92,4 +93,5 @@ class BoundedCommandLineInterface(CommandLineInterface):  # type: ignore[misc]
 
 
 if __name__ == "__main__":
+    compile_search()
     BoundedCommandLineInterface().run([*sys.argv[1:], "config.asgi:application"])
