@@ -6,3 +6,7 @@ console.warn = (message, ...details) => {
     logWarning(message, ...details);
   }
 };
+
+// React Native's mock reports 200% text, which would select the stacked layouts in every test.
+const { Dimensions } = require('react-native');
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });

@@ -201,5 +201,9 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.background,
+  },
 }));

@@ -66,7 +66,7 @@ export function ProfileHeader({ user }: { user: User }) {
         {!isLargeText && <Avatar name={user.displayName} size={60} />}
         <Column gap="none" fill>
           <Text variant="title">{user.displayName}</Text>
-          <Text color="secondaryText" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={2}>
             {user.email}
           </Text>
         </Column>
