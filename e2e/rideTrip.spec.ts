@@ -13,12 +13,17 @@ const START_LOCATION = '48.275,14.22';
 // One update interval, and the time that a slow machine needs to relay and draw it.
 const UPDATE_TIMEOUT_MS = 10_000 + 3000;
 
-test('the car appears and moves once the driver starts sharing, also from another screen', async ({
+async function createBookedRide(createUser) {
+  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
+  await bookSeat(passenger, driver, await publishOffer(driver));
+  return { driver, passenger };
+}
+
+test('the car appears within 10 s after the driver starts sharing, and moves', async ({
   createUser,
   openApp,
 }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  await bookSeat(passenger, driver, await publishOffer(driver));
+  const { driver, passenger } = await createBookedRide(createUser);
   await advanceClock(110);
   const passengerPage = await openApp(passenger);
   await openFirstBooking(passengerPage);
@@ -54,8 +59,7 @@ test('"End trip" removes the car from the passenger’s map', async ({
   createUser,
   openApp,
 }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  await bookSeat(passenger, driver, await publishOffer(driver));
+  const { driver, passenger } = await createBookedRide(createUser);
   await advanceClock(110);
   const passengerPage = await openApp(passenger);
   await openFirstBooking(passengerPage);
@@ -77,8 +81,7 @@ test('a confirmed ride reminds both sides when sharing can start', async ({
   createUser,
   openApp,
 }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  await bookSeat(passenger, driver, await publishOffer(driver));
+  const { driver, passenger } = await createBookedRide(createUser);
   await advanceClock(100);
 
   for (const [user, title] of [

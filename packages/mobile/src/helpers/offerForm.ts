@@ -17,7 +17,7 @@ import {
 } from './time';
 import { WORKING_WEEKDAYS } from './weekdays';
 
-export const MIN_LEAD_TIME_MIN = 61;
+const MIN_LEAD_TIME_MIN = 61;
 const TIME_STEP_MS = 5 * MINUTE_MS;
 const DEFAULT_WORKDAY_MS = 9 * HOUR_MS;
 
