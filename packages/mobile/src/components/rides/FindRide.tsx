@@ -5,14 +5,14 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import {
   useMatches,
   type RideSearchState,
 } from '../../hooks/rides/useRideSearch';
 import { spacing } from '../../theme';
-import { Chip, EmptyState } from '../common';
+import { Chip, EmptyState, Row } from '../common';
 import { MatchCard } from './MatchCard';
 import { RideList } from './RideList';
 import { RideTimeSheet } from './RideTimeSheet';
@@ -24,12 +24,7 @@ function SearchControls({ state }: { state: RideSearchState }) {
   const [isPickingTime, setIsPickingTime] = useState(false);
   const { time } = state;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.controls}
-      contentContainerStyle={styles.chips}
-    >
+    <Row wrap gap="none" style={styles.controls}>
       {(['toWork', 'toHome'] as const).map(direction => (
         <Chip
           key={direction}
@@ -59,7 +54,7 @@ function SearchControls({ state }: { state: RideSearchState }) {
           onClose={() => setIsPickingTime(false)}
         />
       )}
-    </ScrollView>
+    </Row>
   );
 }
 
@@ -118,6 +113,5 @@ export function FindRide({ state }: { state: RideSearchState }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  controls: { columnGap: spacing.sm, marginTop: -spacing.xs },
 });
