@@ -46,7 +46,7 @@ test('booking', async ({ createUser, openApp }) => {
   await pressButton(page, 'Change pickup');
   await waitForText(page, / away/);
   await captureState(page, 'ride-pickup');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
 
   const bookingId = await requestSeat(page, driver);
   await captureState(page, 'ride-requested');
