@@ -3,7 +3,8 @@ import { ApiClient } from './apiClient.ts';
 import { FEED_STUB_URL } from './stack.ts';
 
 export interface FeedScenario {
-  mode?: 'normal' | 'onTime' | 'cancelled' | 'unavailable' | 'slow' | 'garbage';
+  mode?:
+    'normal' | 'onTime' | 'cancelled' | 'unavailable' | 'slow' | 'malformed';
   cancelledTripIds?: string[];
   delayMinutesByTripId?: Record<string, number>;
 }

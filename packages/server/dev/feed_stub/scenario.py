@@ -25,7 +25,7 @@ class Mode(StrEnum):
     CANCELLED = "cancelled"
     UNAVAILABLE = "unavailable"
     SLOW = "slow"
-    GARBAGE = "garbage"
+    MALFORMED = "malformed"
 
 
 class ScenarioSerializer(serializers.Serializer[Any]):

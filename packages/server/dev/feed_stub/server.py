@@ -26,7 +26,7 @@ EFA_PATH = "/efa/XML_DM_REQUEST"
 GTFS_REALTIME_PATH = "/gtfs-realtime"
 SCENARIO_PATH = "/scenario"
 SLOW_RESPONSE_SECONDS = 8
-GARBAGE_BODY = b"<html><body>Wartungsarbeiten"
+MALFORMED_BODY = b"<html><body>Wartungsarbeiten"
 
 
 class FeedStubServer(ThreadingHTTPServer):
@@ -97,8 +97,8 @@ class _RequestHandler(BaseHTTPRequestHandler):
         scenario, now = self.server.scenario, int(timezone.now().timestamp())
         if scenario.mode == Mode.UNAVAILABLE:
             self.send_error(HTTPStatus.SERVICE_UNAVAILABLE)
-        elif scenario.mode == Mode.GARBAGE:
-            self._send_body(HTTPStatus.OK, "text/html", GARBAGE_BODY)
+        elif scenario.mode == Mode.MALFORMED:
+            self._send_body(HTTPStatus.OK, "text/html", MALFORMED_BODY)
         elif path == EFA_PATH:
             stop_id, row_limit = query.get("name_dm", ""), int(query.get("limit", 40))
             body = write_efa_board(get_active_region(), scenario, stop_id, row_limit, now)

@@ -1,1 +1,1 @@
-"""Sample rides and the simulated drivers who bring them to life."""
+"""Sample rides and their simulated drivers."""

@@ -49,7 +49,7 @@ def test_default_has_live_rows_a_cancellation_and_disruptions(put_scenario, get_
         ("onTime", "onTime", 0),
         ("cancelled", "cancelled", None),
         ("unavailable", "onTime", None),
-        ("garbage", "onTime", None),
+        ("malformed", "onTime", None),
     ],
 )
 def test_mode_takes_effect_at_once(put_scenario, get_rows, mode, status, delay):
