@@ -1,4 +1,4 @@
-"""Factories for accounts, and an authenticated API client."""
+"""Factories for accounts, their API clients and their back-office forms."""
 
 import factory
 from factory.django import DjangoModelFactory
@@ -55,3 +55,9 @@ def create_api_client(user):
     client = APIClient()
     client.credentials(HTTP_AUTHORIZATION=f"Bearer {create_session_token(user)}")
     return client
+
+
+def build_company_form(company, **overrides):
+    """Returns the back office's form. Without `is_active`, saving it deactivates the company."""
+    fields = ["name", "email_domain", "oidc_issuer", "oidc_client_id"]
+    return {field: getattr(company, field) for field in fields} | overrides

@@ -1,4 +1,4 @@
-"""Plays the app and the system browser through a sign-in."""
+"""Simulates the app and the system browser during a sign-in."""
 
 from urllib.parse import parse_qsl, urlsplit
 
@@ -6,7 +6,7 @@ import requests
 from django.test import Client
 from rest_framework.test import APIClient
 
-ANNA = "anna@stahl.example"
+ANNA_EMAIL = "anna@stahl.example"
 
 
 def parse_query(url):
@@ -22,7 +22,7 @@ def redeem_code(code, verifier):
 
 
 class SignInFlow:
-    def __init__(self, email=ANNA):
+    def __init__(self, email=ANNA_EMAIL):
         pending = request_sign_in(email).json()
         self.authorization_url = pending["authorizationUrl"]
         self.verifier = pending["verifier"]
@@ -40,10 +40,10 @@ class SignInFlow:
         assert deep_link.startswith("pendlo://auth/callback?")
         return parse_query(deep_link)
 
-    def complete_login(self, email=ANNA):
+    def complete_login(self, email=ANNA_EMAIL):
         return self.open_callback(self.log_in_at_provider({"email": email}))
 
 
-def sign_in(email=ANNA):
+def sign_in(email=ANNA_EMAIL):
     flow = SignInFlow(email)
     return redeem_code(flow.complete_login(email)["code"], flow.verifier).json()

@@ -3,13 +3,7 @@
 import pytest
 
 from pendlo.accounts.models import Company, Session, User
-from tests.factories import UserFactory, create_api_client
-from tests.helpers.local_servers import find_free_port
-
-
-def build_company_form(company, **overrides):
-    fields = ["name", "email_domain", "oidc_issuer", "oidc_client_id"]
-    return {**{field: getattr(company, field) for field in fields}, **overrides}
+from tests.factories import UserFactory, build_company_form, create_api_client
 
 
 def test_operator_adds_a_company(operator_client, provider_server):
@@ -22,9 +16,9 @@ def test_operator_adds_a_company(operator_client, provider_server):
     assert Company.objects.get(email_domain="papier.example").oidc_client_secret == "secret"
 
 
-def test_issuer_without_a_discovery_document_is_refused(operator_client):
+def test_issuer_without_a_discovery_document_is_refused(operator_client, refusing_port):
     company = UserFactory().company
-    form = build_company_form(company, oidc_issuer=f"http://127.0.0.1:{find_free_port()}")
+    form = build_company_form(company, oidc_issuer=f"http://127.0.0.1:{refusing_port}")
 
     response = operator_client.post(f"/admin/accounts/company/{company.id}/change/", form)
 

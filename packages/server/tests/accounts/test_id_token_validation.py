@@ -7,7 +7,7 @@ import pytest
 
 from dev.identity_provider.provider import KEY_ID, IdentityProvider
 from pendlo.accounts.models import User
-from tests.accounts.sign_in_flow import ANNA, SignInFlow, sign_in
+from tests.accounts.sign_in_flow import ANNA_EMAIL, SignInFlow, sign_in
 
 
 @pytest.fixture
@@ -66,10 +66,10 @@ def test_unsigned_token_is_refused(provider_server):
 
 
 def test_provider_cannot_claim_the_email_of_another_company(provider_server, start_provider):
-    sign_in(ANNA)
+    sign_in(ANNA_EMAIL)
     start_provider("chemie.example")
 
-    result = SignInFlow("nina@chemie.example").complete_login(ANNA)
+    result = SignInFlow("nina@chemie.example").complete_login(ANNA_EMAIL)
 
     assert result == {"error": "wrong_company"}
 
@@ -77,13 +77,13 @@ def test_provider_cannot_claim_the_email_of_another_company(provider_server, sta
 def test_token_without_email_verified_is_accepted(override_claims):
     override_claims(email_verified=None)
 
-    assert sign_in()["user"]["email"] == ANNA
+    assert sign_in()["user"]["email"] == ANNA_EMAIL
 
 
 def test_provider_clock_may_be_slightly_ahead(override_claims):
     override_claims(iat=int(time.time()) + 30)
 
-    assert sign_in()["user"]["email"] == ANNA
+    assert sign_in()["user"]["email"] == ANNA_EMAIL
 
 
 def test_reassigned_email_gets_a_new_account(override_claims):

@@ -4,6 +4,7 @@ import pytest
 
 from pendlo.accounts.services import MAX_PLACE_COUNT
 from tests.factories import PlaceFactory
+from tests.helpers.api import get_field_error
 
 GYM = {"label": "Gym", "address": "Landstraße 12, 4020 Linz", "lat": 48.3035, "lon": 14.2885}
 
@@ -61,7 +62,7 @@ def test_place_of_another_user_does_not_exist(api_client):
 def test_invalid_value_is_refused_with_its_field(api_client, field, value):
     response = save_place(api_client, **{field: value})
 
-    assert (response.status_code, response.json()["fields"][0]["field"]) == (400, field)
+    assert get_field_error(response) == (400, field)
 
 
 def test_place_count_is_limited(api_client, user):
@@ -76,7 +77,7 @@ def test_place_is_read_by_its_id(api_client):
     assert api_client.get(f"/places/{place['id']}").json() == place
 
 
-def test_place_of_another_user_is_not_read(api_client):
+def test_place_of_another_user_cannot_be_read(api_client):
     assert api_client.get(f"/places/{PlaceFactory().id}").status_code == 404
 
 

@@ -6,6 +6,7 @@ from pendlo.accounts.models import Place, User
 from pendlo.mail.models import OutgoingEmail
 from pendlo.mail.services import queue_email
 from tests.factories import CompanyFactory, PlaceFactory, UserFactory, create_api_client
+from tests.helpers.api import get_field_error
 
 pytestmark = pytest.mark.django_db
 
@@ -48,7 +49,7 @@ def test_modes_are_stored_once_each():
 def test_invalid_value_is_refused_with_its_field(field, value):
     response = update_profile(UserFactory(), **{field: value})
 
-    assert (response.status_code, response.json()["fields"][0]["field"]) == (400, field)
+    assert get_field_error(response) == (400, field)
 
 
 def test_identity_cannot_be_changed():

@@ -11,7 +11,7 @@ from oidc_provider_mock import run_server_in_thread
 
 from pendlo.accounts.models import Company, User
 from tests.accounts.sign_in_flow import (
-    ANNA,
+    ANNA_EMAIL,
     SignInFlow,
     parse_query,
     redeem_code,
@@ -19,7 +19,7 @@ from tests.accounts.sign_in_flow import (
     sign_in,
 )
 from tests.factories import CompanyFactory
-from tests.helpers.local_servers import find_free_port
+from tests.helpers.api import get_error
 
 pytestmark = pytest.mark.usefixtures("provider_server")
 
@@ -29,7 +29,7 @@ def test_first_sign_in_creates_a_user_who_needs_onboarding(client):
 
     profile = client.get("/me", headers={"Authorization": f"Bearer {token}"}).json()
 
-    assert (profile["email"], profile["displayName"]) == (ANNA, "Anna Gruber")
+    assert (profile["email"], profile["displayName"]) == (ANNA_EMAIL, "Anna Gruber")
     assert profile["company"]["emailDomain"] == "stahl.example"
     assert profile["isOnboarded"] is False
 
@@ -64,27 +64,27 @@ def test_domain_ignores_letter_case_and_spaces(email):
 
     provider_url = flow.browser.get(flow.authorization_url)["Location"]
 
-    assert parse_query(provider_url)["login_hint"] == ANNA
+    assert parse_query(provider_url)["login_hint"] == ANNA_EMAIL
 
 
 @pytest.mark.parametrize("email", ["anna@mail.example", "anna@sub.stahl.example"])
 def test_unknown_domain_is_refused(email):
     response = request_sign_in(email)
 
-    assert (response.status_code, response.json()["code"]) == (400, "unknown_domain")
+    assert get_error(response) == (400, "unknown_domain")
 
 
-def test_unreachable_provider_is_reported_before_the_browser_opens():
-    Company.objects.update(oidc_issuer=f"http://127.0.0.1:{find_free_port()}")
+def test_unreachable_provider_is_reported_before_the_browser_opens(refusing_port):
+    Company.objects.update(oidc_issuer=f"http://127.0.0.1:{refusing_port}")
 
-    response = request_sign_in(ANNA)
+    response = request_sign_in(ANNA_EMAIL)
 
-    assert (response.status_code, response.json()["code"]) == (503, "provider_unavailable")
+    assert get_error(response) == (503, "provider_unavailable")
 
 
 def test_provider_outage_during_the_callback_returns_to_the_app(provider_server):
     flow = SignInFlow()
-    callback_url = flow.log_in_at_provider({"email": ANNA})
+    callback_url = flow.log_in_at_provider({"email": ANNA_EMAIL})
     provider_server.shutdown()
     provider_server.server_close()
 
@@ -100,7 +100,7 @@ def test_cancelled_login_returns_to_the_app():
 
 
 def test_unlisted_redirect_uri_is_refused():
-    response = request_sign_in(ANNA, redirectUri="other-app://auth/callback")
+    response = request_sign_in(ANNA_EMAIL, redirectUri="other-app://auth/callback")
 
     assert response.json()["fields"][0]["field"] == "redirectUri"
 
@@ -119,7 +119,7 @@ def test_malformed_browser_request_returns_to_the_app(url):
 
 def test_callback_needs_the_browser_that_started_the_sign_in():
     flow = SignInFlow()
-    callback_url = flow.log_in_at_provider({"email": ANNA})
+    callback_url = flow.log_in_at_provider({"email": ANNA_EMAIL})
     flow.browser = Client()
 
     assert flow.open_callback(callback_url) == {"error": "sign_in_expired"}
@@ -127,7 +127,7 @@ def test_callback_needs_the_browser_that_started_the_sign_in():
 
 def test_callback_is_single_use():
     flow = SignInFlow()
-    callback_url = flow.log_in_at_provider({"email": ANNA})
+    callback_url = flow.log_in_at_provider({"email": ANNA_EMAIL})
     flow.open_callback(callback_url)
 
     assert flow.open_callback(callback_url) == {"error": "sign_in_expired"}
@@ -166,4 +166,4 @@ def test_deactivated_user_cannot_sign_in():
 def test_deactivated_company_cannot_sign_in():
     Company.objects.update(is_active=False)
 
-    assert request_sign_in(ANNA).json()["code"] == "account_deactivated"
+    assert request_sign_in(ANNA_EMAIL).json()["code"] == "account_deactivated"

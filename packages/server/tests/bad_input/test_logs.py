@@ -44,7 +44,7 @@ def fail_with_row_values(deployment, table_name, operation="INSERT"):
         deployment.postgres.run_query("DROP FUNCTION fail CASCADE")
 
 
-def test_accepted_and_refused_requests(driver_api, confirmed_booking, read_logs):
+def test_requests_log_no_private_value(driver_api, confirmed_booking, read_logs):
     driver_api.list_transit_legs()
     driver_api.get("/routes", params=ROUTE_QUERY | {"time": PRIVATE_TEXT})
     driver_api.get("/geocode", params={"query": PRIVATE_TEXT})
@@ -59,7 +59,7 @@ def test_accepted_and_refused_requests(driver_api, confirmed_booking, read_logs)
     assert_no_private_value(read_logs(), driver_api)
 
 
-def test_exception_in_a_view(deployment, driver_api, read_logs):
+def test_view_exception_logs_no_private_value(deployment, driver_api, read_logs):
     with fail_with_row_values(deployment, "accounts_place"):
         place = {"label": "Home", "address": PRIVATE_TEXT, **PRIVATE_POINT}
         assert driver_api.post("/places", json=place).status_code == 500
@@ -68,7 +68,9 @@ def test_exception_in_a_view(deployment, driver_api, read_logs):
     assert_no_private_value(read_logs(), driver_api)
 
 
-def test_exception_in_a_socket(deployment, driver_api, confirmed_booking, read_logs):
+def test_socket_exception_logs_no_private_value(
+    deployment, driver_api, confirmed_booking, read_logs
+):
     with fail_with_row_values(deployment, "rides_chatmessage"), driver_api.open_socket() as driver:
         driver.send_message(confirmed_booking, build_message(PRIVATE_TEXT))
         wait_until(lambda: "in send_message" in read_logs())
@@ -76,7 +78,7 @@ def test_exception_in_a_socket(deployment, driver_api, confirmed_booking, read_l
     assert_no_private_value(read_logs(), driver_api)
 
 
-def test_exception_in_a_task(deployment, driver_api, read_logs):
+def test_task_exception_logs_no_private_value(deployment, driver_api, read_logs):
     with fail_with_row_values(deployment, "mail_outgoingemail", "DELETE"):
         driver_api.post_json("/support", build_ticket() | {"text": PRIVATE_TEXT})
         wait_until(lambda: "in _send_next_email" in read_logs())
@@ -85,7 +87,7 @@ def test_exception_in_a_task(deployment, driver_api, read_logs):
     assert_no_private_value(read_logs(), driver_api)
 
 
-def test_request_that_its_client_abandoned(deployment, driver_api, read_logs):
+def test_abandoned_request_logs_no_private_value(deployment, driver_api, read_logs):
     """Daphne names such a request by its whole URI."""
     place = {"label": "Home", "address": "Main Street", **PRIVATE_POINT}
     with deployment.postgres.block_writes("accounts_place"):

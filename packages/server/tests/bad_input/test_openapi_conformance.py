@@ -4,7 +4,6 @@ For a long run with a random seed, set FUZZ_EXAMPLE_COUNT to the number of reque
 """
 
 import os
-import socket
 from dataclasses import dataclass
 from json import dumps
 
@@ -20,10 +19,7 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi import checks
 
 from config.settings.environment import SERVER_DIRECTORY
-from pendlo.region.osm.extract import extract_osm
 from tests.bad_input.records import create_scenarios
-from tests.region.builders import BOUNDARY
-from tests.region.search.sample import create_map
 
 SCHEMA = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.yaml")
 OPERATIONS = {
@@ -129,22 +125,13 @@ def list_edge_inputs(operation, inputs):
 
 
 @pytest.fixture
-def map_features(tmp_path):
-    return extract_osm([create_map().write_file(tmp_path / "map.osm")], BOUNDARY, tmp_path).features
-
-
-@pytest.fixture
-def sender(activate_region, map_features, time_machine, monkeypatch, settings, tmp_path):
-    storage = {**settings.STORAGES["default"], "OPTIONS": {"location": tmp_path}}
-    settings.STORAGES = {**settings.STORAGES, "default": storage}
+def sender(activate_region, map_features, time_machine, monkeypatch, refusing_port):
     # A refusal with 429 would hide the view.
     monkeypatch.setattr(SimpleRateThrottle, "allow_request", lambda *args: True)
-    with socket.socket() as reserved:
-        reserved.bind(("127.0.0.1", 0))
-        refusing_url = f"http://127.0.0.1:{reserved.getsockname()[1]}"
-        yield RequestSender(
-            create_scenarios(activate_region, map_features, time_machine, refusing_url)
-        )
+    provider_url = f"http://127.0.0.1:{refusing_port}"
+    return RequestSender(
+        create_scenarios(activate_region, map_features, time_machine, provider_url)
+    )
 
 
 def find_successful_scenario(sender, operation):
@@ -184,7 +171,6 @@ def check_generated_requests(sender, operation):
         max_examples=EXAMPLE_COUNT,
         derandomize="FUZZ_EXAMPLE_COUNT" not in os.environ,
         database=None,
-        deadline=None,
         phases=[Phase.generate],
         suppress_health_check=HealthCheck,
     )

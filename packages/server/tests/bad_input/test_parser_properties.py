@@ -17,10 +17,9 @@ from pendlo.region.errors import RegionImportError
 from tests.realtime.messages import build_efa_response, build_efa_row, build_info_list, parse_time
 
 NOW = parse_time("07:55")
-seeded = settings(max_examples=200, derandomize=True, deadline=None)
 
 
-@seeded
+@settings(max_examples=200)
 @given(st.lists(st.tuples(st.integers(0, 1440), st.none() | st.integers(-360, 360)), max_size=5))
 def test_efa_rows_are_read_as_written(offsets_and_delays):
     departures = [(NOW + timedelta(minutes=offset), delay) for offset, delay in offsets_and_delays]
@@ -33,7 +32,7 @@ def test_efa_rows_are_read_as_written(offsets_and_delays):
     ]
 
 
-@seeded
+@settings(max_examples=200)
 @given(st.data())
 def test_efa_response_with_moved_elements_is_a_feed_error_or_keeps_its_time(data):
     row = build_efa_row("08:00", 3, info_lists=build_info_list("Detour", "<p>Text</p>"))
@@ -68,7 +67,7 @@ def boundary_path(tmp_path_factory):
     return tmp_path_factory.mktemp("boundary") / "area.geojson"
 
 
-@seeded
+@settings(max_examples=200)
 @given(geometry=geometries)
 def test_any_geometry_is_a_valid_area_or_a_message(boundary_path, geometry):
     boundary_path.write_text(json.dumps(geometry))

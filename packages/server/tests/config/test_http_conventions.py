@@ -12,6 +12,7 @@ from config.load_shedding import ConcurrencyLimit
 from config.parsers import MAX_JSON_BYTES
 from tests.accounts.sign_in_flow import request_sign_in
 from tests.factories import UserFactory, create_api_client
+from tests.helpers.api import get_error
 
 
 @time_machine.travel("2026-10-13T05:00Z", tick=False)
@@ -35,7 +36,7 @@ def test_unexpected_exception_has_the_error_shape(monkeypatch):
 
     response = Client(raise_request_exception=False).get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (500, "server_error")
+    assert get_error(response) == (500, "server_error")
 
 
 @pytest.mark.parametrize(
@@ -57,6 +58,7 @@ def test_malformed_json_is_refused(client, body, expected_status):
     assert response.status_code == expected_status
 
 
+@time_machine.travel("2026-10-13T05:00Z", tick=False)
 def test_sign_in_is_rate_limited(monkeypatch):
     monkeypatch.setitem(ScopedRateThrottle.THROTTLE_RATES, "sign_in", "1/min")
     request_sign_in("")

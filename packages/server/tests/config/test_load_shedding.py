@@ -36,13 +36,13 @@ def application():
 async def send_requests(application):
     limit, communicators = ConcurrencyLimit(application, max_request_count=5), []
 
-    async def send(*paths):
+    async def send_paths(*paths):
         for path in paths:
             communicators.append(HttpCommunicator(limit, "GET", path))
             await communicators[-1].send_input({"type": "http.request"})
         return communicators[-1]
 
-    yield send
+    yield send_paths
     for communicator in communicators:
         communicator.stop(exceptions=False)
 
@@ -63,7 +63,7 @@ async def test_requests_start_in_order_as_others_complete(busy_cpu, application,
     assert application.started_paths.empty()
 
 
-async def test_requests_that_wait_for_io_hold_up_no_others(monkeypatch, application, send_requests):
+async def test_requests_that_wait_for_io_block_no_others(monkeypatch, application, send_requests):
     monkeypatch.setattr(time, "process_time", lambda: 0)
 
     await send_requests("/a", "/b", "/c", "/d")

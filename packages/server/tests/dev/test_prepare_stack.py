@@ -1,7 +1,6 @@
 """What `npm run dev` prints when a service is missing."""
 
 import os
-import socket
 import subprocess
 import sys
 
@@ -10,22 +9,15 @@ import pytest
 from config.settings.environment import SERVER_DIRECTORY
 
 
-@pytest.fixture
-def closed_port():
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        yield reserved_socket.getsockname()[1]
-
-
 @pytest.mark.parametrize(
     ("variable", "url_template"),
     [("DATABASE_URL", "postgresql://127.0.0.1:{}/pendlo"), ("REDIS_URL", "redis://127.0.0.1:{}")],
 )
-def test_an_unreachable_service_is_reported_in_one_line(variable, url_template, closed_port):
+def test_an_unreachable_service_is_reported_in_one_line(variable, url_template, refusing_port):
     result = subprocess.run(
         [sys.executable, "manage.py", "prepare_stack", "--settings", "dev.settings"],
         cwd=SERVER_DIRECTORY,
-        env=os.environ | {variable: url_template.format(closed_port)},
+        env=os.environ | {variable: url_template.format(refusing_port)},
         capture_output=True,
         text=True,
     )

@@ -83,7 +83,7 @@ def test_a_sample_whose_files_were_deleted_is_replaced(import_region):
 
 
 @pytest.mark.parametrize("remaining_days", [180, -1])
-def test_a_region_imported_by_hand_is_never_replaced(import_region, remaining_days):
+def test_a_manually_imported_region_is_never_replaced(import_region, remaining_days):
     create_active_dataset("", remaining_days)
 
     loader.load_sample_region(print)

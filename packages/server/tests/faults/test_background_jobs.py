@@ -13,7 +13,7 @@ KEY_PREFIX = "pendlo:celery:"
 
 
 @contextmanager
-def hold_worker_in_a_task(deployment, client, ticket):
+def block_worker_in_a_task(deployment, client, ticket):
     """Blocks the worker after it has sent the ticket's e-mail, before it can record that."""
     wait_for_empty_outbox(deployment)
     with ExitStack() as exit_stack:
@@ -65,7 +65,7 @@ def test_email_waits_for_smtp_and_is_sent_once(deployment, driver_api):
 def test_worker_killed_after_sending_repeats_the_same_message_id(deployment, driver_api):
     """The worker dies between SMTP's acceptance and the commit, the one case of a duplicate."""
     ticket = build_ticket()
-    with hold_worker_in_a_task(deployment, driver_api, ticket):
+    with block_worker_in_a_task(deployment, driver_api, ticket):
         deployment.worker.kill()
     deployment.worker.start()
     wait_for_empty_outbox(deployment)

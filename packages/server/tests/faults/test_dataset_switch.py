@@ -49,7 +49,7 @@ def test_import_killed_inside_the_switch_changes_nothing(deployment, driver_api,
 
 
 def test_new_dataset_goes_live_under_load(deployment, driver_api, passenger_api, restore_dataset):
-    is_finished = threading.Event()
+    is_finished, end_date = threading.Event(), timezone.localdate() + timedelta(days=5)
 
     def search_until_finished(client):
         results = [get_route_lines(client)]
@@ -62,7 +62,7 @@ def test_new_dataset_goes_live_under_load(deployment, driver_api, passenger_api,
     with ThreadPoolExecutor(4) as executor:
         searches = executor.map(search_until_finished, [driver_api, passenger_api] * 2)
         try:
-            run_import(deployment, line="2", remaining_day_count=5)
+            run_import(deployment, line="2", end_date=end_date)
             wait_until(
                 lambda: get_route_lines(driver_api) == get_route_lines(passenger_api) == {"2"}
             )
@@ -73,4 +73,4 @@ def test_new_dataset_goes_live_under_load(deployment, driver_api, passenger_api,
     # The new timetable is about to expire.
     check = passenger_api.get_check("timetable")
     assert check["status"] == "degraded"
-    assert str(timezone.localdate() + timedelta(days=6)) in check["detail"]
+    assert str(end_date + timedelta(days=1)) in check["detail"]

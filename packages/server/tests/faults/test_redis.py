@@ -87,7 +87,7 @@ def test_requests_are_answered_while_redis_hangs(deployment, driver_api, passeng
 
     with deployment.redis.suspend():
         legs = driver_api.list_transit_legs()
-        # Below the channel layer's socket timeout of 30 s, for which no request may wait.
+        # A request that waits for Redis without a limit exceeds this timeout.
         response = passenger_api.post(f"/offers/{offer['id']}/bookings", json={}, timeout=28)
         redis_check = driver_api.get_check("redis")
 

@@ -24,7 +24,7 @@ def record_heartbeat(time_machine):
 def serve_feeds(activate_region):
     """Serves one operator's feeds, each given as its first and last day, counted from today."""
 
-    def serve(*day_ranges):
+    def activate_feeds(*day_ranges):
         feeds = [
             FeedBuilder(
                 f"feed{first}",
@@ -35,7 +35,7 @@ def serve_feeds(activate_region):
         ]
         activate_region(*feeds)
 
-    return serve
+    return activate_feeds
 
 
 def get_failed_checks(response):
@@ -69,7 +69,7 @@ def test_expiring_timetable_is_degraded(client, serve_feeds):
     assert get_failed_checks(response) == {"timetable": "degraded"}
 
 
-def test_successor_feed_lifts_the_expiry_warning(client, serve_feeds):
+def test_successor_feed_clears_the_expiry_warning(client, serve_feeds):
     serve_feeds((4, 365), (0, 3))
 
     assert get_failed_checks(client.get("/health")) == {}

@@ -7,3 +7,8 @@ def format_point(point):
 
 def get_error(response):
     return response.status_code, response.json()["code"]
+
+
+def get_field_error(response):
+    """Returns the status and the name of the first invalid field."""
+    return response.status_code, response.json()["fields"][0]["field"]

@@ -1,6 +1,5 @@
 """Fixtures of the live data tests."""
 
-import socket
 import threading
 from concurrent.futures import wait
 
@@ -8,6 +7,7 @@ import pytest
 
 from pendlo.realtime import refresh
 from tests.factories import UserFactory, create_api_client
+from tests.helpers.api import format_point
 from tests.realtime.feed_server import FeedServer
 from tests.realtime.messages import parse_time
 from tests.region.builders import DEFAULT_STOP_POINTS
@@ -41,14 +41,6 @@ def feed_server(settings, wait_for_fetches):
         server.may_respond.set()
         wait_for_fetches()
         server.shutdown()
-
-
-@pytest.fixture
-def refusing_port():
-    """A port that this test holds without listening, so that connections to it are refused."""
-    with socket.socket() as reserved:
-        reserved.bind(("127.0.0.1", 0))
-        yield reserved.getsockname()[1]
 
 
 @pytest.fixture
@@ -89,7 +81,7 @@ def get_transit_legs(request_api):
 
     def request_routes(from_stop_id, to_stop_id):
         start, end = DEFAULT_STOP_POINTS[from_stop_id], DEFAULT_STOP_POINTS[to_stop_id]
-        parameters = {"from": f"{start.lat},{start.lon}", "to": f"{end.lat},{end.lon}"}
+        parameters = {"from": format_point(start), "to": format_point(end)}
         response = request_api("/routes", parameters | {"modes": "transit"})
         assert response.status_code == 200, response.content
         routes = sorted(response.json()["routes"], key=lambda route: route["departAt"])

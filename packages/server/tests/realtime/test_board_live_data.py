@@ -61,7 +61,7 @@ def test_efa_delay_sets_status_and_time(
     assert (row["tripId"], row["status"], row["expected"]) == ("t", status, expected)
 
 
-def test_efa_request_asks_for_xml_with_live_data(line_region, feed_server, get_board):
+def test_efa_query_selects_xml_with_live_data(line_region, feed_server, get_board):
     get_board()
 
     assert feed_server.efa_queries == [
@@ -193,7 +193,7 @@ def test_trip_update_older_than_90_seconds_is_not_live(line_region, feed_server,
     assert list_delays(get_rows()) == [("t", None)]
 
 
-def test_platform_id_tells_two_directions_apart(two_way_region, feed_server, get_rows):
+def test_platform_id_distinguishes_two_directions(two_way_region, feed_server, get_rows):
     feed_server.efa_rows[STATION_ID] = [build_platform_row(2, 5)]
 
     assert list_delays(get_rows(STATION_ID)) == [("west", None), ("east", 300)]

@@ -6,6 +6,7 @@ import pytest
 from rest_framework.test import APIClient
 
 from pendlo.planner.departures.selection import MAX_ROW_COUNT, MIN_ROW_COUNT
+from tests.helpers.api import get_field_error
 from tests.helpers.street_grid import get_grid_point
 from tests.region.builders import RAIL_ROUTE_TYPE, TRAM_ROUTE_TYPE, FeedBuilder
 
@@ -213,7 +214,7 @@ def test_unknown_stop_is_not_found(activate_region, request_api):
 def test_invalid_parameter_is_named(request_api, parameters, field):
     response = request_api("/departures", parameters)
 
-    assert (response.status_code, response.json()["fields"][0]["field"]) == (400, field)
+    assert get_field_error(response) == (400, field)
 
 
 def test_board_requires_sign_in(db):

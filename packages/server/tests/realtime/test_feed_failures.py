@@ -1,4 +1,4 @@
-"""A failing feed or Redis yields scheduled times, and holds up nothing else."""
+"""A failing feed or Redis yields scheduled times, and blocks no other request."""
 
 import gzip
 import time
@@ -35,7 +35,7 @@ def list_delays(rows):
     [
         pytest.param({"status": 503}, id="unavailable"),
         pytest.param({"status": 302, "response_headers": {"Location": "/other"}}, id="redirect"),
-        pytest.param({"body": b"<html>Maintenance"}, id="garbage"),
+        pytest.param({"body": b"<html>Maintenance"}, id="malformed"),
         pytest.param({"body": build_efa_response(DELAYED_ROW, now="07:53:29")}, id="stale"),
         pytest.param({"body": VALID_BODY + b" " * MAX_RESPONSE_BYTES}, id="oversized"),
         pytest.param(
@@ -81,6 +81,7 @@ def test_hanging_feed_gives_scheduled_times_and_then_a_back_off(
     feed_server.may_respond.clear()
 
     assert list_delays(get_rows("A")) == [None]
+    feed_server.wait_for_requests(1)
     wait_for_fetches()
     assert list_delays(get_rows("B")) == [None]
     assert feed_server.requested_stations == ["A"]

@@ -5,7 +5,6 @@ from zoneinfo import ZoneInfo
 
 import numpy as np
 import pytest
-import shapely
 from google.transit.gtfs_realtime_pb2 import FeedMessage
 
 from pendlo.realtime.efa.matching import match_rows
@@ -14,13 +13,13 @@ from pendlo.realtime.gtfs_realtime.identifiers import IdResolver
 from pendlo.realtime.gtfs_realtime.parser import parse_feed
 from pendlo.realtime.state import LiveData
 from pendlo.realtime.timetable_lookup import get_stop_time_range
+from pendlo.region.boundary import WORLD
 from pendlo.region.gtfs.merge import merge_feeds
 from pendlo.routing import service_days
 from tests.realtime.messages import parse_unix_time
 
 pytestmark = pytest.mark.real_data
 
-WORLD = shapely.box(-180, -90, 180, 90)
 NOVEMBER_TIME = parse_unix_time("2026-11-17T00:46")
 
 

@@ -26,7 +26,9 @@ from tests.region.builders import FeedBuilder
 NOW = parse_unix_time("07:55")
 SKIPPED = "skipped"
 # The region is read-only, so that examples can share it.
-shares_region = settings(suppress_health_check=[HealthCheck.function_scoped_fixture], deadline=None)
+shares_region = settings(
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow]
+)
 
 
 @pytest.fixture
@@ -110,13 +112,13 @@ def test_arrival_and_departure_keep_their_own_delays(region):
     assert (prediction.arrival_delay[1], prediction.departure_delay[1]) == (90, 30)
 
 
-def test_carried_delay_gives_way_to_a_later_observation(region):
+def test_later_observation_limits_a_propagated_delay(region):
     update = build_trip_update("short", build_delay(10, 600), build_delay(30, 60))
 
     assert list_delays(region, update) == [600, 180, 60]
 
 
-def test_time_tells_the_visits_of_a_loop_apart(region):
+def test_time_distinguishes_the_visits_of_a_loop(region):
     stop_update = {"stop_id": "A", "departure": {"time": parse_unix_time("08:22")}}
 
     assert list_delays(region, build_trip_update("loop", stop_update)) == [None, None, 120, 120]

@@ -8,10 +8,12 @@ from pendlo.region import dataset_storage
 from pendlo.region.active import clear_region_cache, get_active_region
 from pendlo.region.footpaths import build_footpaths
 from pendlo.region.models import Dataset
+from pendlo.region.osm.extract import extract_osm
 from pendlo.region.region import STREETS_DIRECTORY_NAME
 from pendlo.routing.streets import OSRM_VERSION
 from tests.helpers.street_grid import GRID_CENTER
 from tests.region.builders import BOUNDARY, FeedBuilder, merge_builders
+from tests.region.search.sample import create_map
 
 
 @pytest.fixture(autouse=True)
@@ -42,3 +44,11 @@ def activate_region(db, street_directory, street_router):
         return get_active_region()
 
     return activate_feeds
+
+
+@pytest.fixture(scope="session")
+def map_features(tmp_path_factory):
+    """The addresses, streets and places of the search tests' map."""
+    directory = tmp_path_factory.mktemp("map")
+    osm_path = create_map().write_file(directory / "map.osm")
+    return extract_osm([osm_path], BOUNDARY, directory).features

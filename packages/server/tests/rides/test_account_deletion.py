@@ -44,7 +44,9 @@ def test_deleting_both_sides_empties_every_ride_table(
     assert not any(count_rows().values())
 
 
-def test_passengers_of_a_deleted_driver_are_told(driver_client, passenger, offer, capture_events):
+def test_passengers_of_a_deleted_driver_are_notified(
+    driver_client, passenger, offer, capture_events
+):
     create_confirmed_booking(offer, passenger)
     delete_emails()
 

@@ -6,7 +6,7 @@ from datetime import timedelta
 import time_machine
 from django.db import transaction
 from django.utils import timezone
-from hypothesis import HealthCheck, settings
+from hypothesis import settings
 from hypothesis import strategies as st
 from hypothesis.stateful import (
     RuleBasedStateMachine,
@@ -130,12 +130,5 @@ class BookingMachine(RuleBasedStateMachine):
 
 def test_booking_rules_hold_the_invariants():
     run_state_machine_as_test(
-        BookingMachine,
-        settings=settings(
-            max_examples=40,
-            stateful_step_count=25,
-            derandomize=True,
-            deadline=None,
-            suppress_health_check=[HealthCheck.too_slow],
-        ),
+        BookingMachine, settings=settings(max_examples=40, stateful_step_count=25)
     )

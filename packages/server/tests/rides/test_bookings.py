@@ -75,13 +75,13 @@ def test_second_confirmation_of_one_seat_is_refused(driver, driver_client):
     assert driver_client.get(f"/offers/{offer.id}").json()["seatsLeft"] == 0
 
 
-def test_leftover_request_can_take_a_freed_seat(driver, driver_client):
+def test_pending_request_can_take_a_freed_seat(driver, driver_client):
     offer = create_offer(driver, seats_total=1)
-    leftover = create_request(offer)
+    pending = create_request(offer)
     confirmed = create_confirmed_booking(offer)
 
     assert post_action(driver_client, confirmed, "cancel").json()["offer"]["state"] == "open"
-    assert post_action(driver_client, leftover, "confirm").json()["state"] == "confirmed"
+    assert post_action(driver_client, pending, "confirm").json()["state"] == "confirmed"
 
 
 def test_driver_cannot_book_their_own_offer(driver_client, offer):

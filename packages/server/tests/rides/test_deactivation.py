@@ -3,6 +3,7 @@
 import pytest
 
 from pendlo.rides.models import Booking
+from tests.factories import build_company_form
 from tests.rides.helpers import create_confirmed_booking, create_offer, delete_emails, list_emails
 
 
@@ -11,13 +12,12 @@ def deactivate_user(operator_client, user):
 
 
 def deactivate_company(operator_client, user):
-    fields = ["name", "email_domain", "oidc_issuer", "oidc_client_id"]
-    form = {field: getattr(user.company, field) for field in fields}
+    form = build_company_form(user.company)
     operator_client.post(f"/admin/accounts/company/{user.company_id}/change/", form)
 
 
 @pytest.mark.parametrize("deactivate_account", [deactivate_user, deactivate_company])
-def test_passenger_of_a_deactivated_driver_is_told(
+def test_passenger_of_a_deactivated_driver_is_notified(
     operator_client, driver, passenger, offer, deactivate_account
 ):
     create_confirmed_booking(offer, passenger)

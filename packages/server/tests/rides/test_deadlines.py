@@ -87,6 +87,7 @@ def test_both_sides_are_reminded_even_by_a_late_job(clock, driver, passenger, de
 def test_reminder_is_sent_once(clock, driver):
     create_request(create_offer(driver, EARLY_DEPARTURE))
     run_reminders(clock, EVENING)
+    assert len(list_emails(driver)) == 1
 
     run_reminders(clock, EVENING + timedelta(minutes=1))
 

@@ -1,6 +1,6 @@
 """The sample rides and the simulated drivers of the development stack."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 from django.utils import timezone
@@ -27,6 +27,17 @@ def test_main_login_has_bookings_in_several_states_and_no_emails(anna):
 
     assert set(states) == {"requested", "confirmed", "declined", "completed"}
     assert not OutgoingEmail.objects.exists()
+
+
+@pytest.mark.parametrize(
+    "now", ["2026-10-14T05:59:59+02:00", "2026-10-14T14:59:59+02:00", "2026-10-25T02:30+01:00"]
+)
+def test_seeding_succeeds_at_any_time(clock, region, now):
+    clock.move_to(datetime.fromisoformat(now).timestamp(), tick=False)
+
+    seed_rides(region)
+
+    assert Booking.objects.filter(passenger__email="anna@stahl.example", state="requested").exists()
 
 
 def test_seeding_again_replaces_only_the_sample(region, anna, offer):

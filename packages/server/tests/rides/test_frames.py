@@ -35,7 +35,7 @@ def test_any_frame_is_handled_or_refused(clock, driver, offer):
     ).map(lambda parts: json.dumps(dict(zip(("channel", "event", "data"), parts, strict=True))))
 
     @given(frames | texts)
-    @settings(max_examples=400, derandomize=True, deadline=None, suppress_health_check=HealthCheck)
+    @settings(max_examples=400, suppress_health_check=HealthCheck)
     def check_frame(text):
         frame = None
         try:

@@ -71,11 +71,11 @@ def test_colleagues_come_first_and_unbookable_offers_last(clock, passenger, pass
     closed = create_offer(colleague, DEPART_AT - timedelta(minutes=25))
     full = create_offer(colleague, DEPART_AT - timedelta(minutes=10), seats_total=1)
     create_confirmed_booking(full)
-    of_stranger = create_offer()
-    of_colleague = create_offer(colleague, DEPART_AT + timedelta(minutes=20))
+    outsider_offer = create_offer()
+    colleague_offer = create_offer(colleague, DEPART_AT + timedelta(minutes=20))
     clock.move_to(closed.booking_closes_at, tick=False)
 
-    expected = [str(offer.id) for offer in (of_colleague, of_stranger, closed, full)]
+    expected = [str(offer.id) for offer in (colleague_offer, outsider_offer, closed, full)]
     assert list_offer_ids(list_matches(passenger_client)) == expected
 
 

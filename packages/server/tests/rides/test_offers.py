@@ -200,7 +200,7 @@ def test_new_note_sends_no_email(driver_client, offer, passenger):
     assert list_emails(passenger) == []
 
 
-def test_later_departure_does_not_revive_an_expired_request(clock, driver_client, offer):
+def test_later_departure_does_not_reopen_an_expired_request(clock, driver_client, offer):
     create_request(offer)
     clock.move_to(offer.booking_closes_at, tick=False)
 
@@ -209,7 +209,7 @@ def test_later_departure_does_not_revive_an_expired_request(clock, driver_client
     assert response.json()["bookings"][0]["state"] == "declined"
 
 
-def test_cancelling_ends_all_bookings_and_tells_the_passengers(driver_client, offer):
+def test_cancelling_ends_all_bookings_and_notifies_the_passengers(driver_client, offer):
     passengers = [create_confirmed_booking(offer).passenger, create_request(offer).passenger]
     delete_emails()
 

@@ -150,7 +150,7 @@ def test_moved_day_keeps_its_time_when_another_field_changes(
     assert {offer.note for offer in list_offers()} == {"Red car"}
 
 
-def test_new_time_tells_the_passengers(post_series, patch_series, passenger):
+def test_new_time_notifies_the_passengers(post_series, patch_series, passenger):
     post_series()
     create_confirmed_booking(list_offers()[0], passenger)
     delete_emails()

@@ -1,4 +1,4 @@
-"""Telling a user when a ride appears."""
+"""Notifying a subscriber of a matching offer."""
 
 from datetime import time, timedelta
 
@@ -77,9 +77,9 @@ def test_company_only_offer_is_announced_to_colleagues_only(
 ):
     post_subscription()
     create_offer(company_only=True)
-    of_colleague = create_offer(UserFactory(company=passenger.company), company_only=True)
+    colleague_offer = create_offer(UserFactory(company=passenger.company), company_only=True)
 
-    assert list_notified_offer_ids() == [str(of_colleague.id)]
+    assert list_notified_offer_ids() == [str(colleague_offer.id)]
 
 
 def test_freed_seat_is_announced(post_subscription, list_notified_offer_ids):

@@ -14,6 +14,7 @@ from pendlo.rides.matching.search import find_usable_rides
 from pendlo.rides.services import bookings, chat, offers, series, subscriptions, trips
 from pendlo.rides.urls import urlpatterns
 from tests.factories import UserFactory, create_api_client
+from tests.helpers.api import format_point
 from tests.helpers.street_grid import get_grid_point
 from tests.rides.helpers import (
     DEPART_AT,
@@ -83,8 +84,8 @@ def ride(region, driver, passenger, offer):
 def call_endpoint(client, ride, method, path):
     url = "/" + re.sub(r"<uuid:(\w+)>", lambda match: str(ride.ids[match[1]]), path)
     if method == "get":
-        point = f"{ORIGIN.lat},{ORIGIN.lon}"
-        query = {"from": point, "to": f"{DESTINATION.lat},{DESTINATION.lon}", "point": point}
+        point = format_point(ORIGIN)
+        query = {"from": point, "to": format_point(DESTINATION), "point": point}
         return client.get(url, query | {"time": DEPART_AT.isoformat()})
     return getattr(client, method)(url, ride.body, format="json")
 
@@ -107,7 +108,7 @@ def test_record_of_others_is_not_found(ride, method, path):
     assert [response.status_code for response in responses] == [404] * len(ride.outsiders)
 
 
-def test_no_response_tells_an_outsider_about_the_passenger(ride, driver, passenger):
+def test_no_response_exposes_the_passenger_to_an_outsider(ride, driver, passenger):
     endpoints = [("get", path) for path in LIST_PATHS] + PUBLIC_OFFER_ENDPOINTS
     private_values = [passenger.id, passenger.display_name, ride.booking.id, HOME.lat, driver.email]
     private_values += [ride.ids["subscription_id"], "A private message"]

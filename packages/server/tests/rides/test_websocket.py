@@ -228,6 +228,7 @@ async def test_flood_is_throttled_then_closed_without_harm_to_others(
 
 async def test_idle_socket_outlives_the_redis_timeout(open_socket, driver, booking):
     socket = await open_socket(driver)
+    # Longer than the channel layer's socket_timeout of 5 s.
     await asyncio.sleep(6.5)
 
     await run_database_call(cancel_booking, driver, booking.id)

@@ -15,7 +15,6 @@ from tests.helpers.api import format_point
 from tests.region.builders import DEFAULT_STOP_POINTS
 from tests.rides.helpers import build_offer_body
 
-# Includes the first search of a fresh checkout, which compiles the transit search.
 TIMEOUT_SECONDS = 180
 EVENT_TIMEOUT_SECONDS = 60
 ROUTE_QUERY = {

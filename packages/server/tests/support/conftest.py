@@ -1,15 +1,8 @@
-"""A named user and a temporary file storage."""
+"""A user with a display name."""
 
 import pytest
 
 from tests.factories import UserFactory
-
-
-@pytest.fixture(autouse=True)
-def storage_directory(settings, tmp_path):
-    default = {**settings.STORAGES["default"], "OPTIONS": {"location": tmp_path}}
-    settings.STORAGES = {**settings.STORAGES, "default": default}
-    return tmp_path
 
 
 @pytest.fixture

@@ -10,6 +10,7 @@ from PIL import ExifTags, Image
 from config import settings as production_settings
 from pendlo.support.models import SupportTicket
 from pendlo.support.screenshots import MAX_FILE_BYTES
+from tests.helpers.api import get_error
 from tests.support.ticket_requests import encode_image, submit_ticket
 
 
@@ -69,7 +70,7 @@ def test_unusable_file_is_refused_with_the_reason(
 ):
     response = submit_ticket(api_client, content)
 
-    assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+    assert get_error(response) == (expected_status, expected_code)
     assert not SupportTicket.objects.exists()
 
 

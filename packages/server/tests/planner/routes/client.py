@@ -2,9 +2,9 @@
 
 from tests.factories import create_api_client
 from tests.helpers.api import format_point
-from tests.region.builders import DEFAULT_STOP_POINTS
+from tests.region.builders import DEFAULT_STOP_POINTS, REFERENCE_DATE
 
-TUESDAY = "2026-10-13"
+ALL_MODES = "walk,transit,bike,car,ride"
 
 
 class RoutesClient:
@@ -13,11 +13,11 @@ class RoutesClient:
         self.api_client = create_api_client(user)
 
     def request_routes(self, origin, destination, time="07:55", modes="transit", **parameters):
-        """An end is a point or a default stop's id. A `time` of "hh:mm" is on TUESDAY."""
+        """An end is a point or a default stop's id. "hh:mm" is on REFERENCE_DATE."""
         parameters |= {
             "from": format_point(DEFAULT_STOP_POINTS.get(origin, origin)),
             "to": format_point(DEFAULT_STOP_POINTS.get(destination, destination)),
-            "time": f"{TUESDAY}T{time}:00+02:00" if len(time) == 5 else time,
+            "time": f"{REFERENCE_DATE}T{time}:00+02:00" if len(time) == 5 else time,
             "modes": modes,
         }
         return self.api_client.get("/routes", {k: v for k, v in parameters.items() if v})

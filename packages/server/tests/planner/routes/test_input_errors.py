@@ -4,6 +4,7 @@ import pytest
 from rest_framework.test import APIClient
 
 from pendlo.routing.geometry import Point
+from tests.helpers.api import get_error
 
 VALID_PARAMETERS = {"from": "48.3,14.28", "to": "48.31,14.3"}
 
@@ -38,7 +39,7 @@ def test_point_outside_the_boundary_is_refused(planner, activate_region):
 
     response = planner.request_routes("A", Point(48.21, 16.37))
 
-    assert (response.status_code, response.json()["code"]) == (400, "outside_service_area")
+    assert get_error(response) == (400, "outside_service_area")
 
 
 def test_request_without_a_token_is_refused():
@@ -48,7 +49,7 @@ def test_request_without_a_token_is_refused():
 def test_request_before_the_first_import_is_unavailable(planner):
     response = planner.request_routes("A", "B")
 
-    assert (response.status_code, response.json()["code"]) == (503, "region_unavailable")
+    assert get_error(response) == (503, "region_unavailable")
 
 
 def test_altered_refresh_token_is_refused(planner, activate_region):
@@ -65,4 +66,4 @@ def test_refresh_token_of_a_replaced_timetable_has_expired(planner, activate_reg
 
     response = planner.request_refresh(route["refreshToken"])
 
-    assert (response.status_code, response.json()["code"]) == (409, "route_expired")
+    assert get_error(response) == (409, "route_expired")

@@ -1,7 +1,7 @@
 """Commutes on the real 2026 timetables, checked against the feeds' own rows."""
 
 import zipfile
-from datetime import date, datetime
+from datetime import datetime
 from itertools import pairwise
 
 import polars as pl
@@ -9,10 +9,10 @@ import pytest
 
 from pendlo.region.importer import import_region
 from pendlo.routing.geometry import Point
+from tests.region.builders import REFERENCE_DATE
 
 pytestmark = pytest.mark.real_data
 
-REFERENCE_DATE = date(2026, 10, 13)
 COMMUTES = {
     "JKU to voestalpine": (Point(48.3369, 14.3196), Point(48.2806, 14.3331)),
     "Wels to Linz Hauptplatz": (Point(48.1660, 14.0265), Point(48.3059, 14.2864)),

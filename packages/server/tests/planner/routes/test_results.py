@@ -4,10 +4,8 @@ import polyline
 import pytest
 
 from tests.helpers.street_grid import get_grid_point
-from tests.planner.routes.client import get_modes, get_trip_ids, get_vehicle_modes
+from tests.planner.routes.client import ALL_MODES, get_modes, get_trip_ids, get_vehicle_modes
 from tests.region.builders import DEFAULT_STOP_POINTS, TRAM_ROUTE_TYPE, FeedBuilder
-
-ALL_MODES = "walk,transit,bike,car,ride"
 
 
 @pytest.fixture
@@ -23,13 +21,13 @@ class TestSort:
     def test_duration_is_the_default(self, planner):
         assert planner.list_trip_ids("A", "E") == [["first", "second"], ["direct"]]
 
-    def test_transfers(self, planner):
+    def test_transfers_lists_the_direct_route_first(self, planner):
         assert planner.list_trip_ids("A", "E", sort="transfers") == [
             ["direct"],
             ["first", "second"],
         ]
 
-    def test_sustainability(self, planner):
+    def test_sustainability_orders_by_co2(self, planner):
         routes = planner.list_routes("A", "E", modes=ALL_MODES, sort="sustainability")
 
         assert [get_modes(route)[0] for route in routes] == ["bike", "transit", "transit", "car"]

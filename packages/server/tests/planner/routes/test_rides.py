@@ -149,6 +149,7 @@ class TestCombinedRide:
 
         routes = planner.list_routes(VILLAGE.point, "H", "11:55", "transit,car")
 
+        assert routes
         assert all("ride" not in get_modes(route) for route in routes)
 
     def test_refresh_restores_the_ride(self, planner):

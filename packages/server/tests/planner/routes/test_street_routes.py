@@ -7,9 +7,8 @@ import pytest
 
 from pendlo.routing.geometry import Point
 from tests.helpers.street_grid import get_grid_point
-from tests.planner.routes.client import get_clock_time, get_modes
+from tests.planner.routes.client import ALL_MODES, get_clock_time, get_modes
 
-ALL_MODES = "walk,transit,bike,car,ride"
 START = get_grid_point(0, 2000)
 END = get_grid_point(1000, 3000)
 OUTSIDE_STREET_DATA = Point(48.16, 14.03)

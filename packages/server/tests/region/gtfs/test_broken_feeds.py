@@ -1,4 +1,4 @@
-"""Feeds that are rejected, and faults that only earn a warning."""
+"""Feeds that are rejected, and faults that only cause a warning."""
 
 import re
 from datetime import date

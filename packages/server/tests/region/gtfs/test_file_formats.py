@@ -121,13 +121,13 @@ def test_optional_file_may_be_empty(content, expected_timetable):
     assert convert_to_lists(merge_files(files).timetable) == expected_timetable
 
 
-@settings(max_examples=30, deadline=None, derandomize=True)
+@settings(max_examples=30)
 @given(st.text("aß ,;\"'\n{}\\|€", min_size=1).map(str.strip).filter(bool))
 def test_any_stop_name_is_read_as_written(stop_name):
     assert merge_files(create_files(stop_name)).timetable.stations.name[0] == stop_name
 
 
-@settings(max_examples=150, deadline=None, derandomize=True)
+@settings(max_examples=150)
 @given(st.data())
 def test_corrupted_feed_gives_a_consistent_timetable_or_a_message(data):
     files = {name: text.encode() for name, text in create_files().items()}

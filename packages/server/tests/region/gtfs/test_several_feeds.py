@@ -6,7 +6,7 @@ from tests.region.builders import RAIL_ROUTE_TYPE, FeedBuilder, build_timetable
 from tests.region.gtfs.readers import describe_trips
 
 CHANGE_DATE = date(2026, 12, 13)
-EVE_OF_CHANGE = date(2026, 12, 12)
+DAY_BEFORE_CHANGE = date(2026, 12, 12)
 
 
 def create_current_edition(operator="City Transit"):
@@ -32,14 +32,14 @@ def test_colliding_agency_route_service_and_trip_ids_stay_apart():
         "Linz Linien",
         "Postbus",
     ]
-    assert describe_trips(timetable, EVE_OF_CHANGE) == ["A 08:00, B 08:10"]
+    assert describe_trips(timetable, DAY_BEFORE_CHANGE) == ["A 08:00, B 08:10"]
     assert describe_trips(timetable, CHANGE_DATE) == ["A 08:00, B 08:10", "A 08:05, B 08:15"]
 
 
 def test_later_edition_serves_from_its_start_date_in_any_argument_order():
     timetable = build_timetable(create_next_edition(), create_current_edition())
 
-    assert describe_trips(timetable, EVE_OF_CHANGE) == ["A 08:00, B 08:10"]
+    assert describe_trips(timetable, DAY_BEFORE_CHANGE) == ["A 08:00, B 08:10"]
     assert describe_trips(timetable, CHANGE_DATE) == ["A 08:05, B 08:15"]
 
 
@@ -84,7 +84,7 @@ def test_duplicate_runs_on_the_dates_that_the_other_feed_lacks():
     assert describe_trips(timetable, date(2026, 10, 14)) == ["A 08:00, B 08:10"]
 
 
-def test_trains_that_part_ways_are_both_kept():
+def test_trains_that_diverge_are_both_kept():
     timetable = build_timetable(
         create_rail_feed("regional", "S1", "A 08:00, B 08:10, C 08:20"),
         create_rail_feed("national", "S", "A 08:00, B 08:10, D 08:20"),

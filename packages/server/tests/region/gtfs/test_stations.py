@@ -51,7 +51,7 @@ def test_station_without_a_parent_takes_its_most_frequent_platform_name():
     ("platform_names", "expected_name"),
     [(["Busterminal A1", "Busterminal A2"], "Busterminal"), (["Tor 1", "Tor 1"], "Tor 1")],
 )
-def test_station_name_drops_only_a_suffix_that_tells_platforms_apart(platform_names, expected_name):
+def test_station_name_drops_only_a_platform_suffix(platform_names, expected_name):
     feed = FeedBuilder()
     for number, name in enumerate(platform_names, start=1):
         feed.add_stop(f"at:44:1:0:{number}", GRID_CENTER, name, platform_code=number)
@@ -90,7 +90,7 @@ def test_one_stop_id_at_two_locations_stays_two_stations():
         ("Hbf B127", "1", "1"),
     ],
 )
-def test_platform_code(name, code, expected_code):
+def test_platform_code_follows_the_name_and_the_column(name, code, expected_code):
     feed = create_feed("city", "bay", stop_name=name, platform_code=code, parent_station="hub")
     feed.add_stop("hub", GRID_CENTER, "Hbf", location_type=1)
 

@@ -77,7 +77,7 @@ def test_rule_with_an_undefined_id_is_ignored_with_a_warning():
 
 
 @pytest.mark.parametrize(("transfer_type", "is_allowed"), [(4, True), (5, False)])
-def test_in_seat_rule(transfer_type, is_allowed):
+def test_transfer_types_4_and_5_become_in_seat_rules(transfer_type, is_allowed):
     feed = create_feed()
     feed.add_transfer("", "", transfer_type, from_trip_id="feeder", to_trip_id="connection")
 

@@ -132,7 +132,9 @@ def test_headsign_falls_back_to_the_last_station():
         (RAIL_ROUTE_TYPE, "", "IC 540", "IC 540"),
     ],
 )
-def test_line_name(route_type, short_name, trip_short_name, expected_name):
+def test_line_name_follows_the_route_and_the_train_number(
+    route_type, short_name, trip_short_name, expected_name
+):
     feed = FeedBuilder().add_route(
         "1", route_type=route_type, route_short_name=short_name, route_long_name="Airport Shuttle"
     )
@@ -145,14 +147,14 @@ def test_line_name(route_type, short_name, trip_short_name, expected_name):
     ("route_type", "expected_kind"),
     [(0, "tram"), (900, "tram"), (2, "rail"), (109, "rail"), (11, "bus"), (715, "bus")],
 )
-def test_vehicle_kind(route_type, expected_kind):
+def test_route_type_sets_the_vehicle_kind(route_type, expected_kind):
     feed = FeedBuilder().add_route("1", route_type=route_type).add_trip("A 08:00, B 08:10")
 
     assert build_timetable(feed).lines.vehicle_kind.tolist() == [expected_kind]
 
 
 @pytest.mark.parametrize(("color", "expected"), [("e2001a", "#E2001A"), ("", ""), ("red", "")])
-def test_line_color(color, expected):
+def test_line_color_is_normalized_or_empty(color, expected):
     feed = FeedBuilder().add_route("1", route_color=color).add_trip("A 08:00, B 08:10")
 
     assert build_timetable(feed).lines.color.tolist() == [expected]

@@ -39,7 +39,7 @@ def test_tags_decide_the_kinds(tags, expected_kinds):
 
 
 @pytest.mark.parametrize(
-    ("tags", "is_expected"),
+    ("tags", "expected"),
     [
         ({"park_ride": "train"}, True),
         ({"name": "P & R Hangeweiher"}, True),
@@ -48,10 +48,10 @@ def test_tags_decide_the_kinds(tags, expected_kinds):
         ({"name": "Parkhaus"}, False),
     ],
 )
-def test_park_and_ride_follows_the_tag_and_then_the_name(tags, is_expected):
+def test_park_and_ride_follows_the_tag_and_then_the_name(tags, expected):
     car_park = next(list_features({"amenity": "parking"} | tags, GRID_CENTER))
 
-    assert car_park.is_park_and_ride is is_expected
+    assert car_park.is_park_and_ride is expected
 
 
 def test_street_takes_the_town_of_its_own_addresses_before_that_of_a_nearer_one():

@@ -4,12 +4,12 @@ import pytest
 
 from pendlo.region.geocoding.search import search_places
 from pendlo.routing.geometry import Point, compute_distance
-from tests.helpers.api import format_point
+from tests.helpers.api import format_point, get_error, get_field_error
 from tests.helpers.street_grid import get_grid_point
 from tests.region.search.sample import VIENNA, WELS, get_house_point
 
 
-def find_first(region, query, proximity=None):
+def find_first_result(region, query, proximity=None):
     return search_places(region, query, proximity)[0]
 
 
@@ -54,29 +54,29 @@ def test_address_has_name_locality_and_position(client):
     ],
 )
 def test_query_as_typed_finds_its_target_first(region, query, expected_name):
-    assert find_first(region, query).name == expected_name
+    assert find_first_result(region, query).name == expected_name
 
 
 @pytest.mark.parametrize(
     "query", ["landstrase 12", "lnadstrasse 12", "landsttrasse 12", "kandstrasse 12", "lanstr 12"]
 )
 def test_one_typo_is_corrected(region, query):
-    assert find_first(region, query).name == "Landstraße 12"
+    assert find_first_result(region, query).name == "Landstraße 12"
 
 
 def test_typo_that_starts_another_word_is_corrected(region):
-    assert find_first(region, "landstrasse 12 welse").address == "4600 Wels"
+    assert find_first_result(region, "landstrasse 12 welse").address == "4600 Wels"
 
 
 def test_every_prefix_finds_the_street_while_typing(region):
     text = "Landstraße 12, 4020 Linz"
 
     for length in range(2, len(text) + 1):
-        assert find_first(region, text[:length]).name.startswith("Landstraße"), text[:length]
+        assert find_first_result(region, text[:length]).name.startswith("Landstraße"), text[:length]
 
 
 def test_unmapped_house_number_gives_the_street_at_the_closest_number_on_that_side(region):
-    result = find_first(region, "landstrasse 48")
+    result = find_first_result(region, "landstrasse 48")
 
     assert (result.name, result.kind) == ("Landstraße", "street")
     assert compute_distance(Point(result.lat, result.lon), get_house_point(50)) < 1
@@ -89,16 +89,16 @@ def test_street_appears_once_per_town(region):
 
 
 def test_proximity_ranks_the_nearer_address_first(region):
-    assert find_first(region, "landstrasse 12", proximity=WELS).address == "4600 Wels"
+    assert find_first_result(region, "landstrasse 12", proximity=WELS).address == "4600 Wels"
 
 
 @pytest.mark.parametrize("query", ["landstrasse 12 wels", "landstrasse 12, 4600"])
 def test_town_or_postcode_outranks_proximity(region, query):
-    assert find_first(region, query).address == "4600 Wels"
+    assert find_first_result(region, query).address == "4600 Wels"
 
 
 def test_station_carries_its_stop_id(region):
-    assert find_first(region, "hbf").stop_id == "at:44:1"
+    assert find_first_result(region, "hbf").stop_id == "at:44:1"
 
 
 @pytest.mark.parametrize("query", ["xyzzy", "l", "?!", "東京", "🚋", "':* & !(", "9" * 200])
@@ -118,7 +118,7 @@ def test_query_without_a_match_gives_no_results(client, query):
 def test_invalid_parameter_is_named(client, parameters, field):
     response = client.get("/geocode", parameters)
 
-    assert (response.status_code, response.json()["fields"][0]["field"]) == (400, field)
+    assert get_field_error(response) == (400, field)
 
 
 @pytest.mark.parametrize("proximity", ["90,180", "-90,0", "1e-300,1e-300"])
@@ -159,4 +159,4 @@ def test_reverse_names_the_street_where_no_address_is_mapped(client):
 def test_reverse_rejects_a_point_outside_the_service_area(client):
     response = client.get("/geocode/reverse", {"point": format_point(VIENNA)})
 
-    assert (response.status_code, response.json()["code"]) == (400, "outside_service_area")
+    assert get_error(response) == (400, "outside_service_area")

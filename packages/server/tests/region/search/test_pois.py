@@ -8,6 +8,7 @@ from pendlo.region.selectors import (
     find_meeting_points,
     list_park_and_ride_sites,
 )
+from tests.helpers.api import get_field_error
 from tests.helpers.street_grid import GRID_CENTER, get_grid_point
 from tests.region.search.sample import VIENNA
 
@@ -38,7 +39,7 @@ def test_limit_keeps_park_and_ride_sites_and_then_the_most_central(client, monke
 def test_invalid_bounding_box_is_named(client, bbox):
     response = client.get("/pois", {"bbox": bbox})
 
-    assert (response.status_code, response.json()["fields"][0]["field"]) == (400, "bbox")
+    assert get_field_error(response) == (400, "bbox")
 
 
 def test_park_and_ride_sites_come_once_each_from_the_map_and_the_timetable(region):

@@ -19,7 +19,7 @@ BOUNDING_BOX = "48,14,49,15"
         ("/pois", {"bbox": BOUNDING_BOX}, "pois", 2),
     ],
 )
-def test_query_count(
+def test_list_takes_a_fixed_number_of_queries(
     monkeypatch, client, django_assert_num_queries, path, query, list_name, expected_count
 ):
     monkeypatch.setattr(active, "VERSION_CHECK_INTERVAL_SECONDS", 3600)

@@ -19,22 +19,24 @@ LINE_COUNT = 9
 SERVICE_COUNT = 3
 
 
-def to_columns(rows, column_count):
+def convert_to_columns(rows, column_count):
     return np.array(rows, dtype=np.int32).reshape(-1, column_count).T.copy()
 
 
 def create_timetable(generator: random.Random):
     trips = create_trips(generator)
-    platform, arrival, departure, pickup, drop_off = to_columns(
+    platform, arrival, departure, pickup, drop_off = convert_to_columns(
         [call for trip in trips for call in trip["calls"]], 5
     )
-    line, service, block = to_columns([(t["line"], t["service"], t["block"]) for t in trips], 3)
+    line, service, block = convert_to_columns(
+        [(t["line"], t["service"], t["block"]) for t in trips], 3
+    )
     offsets = np.array([0, *accumulate(len(trip["calls"]) for trip in trips)], dtype=np.int32)
     in_seat_rows = [
         (trip, trip + 1, generator.random() < 0.5)
         for trip in generator.sample(range(len(trips) - 1), 6)
     ]
-    in_seat_from, in_seat_to, is_allowed = to_columns(in_seat_rows, 3)
+    in_seat_from, in_seat_to, is_allowed = convert_to_columns(in_seat_rows, 3)
     is_active = [[generator.random() < 0.8 for _ in range(SERVICE_COUNT)] for _ in SERVICE_DATES]
     unused = np.zeros(0)
     return tables.Timetable(
@@ -48,9 +50,9 @@ def create_timetable(generator: random.Random):
         calendar=tables.Calendar(
             np.array([day.toordinal() for day in SERVICE_DATES]), np.array(is_active)
         ),
-        footpaths=tables.Footpaths(*to_columns(create_footpaths(generator), 3)),
+        footpaths=tables.Footpaths(*convert_to_columns(create_footpaths(generator), 3)),
         transfer_rules=tables.TransferRules(
-            *to_columns([create_transfer_rule(generator, trips) for _ in range(40)], 7)
+            *convert_to_columns([create_transfer_rule(generator, trips) for _ in range(40)], 7)
         ),
         in_seat_rules=tables.InSeatRules(in_seat_from, in_seat_to, is_allowed.astype(bool)),
         headsigns=unused,
@@ -132,7 +134,7 @@ def create_query(generator, is_arrive_by):
     def create_platform_times():
         platforms = generator.sample(range(PLATFORM_COUNT), generator.randint(1, 3))
         rows = [(platform, generator.choice([0, 45, 300, 600])) for platform in platforms]
-        return PlatformTimes(*to_columns(rows, 2))
+        return PlatformTimes(*convert_to_columns(rows, 2))
 
     start = get_service_day_start(SERVICE_DATES[1]) + generator.randrange(-30, 180) * 60
     return TransitQuery(
