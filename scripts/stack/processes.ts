@@ -50,7 +50,7 @@ export function getPreviewProcess(
 export function getMetroProcess(ports: StackPorts): ConcurrentlyCommandInput {
   return {
     name: 'metro',
-    command: `exec npx react-native start --port ${ports.metro} --no-interactive`,
+    command: `exec npx react-native start --host 127.0.0.1 --port ${ports.metro} --no-interactive`,
     cwd: MOBILE_DIRECTORY,
   };
 }
