@@ -19,7 +19,7 @@ import {
   type Camera,
   type Size,
 } from '../../src/adapters/mapCamera';
-import { MAP_PALETTES } from '../../src/adapters/mapPalette';
+import { MAP_PALETTES } from '../../src/theme/mapPalette';
 import { loadBasemap, type BasemapFeature } from './basemap';
 import { drawBasemap } from './drawBasemap';
 import { FakeMapLine, FakeMapMarker } from './FakeMapOverlays';

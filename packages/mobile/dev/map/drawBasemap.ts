@@ -1,6 +1,6 @@
 // Paints the fake map's land, water, streets and labels on a canvas.
 import type { Point } from '../../src/adapters/mapCamera';
-import type { MapPalette } from '../../src/adapters/mapPalette';
+import type { MapPalette } from '../../src/theme/mapPalette';
 import type { BasemapFeature, FeatureKind } from './basemap';
 import { drawLabels, type ScreenFeature } from './drawLabels';
 import { projectToScreen, type Viewport } from './viewport';

@@ -1,6 +1,6 @@
 // Places the fake map's town, river and street names without overlaps.
 import type { Point } from '../../src/adapters/mapCamera';
-import type { MapPalette } from '../../src/adapters/mapPalette';
+import type { MapPalette } from '../../src/theme/mapPalette';
 import type { FeatureKind } from './basemap';
 import type { Viewport } from './viewport';
 

@@ -1,6 +1,5 @@
 // WCAG contrast calculation for colours that come from timetable feeds.
-const WHITE = '#FFFFFF';
-const BLACK = '#000000';
+import { lineTextColors } from '../theme';
 
 function getLuminance(hexColor: string): number {
   const getChannel = (offset: number): number => {
@@ -23,5 +22,6 @@ export function getContrastRatio(
 
 /** Returns white if it reaches a contrast of 4.5 on `backgroundColor`, otherwise black. */
 export function getReadableTextColor(backgroundColor: string): string {
-  return getContrastRatio(backgroundColor, WHITE) >= 4.5 ? WHITE : BLACK;
+  const { white, black } = lineTextColors;
+  return getContrastRatio(backgroundColor, white) >= 4.5 ? white : black;
 }

@@ -61,6 +61,9 @@ const darkColors: Record<ColorName, string> = {
   ride: '#FFA066',
 };
 
+/** Text on an operator's line colour, in both colour schemes. */
+export const lineTextColors = { white: '#FFFFFF', black: '#000000' } as const;
+
 export const spacing = {
   xs: 4,
   sm: 8,

@@ -1,7 +1,7 @@
 // Applies the map palette to Google's tiles and hides its own stations and businesses.
 import type { MapStyleElement } from 'react-native-maps';
 
-import { MAP_PALETTES, type MapPalette } from '../mapPalette';
+import { MAP_PALETTES, type MapPalette } from '../../theme/mapPalette';
 
 function buildMapStyle(palette: MapPalette): MapStyleElement[] {
   const colorRules: [
