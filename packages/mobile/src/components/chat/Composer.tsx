@@ -90,7 +90,7 @@ export function Composer({
       </Row>
       {isTooLong && (
         <Text variant="secondary" color="error" role="alert">
-          {t('chat.tooLong', { limit: MAX_MESSAGE_LENGTH })}
+          {t('common.textTooLong', { limit: MAX_MESSAGE_LENGTH })}
         </Text>
       )}
       <DiscardChangesDialog hasUnsavedChanges={text !== ''} />

@@ -31,7 +31,7 @@ function createSchema(t: TFunction) {
       )
       .refine(
         text => countCharacters(text) <= MAX_TICKET_LENGTH,
-        t('support.textTooLong', { limit: MAX_TICKET_LENGTH })
+        t('common.textTooLong', { limit: MAX_TICKET_LENGTH })
       ),
     screenshot: z.custom<PickedImage | null>(),
   });

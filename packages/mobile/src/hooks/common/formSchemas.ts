@@ -20,7 +20,7 @@ function createNameSchema(t: TFunction, limit: number) {
     .min(1, t('profile.name.required'))
     .refine(
       name => countCharacters(name) <= limit,
-      t('profile.name.tooLong', { limit })
+      t('common.textTooLong', { limit })
     );
 }
 

@@ -66,7 +66,7 @@ function createSchema(t: TFunction, savedDepartAt: string | undefined) {
       .trim()
       .refine(
         text => countCharacters(text) <= limit,
-        t('offerForm.tooLong', { limit })
+        t('common.textTooLong', { limit })
       );
   return z
     .object({

@@ -20,7 +20,6 @@ export const chat: typeof english = {
   sending: 'Wird gesendet …',
   failed: 'Nicht gesendet',
   discard: 'Löschen',
-  tooLong: 'Verwende höchstens {{limit}} Zeichen.',
   blockers: {
     closed: 'Die Buchung ist beendet, der Chat ist geschlossen.',
     offline:

@@ -28,6 +28,7 @@ export const common: typeof english = {
   offlineUpdated: 'Offline, Stand {{time}}',
   noConnection: 'Keine Verbindung',
   loadFailed: 'Laden fehlgeschlagen',
+  textTooLong: 'Verwende höchstens {{limit}} Zeichen.',
   tabs: {
     Plan: 'Planen',
     Map: 'Karte',

@@ -40,7 +40,6 @@ export const offerForm: typeof english = {
   carTextPlaceholder: 'Blauer Škoda Octavia',
   note: 'Notiz',
   notePlaceholder: 'Wo genau du wartest, Platz für Gepäck …',
-  tooLong: 'Verwende höchstens {{limit}} Zeichen.',
   required: {
     origin: 'Wähle einen Treffpunkt.',
     destination: 'Wähle ein Ziel.',

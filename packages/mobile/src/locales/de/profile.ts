@@ -7,7 +7,6 @@ export const profile: typeof english = {
     edit: 'Namen ändern',
     hint: 'Wer mit dir fährt, sieht diesen Namen und deine Firma.',
     required: 'Gib einen Namen ein.',
-    tooLong: 'Verwende höchstens {{limit}} Zeichen.',
   },
   places: {
     title: 'Gespeicherte Orte',

@@ -13,7 +13,6 @@ export const support: typeof english = {
   text: 'Deine Nachricht',
   textPlaceholder: 'Erzähl uns, was passiert ist oder was du wissen möchtest.',
   textTooShort: 'Schreib mindestens {{limit}} Zeichen.',
-  textTooLong: 'Verwende höchstens {{limit}} Zeichen.',
   screenshot: {
     label: 'Screenshot',
     add: 'Screenshot anhängen',

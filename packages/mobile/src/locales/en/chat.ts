@@ -18,7 +18,6 @@ export const chat = {
   sending: 'Sending …',
   failed: 'Not sent',
   discard: 'Delete',
-  tooLong: 'Use at most {{limit}} characters.',
   blockers: {
     closed: 'This booking has ended, so its chat is closed.',
     offline: 'You’re offline. You can write again once you’re connected.',

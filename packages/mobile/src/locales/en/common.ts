@@ -26,6 +26,7 @@ export const common = {
   offlineUpdated: 'Offline, updated {{time}}',
   noConnection: 'No connection',
   loadFailed: 'That didn’t load',
+  textTooLong: 'Use at most {{limit}} characters.',
   tabs: { Plan: 'Plan', Map: 'Map', Departures: 'Departures', Rides: 'Rides' },
   modes: {
     walk: 'Walk',

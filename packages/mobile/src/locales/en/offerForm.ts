@@ -37,7 +37,6 @@ export const offerForm = {
   carTextPlaceholder: 'Blue Škoda Octavia',
   note: 'Note',
   notePlaceholder: 'Where exactly you wait, room for luggage …',
-  tooLong: 'Use at most {{limit}} characters.',
   required: {
     origin: 'Choose a meeting point.',
     destination: 'Choose a destination.',

@@ -5,7 +5,6 @@ export const profile = {
     edit: 'Edit name',
     hint: 'Shown with your company to the people you ride with.',
     required: 'Enter a name.',
-    tooLong: 'Use at most {{limit}} characters.',
   },
   places: {
     title: 'Saved places',

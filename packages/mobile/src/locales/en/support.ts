@@ -11,7 +11,6 @@ export const support = {
   text: 'Your message',
   textPlaceholder: 'Tell us what happened, or what you’d like to know.',
   textTooShort: 'Write at least {{limit}} characters.',
-  textTooLong: 'Use at most {{limit}} characters.',
   screenshot: {
     label: 'Screenshot',
     add: 'Add a screenshot',
