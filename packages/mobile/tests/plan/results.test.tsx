@@ -26,6 +26,19 @@ const WORK_POINT = '48.278100,14.323400';
 
 beforeEach(() => replyWithRoutes(TRANSFER_ROUTE, DIRECT_ROUTE));
 
+it('renders only the first cards of a long result list', async () => {
+  replyWithRoutes(
+    ...Array.from({ length: 40 }, (_, index) => ({
+      ...DIRECT_ROUTE,
+      id: `route-${index}`,
+    }))
+  );
+
+  await searchRouteToWork();
+
+  expect(await screen.findAllByTestId('route-card')).toHaveLength(10);
+});
+
 describe('start', () => {
   it('is the current location, with the default modes', async () => {
     await searchRouteToWork();

@@ -1,5 +1,6 @@
 // A full-screen map with floating controls on top and a draggable sheet below.
 import BottomSheet, {
+  BottomSheetFlatList,
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -22,7 +23,13 @@ import { IsInSheetContext } from './IsInSheetContext';
 import { ThemedMap, type ThemedMapProps } from './ThemedMap';
 import { Touchable } from './Touchable';
 
-interface MapSheetLayoutProps {
+interface SheetList<Item> {
+  items: Item[];
+  renderItem: (item: Item) => ReactNode;
+  footer: ReactNode;
+}
+
+interface MapSheetLayoutProps<Item> {
   map: Omit<ThemedMapProps, 'edgePadding'>;
   /** Floats over the map under the status bar. The expanded sheet stops below it. */
   overlay: ReactNode;
@@ -34,6 +41,8 @@ interface MapSheetLayoutProps {
   middleHeightRatio?: number;
   /** Stays at the top of the sheet, except with large text, where it would leave no room. */
   header?: ReactNode;
+  /** A virtualized list below `children`. */
+  list?: SheetList<Item>;
   children: ReactNode;
 }
 
@@ -47,15 +56,16 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, styles.sheet]} />;
 }
 
-export function MapSheetLayout({
+export function MapSheetLayout<Item extends { id: string }>({
   map,
   overlay,
   hasCornerOverlay,
   contentKey,
   middleHeightRatio = 0.5,
   header,
+  list,
   children,
-}: MapSheetLayoutProps) {
+}: MapSheetLayoutProps<Item>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -116,6 +126,14 @@ export function MapSheetLayout({
   const headerView = !!header && <View style={styles.header}>{header}</View>;
   const paddingBottom =
     spacing.xl + (tabBarHeight === undefined ? insets.bottom : 0);
+  const contentView = (
+    <>
+      {isLargeText && headerView}
+      <View style={[styles.content, !list && { paddingBottom }]}>
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </View>
+    </>
+  );
   return (
     <View
       style={styles.screen}
@@ -153,15 +171,30 @@ export function MapSheetLayout({
         handleComponent={renderHandle}
       >
         {!isLargeText && headerView}
-        <BottomSheetScrollView
-          key={contentKey}
-          keyboardShouldPersistTaps="handled"
-        >
-          {isLargeText && headerView}
-          <View style={[styles.content, { paddingBottom }]}>
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </View>
-        </BottomSheetScrollView>
+        {list ? (
+          <BottomSheetFlatList
+            key={contentKey}
+            data={list.items}
+            renderItem={({ item }) => (
+              <View style={[styles.content, styles.listItem]}>
+                {list.renderItem(item)}
+              </View>
+            )}
+            ListHeaderComponent={contentView}
+            ListFooterComponent={
+              <View style={[styles.content, { paddingBottom }]}>
+                {list.footer}
+              </View>
+            }
+          />
+        ) : (
+          <BottomSheetScrollView
+            key={contentKey}
+            keyboardShouldPersistTaps="handled"
+          >
+            {contentView}
+          </BottomSheetScrollView>
+        )}
       </BottomSheet>
     </View>
   );
@@ -206,4 +239,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.background,
   },
+  listItem: { paddingBottom: spacing.sm },
 }));

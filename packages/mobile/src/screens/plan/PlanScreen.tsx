@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
+  Card,
   MapSheetLayout,
   ProfileButton,
   Row,
@@ -13,7 +14,9 @@ import type { Endpoint } from '../../components/plan/EndpointDot';
 import { EndpointsCard } from '../../components/plan/EndpointsCard';
 import { ModeFilter } from '../../components/plan/ModeFilter';
 import { PlanOverview } from '../../components/plan/PlanOverview';
-import { RouteList } from '../../components/plan/RouteList';
+import { RouteListHeader } from '../../components/plan/RouteListHeader';
+import { RoutePageButtons } from '../../components/plan/RoutePageButtons';
+import { RouteSummary } from '../../components/plan/RouteSummary';
 import { SearchControls } from '../../components/plan/SearchControls';
 import { SearchTimeSheet } from '../../components/plan/SearchTimeSheet';
 import { useRouteMap } from '../../components/plan/useRouteMap';
@@ -27,6 +30,7 @@ import { useCommute } from '../../hooks/plan/useCommute';
 import { useRouteResults } from '../../hooks/plan/useRouteResults';
 import { useRouteSearch } from '../../hooks/plan/useRouteSearch';
 import type { TabScreenProps } from '../../navigation/types';
+import type { Route } from '../../services/generated';
 
 const SHEET_HEIGHT_RATIO = 0.55;
 
@@ -61,6 +65,27 @@ export function PlanScreen({
   const submitEditor = (changes: Partial<RouteSearch>): void => {
     updateSearch(changes);
     closeEditor();
+  };
+
+  const renderRoute = (route: Route) => {
+    const { from, to } = search;
+    if (!from || !to || !results.plan) {
+      return null;
+    }
+    const { receivedAt } = results.plan;
+    return (
+      <Card
+        testID="route-card"
+        onPress={() => openTrip({ route, from, to, receivedAt })}
+      >
+        <RouteSummary
+          route={route}
+          receivedAt={receivedAt}
+          searchTime={search.time}
+          tags={results.tagsByRouteId.get(route.id)}
+        />
+      </Card>
+    );
   };
 
   const overviewSlots = {
@@ -113,15 +138,19 @@ export function PlanScreen({
       </>
     ),
     children: (
-      <RouteList
+      <RouteListHeader
         search={search}
         results={results}
         isLocating={isLocating}
         onEdit={setEditedField}
         onWidenFilter={() => updateSearch({ modes: ALL_MODES })}
-        onOpenTrip={openTrip}
       />
     ),
+    list: {
+      items: results.routes,
+      renderItem: renderRoute,
+      footer: results.canLoadPage && <RoutePageButtons results={results} />,
+    },
   };
 
   return (

@@ -1,20 +1,15 @@
-// The result cards of a search, with its banners and its loading, empty and error states.
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
+// The banners above a search's results, and its loading, empty and error states.
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getErrorCode, isApiError } from '../../helpers/apiError';
-import {
-  ALL_MODES,
-  type PlannedTrip,
-  type RouteSearch,
-} from '../../helpers/routeSearch';
+import { ALL_MODES, type RouteSearch } from '../../helpers/routeSearch';
 import { useIsOffline } from '../../hooks/common/useConnection';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { RouteResults } from '../../hooks/plan/useRouteResults';
+import { spacing } from '../../theme';
 import {
   Banner,
   Button,
@@ -23,27 +18,19 @@ import {
   EmptyState,
   ErrorState,
   OfflineBanner,
-  Row,
   SkeletonGroup,
 } from '../common';
 import type { Endpoint } from './EndpointDot';
 import { RouteSkeleton } from './RouteSkeleton';
-import { RouteSummary } from './RouteSummary';
 
-interface RouteListProps {
+interface RouteListHeaderProps {
   search: RouteSearch;
   results: RouteResults;
   /** The default start is still being determined. */
   isLocating: boolean;
   onEdit: (field: Endpoint | 'time') => void;
   onWidenFilter: () => void;
-  onOpenTrip: (trip: PlannedTrip) => void;
 }
-
-const PAGE_BUTTONS = [
-  { direction: 'earlier', icon: ArrowUp },
-  { direction: 'later', icon: ArrowDown },
-] as const;
 
 function LoadingRoutes() {
   return (
@@ -57,7 +44,7 @@ function LoadingRoutes() {
   );
 }
 
-function NoRoutes({ search, onEdit, onWidenFilter }: RouteListProps) {
+function NoRoutes({ search, onEdit, onWidenFilter }: RouteListHeaderProps) {
   const { t } = useTranslation();
   const canWiden = search.modes?.length !== ALL_MODES.length;
   return (
@@ -77,7 +64,7 @@ function NoRoutes({ search, onEdit, onWidenFilter }: RouteListProps) {
 function SearchFailure({
   results: { error, refetch },
   onEdit,
-}: RouteListProps) {
+}: RouteListHeaderProps) {
   const { t } = useTranslation();
   if (getErrorCode(error) !== 'outside_service_area') {
     return <ErrorState error={error} onRetry={refetch} />;
@@ -97,8 +84,8 @@ function SearchFailure({
   );
 }
 
-export function RouteList(props: RouteListProps) {
-  const { search, results, isLocating, onEdit, onOpenTrip } = props;
+export function RouteListHeader(props: RouteListHeaderProps) {
+  const { search, results, isLocating, onEdit } = props;
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
@@ -130,8 +117,9 @@ export function RouteList(props: RouteListProps) {
 
   const { notices, receivedAt } = plan;
   const operators = notices.map(notice => notice.operatorName).join(', ');
+  const hasBanner = isOffline || !!error || notices.length > 0;
   return (
-    <Column>
+    <Column style={hasBanner && styles.banners}>
       {isOffline && <OfflineBanner updatedAt={receivedAt} />}
       {!isOffline && error && (
         <Banner tone="error" message={getErrorMessage(error)}>
@@ -150,39 +138,8 @@ export function RouteList(props: RouteListProps) {
         />
       )}
       {routes.length === 0 && <NoRoutes {...props} />}
-      {routes.map(route => (
-        <Card
-          key={route.id}
-          testID="route-card"
-          onPress={() => onOpenTrip({ route, from, to, receivedAt })}
-        >
-          <RouteSummary
-            route={route}
-            receivedAt={receivedAt}
-            searchTime={search.time}
-            tags={results.tagsByRouteId.get(route.id)}
-          />
-        </Card>
-      ))}
-      {results.canLoadPage && (
-        <Row>
-          {PAGE_BUTTONS.map(({ direction, icon }) => (
-            <Button
-              key={direction}
-              compact
-              variant="secondary"
-              icon={icon}
-              label={t(`plan.${direction}`)}
-              loading={results.loadingPage === direction}
-              disabled={isOffline}
-              onPress={() => results.loadPage(direction)}
-              style={styles.pageButton}
-            />
-          ))}
-        </Row>
-      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ pageButton: { flex: 1 } });
+const styles = StyleSheet.create({ banners: { paddingBottom: spacing.sm } });
