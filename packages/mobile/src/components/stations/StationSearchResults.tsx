@@ -5,37 +5,51 @@ import { useStationSearch } from '../../hooks/stations/useStations';
 import type { Stop } from '../../services/generated';
 import { Column, EmptyState, ErrorState, SkeletonRows } from '../common';
 import { StationRow } from './StationRow';
+import { StationScrollView } from './StationScrollView';
 
 interface StationSearchResultsProps {
   query: string;
   onSelect: (stop: Stop) => void;
 }
 
+function NoStations({
+  query,
+  search: { isSearching, error, refetch },
+}: {
+  query: string;
+  search: ReturnType<typeof useStationSearch>;
+}) {
+  const { t } = useTranslation();
+  if (error) {
+    return <ErrorState error={error} onRetry={refetch} />;
+  }
+  return isSearching ? (
+    <SkeletonRows />
+  ) : (
+    <EmptyState
+      icon={SearchX}
+      title={t('departures.noStations', { query })}
+      message={t('departures.noStationsHint')}
+    />
+  );
+}
+
 export function StationSearchResults({
   query,
   onSelect,
 }: StationSearchResultsProps) {
-  const { t } = useTranslation();
-  const { stops, isSearching, error, refetch } = useStationSearch(query);
-  if (error) {
-    return <ErrorState error={error} onRetry={refetch} />;
-  }
-  if (stops.length === 0) {
-    return isSearching ? (
-      <SkeletonRows />
-    ) : (
-      <EmptyState
-        icon={SearchX}
-        title={t('departures.noStations', { query })}
-        message={t('departures.noStationsHint')}
-      />
-    );
-  }
+  const search = useStationSearch(query);
   return (
-    <Column gap="none">
-      {stops.map(stop => (
-        <StationRow key={stop.id} stop={stop} onPress={onSelect} />
-      ))}
-    </Column>
+    <StationScrollView onRefresh={search.refetch}>
+      {search.stops.length === 0 ? (
+        <NoStations query={query} search={search} />
+      ) : (
+        <Column gap="none">
+          {search.stops.map(stop => (
+            <StationRow key={stop.id} stop={stop} onPress={onSelect} />
+          ))}
+        </Column>
+      )}
+    </StationScrollView>
   );
 }

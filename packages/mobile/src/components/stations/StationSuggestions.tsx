@@ -14,6 +14,7 @@ import { OfflineBanner, Section } from '../common';
 import { LocationPrompt } from './LocationPrompt';
 import { NearbyStationList } from './NearbyStationList';
 import { StationRow } from './StationRow';
+import { StationScrollView } from './StationScrollView';
 
 const MAX_RECENT_COUNT = 3;
 
@@ -29,13 +30,16 @@ export function StationSuggestions({
   const nearby = useNearbyStations(
     hasLocated ? (location.position ?? CITY_CENTER) : null
   );
-  const favorites = useFavoriteStations();
+  const { favorites, refetch: refetchFavorites } = useFavoriteStations();
   const recentStops = useRecentStations()
     .filter(({ id }) => !favorites.some(({ stop }) => stop.id === id))
     .slice(0, MAX_RECENT_COUNT);
+  // The nearby query starts only once the location is known, and cannot be refetched before.
+  const refetchStations = () =>
+    Promise.all([refetchFavorites(), hasLocated && nearby.refetch()]);
 
   return (
-    <>
+    <StationScrollView onRefresh={refetchStations}>
       {isOffline && <OfflineBanner />}
       {favorites.length > 0 && (
         <Section title={t('departures.favorites')}>
@@ -71,6 +75,6 @@ export function StationSuggestions({
           onSelect={onSelect}
         />
       </Section>
-    </>
+    </StationScrollView>
   );
 }

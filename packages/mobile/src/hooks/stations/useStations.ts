@@ -3,7 +3,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import type { LatLon } from '../../adapters';
 import { formatPoint, getDistanceMeters } from '../../helpers/geo';
-import type { FavoriteStop } from '../../services/generated';
 import { stopsApi } from '../../services/stopsApi';
 import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useSearchProximity } from '../common/useSearchProximity';
@@ -14,21 +13,23 @@ const RELOAD_DISTANCE_METERS = 50;
 export function useStationSearch(text: string) {
   const query = useDebouncedValue(text);
   const proximity = useSearchProximity();
-  const { data, error, isFetching, refetch } = stopsApi.useSearchStopsQuery({
-    query,
-    proximity,
-  });
+  const { data, currentData, error, isFetching, refetch } =
+    stopsApi.useSearchStopsQuery({
+      query,
+      proximity,
+    });
   return {
     /** The previous query's results stay while the next ones load. */
-    stops: data?.stops ?? [],
+    stops: (error ? currentData : data)?.stops ?? [],
     isSearching: isFetching || query !== text,
     error,
     refetch,
   };
 }
 
-export function useFavoriteStations(): FavoriteStop[] {
-  return stopsApi.useListFavoriteStopsQuery().data ?? [];
+export function useFavoriteStations() {
+  const { data, refetch } = stopsApi.useListFavoriteStopsQuery();
+  return { favorites: data ?? [], refetch };
 }
 
 /** Returns the stations within 800 m of `point`. `stops` is undefined until they have loaded. */

@@ -1,7 +1,7 @@
 // Chooses a station by search, or from the favourite, recent and nearby ones.
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { ProfileButton, Screen, SearchField } from '../../components/common';
 import { StationSearchResults } from '../../components/stations/StationSearchResults';
 import { StationSuggestions } from '../../components/stations/StationSuggestions';
@@ -45,22 +45,15 @@ export function StationListScreen({
           onChangeText={setText}
         />
       </View>
-      <ScrollView
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {query.length >= MIN_QUERY_LENGTH ? (
-          <StationSearchResults query={query} onSelect={selectStation} />
-        ) : (
-          <StationSuggestions onSelect={selectStation} />
-        )}
-      </ScrollView>
+      {query.length >= MIN_QUERY_LENGTH ? (
+        <StationSearchResults query={query} onSelect={selectStation} />
+      ) : (
+        <StationSuggestions onSelect={selectStation} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  content: { gap: spacing.xl, padding: spacing.lg, paddingTop: spacing.md },
 });
