@@ -60,7 +60,7 @@ export function clampDeparture(departAt: string, now: number): string {
 }
 
 /** An afternoon departure is the way home, whose way back is the next morning's commute. */
-function getDefaultReturn(departAt: string): string {
+export function getDefaultReturn(departAt: string): string {
   const clockTime = formatClockTime(departAt);
   const isHomeward = clockTime >= '15:00' && clockTime < '20:00';
   return toIsoString(

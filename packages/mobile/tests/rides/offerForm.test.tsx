@@ -139,6 +139,26 @@ it('publishes a series with weekdays, return time and the holidays switch', asyn
   ]);
 });
 
+it.each([
+  ['13:00', '22:00'],
+  ['16:30', '07:30'],
+  ['21:00', '06:00'],
+])(
+  'for a departure changed to %s, suggests the return at %s',
+  async (departTime, returnTime) => {
+    await openForm();
+
+    setDeparture(departTime);
+    await toggleSwitch('Repeat every week', true);
+    await toggleSwitch('Also offer the way back', true);
+    await pressButton('Publish offer');
+
+    expect(getSentBodies('/offer-series')).toMatchObject([
+      { departTime, returnTime },
+    ]);
+  }
+);
+
 it('edits an offer inside the last hour while its time is unchanged', async () => {
   serveRides({ offer: buildOwnOffer({}, { departAt: toTimestamp('07:30') }) });
   await openRide();

@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateTimePickerProps } from '../../adapters';
-import { isReturnOnNextDay } from '../../helpers/offerForm';
+import { getDefaultReturn, isReturnOnNextDay } from '../../helpers/offerForm';
 import { ALL_WEEKDAYS, formatWeekday } from '../../helpers/weekdays';
 import { createStyles, MIN_TOUCH_SIZE, radii } from '../../theme';
 import {
@@ -28,10 +28,12 @@ function TimeField({
   name,
   label,
   mode,
+  onChange,
 }: ControlProps & {
   name: 'departAt' | 'returnAt';
   label: string;
   mode: DateTimePickerProps['mode'];
+  onChange?: (value: string) => void;
 }) {
   const { field, fieldState } = useController({ control, name });
   return (
@@ -40,7 +42,10 @@ function TimeField({
       <DateTimeInput
         mode={mode}
         value={new Date(field.value)}
-        onChange={date => field.onChange(date.toISOString())}
+        onChange={date => {
+          field.onChange(date.toISOString());
+          onChange?.(date.toISOString());
+        }}
       />
       <FieldError message={fieldState.error?.message} />
     </Column>
@@ -99,6 +104,10 @@ export function ScheduleFields({
     control,
     name: ['isWeekly', 'hasReturn', 'departAt', 'returnAt'],
   });
+  const returnField = useController({ control, name: 'returnAt' }).field;
+  // The suggested return time follows the departure until it is shown.
+  const suggestReturn = (changedDepartAt: string): void =>
+    returnField.onChange(getDefaultReturn(changedDepartAt));
   const startsSeries = isWeekly && mode === 'create';
   return (
     <Section title={t('offerForm.when')} gap="md">
@@ -107,6 +116,7 @@ export function ScheduleFields({
         name="departAt"
         label={t(`offerForm.${startsSeries ? 'firstDeparture' : 'departure'}`)}
         mode={mode === 'series' ? 'time' : 'dateTime'}
+        onChange={hasReturn ? undefined : suggestReturn}
       />
       <MinutesField
         control={control}
