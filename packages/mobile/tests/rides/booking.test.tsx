@@ -82,6 +82,22 @@ describe('before booking', () => {
     expect(getBookButton()).toBeDisabled();
   });
 
+  it('omits a nearby stop with the name of the meeting point', async () => {
+    const offer = buildOffer();
+    serveRides({ offer });
+    fakeApi
+      .onGet('/meeting-points')
+      .reply(200, [
+        OWN_PICKUP,
+        { ...OWN_PICKUP, lat: 48.3, name: offer.meetingPointName },
+      ]);
+    await openRide();
+
+    await pressButton('Change pickup');
+
+    expect(await screen.findAllByText(/ away$/)).toHaveLength(1);
+  });
+
   it('closes booking at the deadline without a reload', async () => {
     serveRides({
       offer: buildOffer({ departAt: '2026-10-13T08:00:05+02:00' }),
@@ -144,6 +160,20 @@ describe('with a booking', () => {
     await advanceTime(0);
 
     expect(getRequests(`/bookings/${BOOKING_ID}/cancel`)).toHaveLength(1);
+  });
+
+  it('offers to ask again after a decline', async () => {
+    serveRides({
+      offer: buildBookedOffer(
+        { state: 'declined', endReason: 'declinedByDriver' },
+        { availability: 'bookable' }
+      ),
+    });
+    await openRide();
+
+    await pressButton('Ask again');
+
+    expect(getSentBodies(`/offers/${OFFER_ID}/bookings`)).toHaveLength(1);
   });
 
   it('requests the return trip in one tap', async () => {

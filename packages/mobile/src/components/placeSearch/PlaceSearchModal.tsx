@@ -2,6 +2,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { Modal } from 'react-native';
 import { Screen } from '../common';
+import { IsInSheetContext } from '../common/IsInSheetContext';
 import { PlaceSearch, type PlaceSearchProps } from './PlaceSearch';
 
 interface PlaceSearchModalProps extends PlaceSearchProps {
@@ -31,7 +32,9 @@ export function PlaceSearchModal({
       {/* The modal covers the tab bar, so the screen has to apply the bottom inset itself. */}
       <BottomTabBarHeightContext value={undefined}>
         <Screen title={title} onBack={onClose} scroll={false}>
-          <PlaceSearch {...searchProps} />
+          <IsInSheetContext value={false}>
+            <PlaceSearch {...searchProps} />
+          </IsInSheetContext>
         </Screen>
       </BottomTabBarHeightContext>
     </Modal>

@@ -34,6 +34,7 @@ export function BookingForm({
   const availability = useAvailability(offer);
   const [movedKind, setMovedKind] = useState<StopKind | null>(null);
   const isBookable = availability === 'bookable';
+  const isRepeatedRequest = offer.bookings.length > 0;
   const canMoveStops = isBookable && offer.maxDetourMin > 0;
 
   const buildStop = (kind: StopKind): ListedStop => {
@@ -67,7 +68,8 @@ export function BookingForm({
           <ErrorBanner error={draft.stopError ?? draft.requestError} />
         )}
         <Button
-          label={t('rideDetail.book')}
+          variant={isRepeatedRequest ? 'secondary' : 'primary'}
+          label={t(`rideDetail.${isRepeatedRequest ? 'requestAgain' : 'book'}`)}
           loading={draft.isRequesting}
           disabled={!isBookable || isOffline || !!draft.stopError}
           onPress={draft.requestSeat}

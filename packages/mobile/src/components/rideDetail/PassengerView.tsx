@@ -30,7 +30,7 @@ import { TransitFallback } from './TransitFallback';
 function MessageButton({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { unreadCount } = booking.chatThread;
+  const { unreadCount, canSendMessages } = booking.chatThread;
   return (
     <Button
       variant={unreadCount > 0 ? 'primary' : 'secondary'}
@@ -38,7 +38,7 @@ function MessageButton({ booking }: { booking: Booking }) {
       label={
         unreadCount > 0
           ? t('rides.newMessages', { count: unreadCount })
-          : t('rideDetail.message')
+          : t(`rideDetail.${canSendMessages ? 'message' : 'viewChat'}`)
       }
       onPress={() => navigation.navigate('Chat', { bookingId: booking.id })}
     />

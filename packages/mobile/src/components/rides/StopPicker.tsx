@@ -46,8 +46,12 @@ function NearbyPoints({
       <SkeletonRows rowCount={3} />
     );
   }
+  const isSuggested = (point: NamedPoint): boolean =>
+    !!suggestion &&
+    (isSamePoint(point, suggestion.point) ||
+      getShortName(point.name) === getShortName(suggestion.point.name));
   return points
-    .filter(point => !suggestion || !isSamePoint(point, suggestion.point))
+    .filter(point => !isSuggested(point))
     .map(point => (
       <ListRow
         key={`${point.lat},${point.lon}`}

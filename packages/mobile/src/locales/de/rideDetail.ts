@@ -4,8 +4,10 @@ import type { rideDetail as english } from '../en/rideDetail';
 export const rideDetail: typeof english = {
   title: 'Fahrt',
   book: 'Platz buchen',
+  requestAgain: 'Erneut anfragen',
   bookHint: '{{name}} bestätigt deine Anfrage. Buchbar bis {{time}}.',
   message: 'Nachricht',
+  viewChat: 'Chat ansehen',
   messagePerson: 'Nachricht an {{name}}',
   car: 'Das Auto',
   flexible: 'Kann bis zu {{minutes}} min früher oder später losfahren',

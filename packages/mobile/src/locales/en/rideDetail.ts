@@ -2,8 +2,10 @@
 export const rideDetail = {
   title: 'Ride',
   book: 'Book seat',
+  requestAgain: 'Ask again',
   bookHint: '{{name}} confirms your request. Book by {{time}}.',
   message: 'Message',
+  viewChat: 'View chat',
   messagePerson: 'Message {{name}}',
   car: 'The driver’s car',
   flexible: 'Can leave up to {{minutes}} min earlier or later',
