@@ -98,7 +98,7 @@ export function PendingBubble({
         status={t(hasFailed ? 'chat.failed' : 'chat.sending')}
       />
       {hasFailed && (
-        <Row gap="none" style={styles.actions}>
+        <Row gap="none" wrap style={styles.actions}>
           <Button
             compact
             variant="plain"
@@ -144,5 +144,5 @@ const useStyles = createStyles(({ colors }) => ({
   text: { flexShrink: 1 },
   status: { marginLeft: 'auto', paddingBottom: 2 },
   day: { marginTop: spacing.lg, marginBottom: spacing.xs },
-  actions: { alignSelf: 'flex-end' },
+  actions: { justifyContent: 'flex-end' },
 }));
