@@ -58,6 +58,21 @@ export async function captureLoadingAndError(
   await pressButton(page, 'Retry');
 }
 
+/** Opens a dialog with the button `buttonName`, captures it as `name` and closes it. */
+export async function captureDialog(
+  page: Page,
+  name: string,
+  buttonName: string | RegExp
+): Promise<void> {
+  // click() would scroll the whole layout to reach a button below the sheet's visible part.
+  await page
+    .getByRole('button', { name: buttonName })
+    .last()
+    .dispatchEvent('click');
+  await captureState(page, name);
+  await pressButton(page, /^Close$/);
+}
+
 export async function captureOffline(page: Page, name: string): Promise<void> {
   await page.context().setOffline(true);
   await waitForText(page, OFFLINE_PATTERN);

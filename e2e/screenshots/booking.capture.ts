@@ -1,4 +1,4 @@
-// Ride detail in each booking state, and Chat.
+// Ride detail in each booking state.
 import type { Page } from '@playwright/test';
 
 import { advanceClock, test, type TestUser } from '../support/index.ts';
@@ -6,10 +6,10 @@ import {
   bookSeat,
   DRIVER,
   findRideToWork,
-  openFirstBooking,
   publishOffer,
 } from '../support/rides.ts';
 import {
+  captureDialog,
   captureLoadingAndError,
   captureOffline,
   pressButton,
@@ -18,7 +18,7 @@ import {
 import { captureState } from './capture.ts';
 
 async function requestSeat(page: Page, driver: TestUser): Promise<string> {
-  await pressButton(page, 'Book seat');
+  await pressButton(page, /^(Book seat|Ask again)$/);
   await waitForText(page, 'Waiting for Markus');
   const { results } = await driver.api.get<{ results: [{ id: string }] }>(
     '/bookings',
@@ -43,17 +43,21 @@ test('booking', async ({ createUser, openApp }) => {
   await captureState(page, 'ride-bookable');
   await captureOffline(page, 'ride');
 
-  await pressButton(page, 'Change pickup');
+  await captureLoadingAndError(page, 'ride-pickup', '/meeting-points', () =>
+    pressButton(page, 'Change pickup')
+  );
   await waitForText(page, / away/);
   await captureState(page, 'ride-pickup');
   await pressButton(page, 'Back');
 
   const bookingId = await requestSeat(page, driver);
   await captureState(page, 'ride-requested');
+  await captureDialog(page, 'ride-withdraw-dialog', 'Withdraw request');
 
   await driver.api.post(`/bookings/${bookingId}/confirm`);
   await waitForText(page, 'Your seat is booked');
   await captureState(page, 'ride-confirmed');
+  await captureDialog(page, 'ride-cancel-dialog', 'Cancel booking');
 
   await driver.api.post(`/offers/${offer.id}/cancel`);
   await waitForText(page, 'Gets you there by');
@@ -108,37 +112,4 @@ test('ride in a route', async ({ createUser, openApp }) => {
   await page.getByTestId('route-card').first().click();
   await pressButton(page, 'Expand panel');
   await captureState(page, 'route-ride', page.getByText('Book seat'));
-});
-
-test('chat', async ({ createUser, openApp }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  const bookingId = await bookSeat(
-    passenger,
-    driver,
-    await publishOffer(driver)
-  );
-  const messagesPath = `/bookings/${bookingId}/messages`;
-  const page = await openApp(passenger);
-  await openFirstBooking(page);
-  await captureLoadingAndError(page, 'chat', messagesPath, () =>
-    pressButton(page, /^Message$/)
-  );
-  await waitForText(page, 'No messages yet');
-  await captureState(page, 'chat-empty');
-
-  for (const [sender, text] of [
-    [passenger, 'Thanks for the lift! Where exactly do you stop?'],
-    [driver, 'Right at the stop, on the side of the bakery.'],
-    [passenger, 'Perfect, see you there.'],
-    [driver, 'Running 5 min late'],
-  ] as const) {
-    await sender.api.post(messagesPath, { text });
-  }
-  await page.getByRole('article', { name: 'Running 5 min late' }).waitFor();
-  await captureState(page, 'chat');
-  await captureOffline(page, 'chat');
-
-  await driver.api.post(`/bookings/${bookingId}/cancel`);
-  await waitForText(page, 'its chat is closed');
-  await captureState(page, 'chat-closed');
 });

@@ -20,7 +20,10 @@ test('departures', async ({ createUser, openApp }) => {
   await waitForText(page, 'No station matches');
   await captureState(page, 'stations-empty');
 
-  await searchField.fill('bahnhof');
+  await searchField.clear();
+  await captureLoadingAndError(page, 'stations', '/stops', () =>
+    searchField.fill('bahnhof')
+  );
   await waitForText(page, 'Hauptbahnhof');
   await captureState(page, 'stations-search');
 

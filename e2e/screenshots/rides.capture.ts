@@ -50,7 +50,9 @@ test('empty ride lists', async ({ createUser, openApp }) => {
   await waitForText(page, 'No bookings yet');
   await captureState(page, 'rides-bookings-empty');
 
-  await pressTab(page, 'My offers');
+  await captureLoadingAndError(page, 'rides-offers', '/offers', () =>
+    pressTab(page, 'My offers')
+  );
   await waitForText(page, 'No offers yet');
   await captureState(page, 'rides-offers-empty');
 });

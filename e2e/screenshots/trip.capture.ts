@@ -58,6 +58,7 @@ test('trip', async ({ createUser, openApp }) => {
 
   await driverPage.context().setOffline(false);
   await pressButton(driverPage, 'End trip');
+  await captureState(driverPage, 'drive-end-dialog');
   await driverPage.getByTestId('confirm-button').click();
   await waitForText(page, 'This ride is over');
   await captureState(page, 'trip-completed');

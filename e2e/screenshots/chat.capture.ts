@@ -1,0 +1,72 @@
+// Chat.
+import { API_URL, test } from '../support/index.ts';
+import {
+  bookSeat,
+  DRIVER,
+  openFirstBooking,
+  publishOffer,
+} from '../support/rides.ts';
+import {
+  captureLoadingAndError,
+  captureOffline,
+  pressButton,
+  waitForText,
+} from './actions.ts';
+import { captureState } from './capture.ts';
+
+test('chat', async ({ createUser, openApp }) => {
+  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
+  const bookingId = await bookSeat(
+    passenger,
+    driver,
+    await publishOffer(driver)
+  );
+  const messagesPath = `/bookings/${bookingId}/messages`;
+  const page = await openApp(passenger);
+  await openFirstBooking(page);
+  await captureLoadingAndError(page, 'chat', messagesPath, () =>
+    pressButton(page, /^Message$/)
+  );
+  await waitForText(page, 'No messages yet');
+  await captureState(page, 'chat-empty');
+
+  for (const [sender, text] of [
+    [passenger, 'Thanks for the lift! Where exactly do you stop?'],
+    [driver, 'Right at the stop, on the side of the bakery.'],
+    [passenger, 'Perfect, see you there.'],
+    [driver, 'Running 5 min late'],
+  ] as const) {
+    await sender.api.post(messagesPath, { text });
+  }
+  await page.getByRole('article', { name: 'Running 5 min late' }).waitFor();
+  await captureState(page, 'chat');
+  await captureOffline(page, 'chat');
+
+  await driver.api.post(`/bookings/${bookingId}/cancel`);
+  await waitForText(page, 'its chat is closed');
+  await captureState(page, 'chat-closed');
+});
+
+test('failed message', async ({ createUser, openApp }) => {
+  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
+  await bookSeat(passenger, driver, await publishOffer(driver));
+  const page = await openApp(passenger);
+  await page.routeWebSocket(
+    url => url.host === new URL(API_URL).host,
+    socket => {
+      const server = socket.connectToServer();
+      socket.onMessage(frame => {
+        if (!frame.includes('chat.send')) {
+          server.send(frame);
+        }
+      });
+    }
+  );
+  await page.reload();
+  await openFirstBooking(page);
+  await pressButton(page, /^Message$/);
+
+  await pressButton(page, 'On my way');
+  await page.getByText('Not sent').waitFor({ timeout: 20_000 });
+  await captureState(page, 'chat-failed');
+});
