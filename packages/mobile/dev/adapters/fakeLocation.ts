@@ -30,8 +30,6 @@ export function createFakeLocation({
   position = LINZ_POSITION,
 }: FakeLocationOptions = {}): FakeLocation {
   const positionChanges = createEmitter<DevicePosition>();
-  const createPermissionError = (): Error =>
-    new Error(`Location permission is ${permission}.`);
 
   return {
     getPermission: async () => permission,
@@ -43,13 +41,12 @@ export function createFakeLocation({
     },
     async getCurrentPosition() {
       if (permission !== 'granted') {
-        throw createPermissionError();
+        throw new Error(`Location permission is ${permission}.`);
       }
       return position;
     },
-    watchPosition({ onPosition, onError, continuesInBackground }) {
+    watchPosition({ onPosition, continuesInBackground }) {
       if (permission !== 'granted') {
-        onError?.(createPermissionError());
         return () => undefined;
       }
       onPosition(position);

@@ -19,7 +19,6 @@ export type LocationPermission = 'granted' | 'requestable' | 'denied';
 
 export interface WatchPositionOptions {
   onPosition: (position: DevicePosition) => void;
-  onError?: (error: Error) => void;
   /**
    * Keeps reporting with the screen locked or another app in front, even while
    * the device stands still. Android also needs an ongoing notification.
@@ -33,5 +32,6 @@ export interface LocationAdapter {
   requestPermission(): Promise<LocationPermission>;
   /** Rejects without permission, or when no position arrives in time. */
   getCurrentPosition(): Promise<DevicePosition>;
+  /** Reports nothing without permission. */
   watchPosition(options: WatchPositionOptions): Unsubscribe;
 }

@@ -15,6 +15,7 @@ import type { Unsubscribe } from '../subscription';
 import { createPermissionMethods } from './locationPermission';
 
 const POSITION_TIMEOUT_MS = 10_000;
+const RESTART_DELAY_MS = 10_000;
 const MIN_HEADING_SPEED_METERS_PER_SECOND = 1;
 
 type WatchMode = 'foreground' | 'background';
@@ -64,6 +65,7 @@ export function createLocationAdapter(): LocationAdapter {
   const watchers = new Set<WatchPositionOptions>();
   let nativeWatch: { id: number; mode: WatchMode } | null = null;
   let latestPosition: DevicePosition | null = null;
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getRequiredMode(): WatchMode | null {
     if ([...watchers].some(watcher => watcher.continuesInBackground)) {
@@ -74,23 +76,43 @@ export function createLocationAdapter(): LocationAdapter {
       : null;
   }
 
+  function stopNativeWatch(): void {
+    clearTimeout(restartTimer);
+    if (nativeWatch) {
+      Geolocation.clearWatch(nativeWatch.id);
+    }
+    nativeWatch = null;
+    latestPosition = null;
+  }
+
+  function handlePosition(response: GeolocationResponse): void {
+    const position = convertPosition(response);
+    clearTimeout(restartTimer);
+    latestPosition = position;
+    watchers.forEach(watcher => watcher.onPosition(position));
+  }
+
+  /** On Android, a watch that starts while the system's location is off reports one error and ends. */
+  function handleError(): void {
+    if (Platform.OS === 'android' && !latestPosition) {
+      clearTimeout(restartTimer);
+      restartTimer = setTimeout(() => {
+        stopNativeWatch();
+        updateNativeWatch();
+      }, RESTART_DELAY_MS);
+    }
+  }
+
   function updateNativeWatch(): void {
     const mode = getRequiredMode();
-    if (nativeWatch && nativeWatch.mode !== mode) {
-      Geolocation.clearWatch(nativeWatch.id);
-      nativeWatch = null;
-      latestPosition = null;
+    if (nativeWatch?.mode !== mode) {
+      stopNativeWatch();
     }
     if (mode && !nativeWatch) {
       configureGeolocation(mode);
       const id = Geolocation.watchPosition(
-        response => {
-          const position = convertPosition(response);
-          latestPosition = position;
-          watchers.forEach(watcher => watcher.onPosition(position));
-        },
-        ({ message }) =>
-          watchers.forEach(watcher => watcher.onError?.(new Error(message))),
+        handlePosition,
+        handleError,
         WATCH_OPTIONS[mode]
       );
       nativeWatch = { id, mode };
@@ -118,7 +140,7 @@ export function createLocationAdapter(): LocationAdapter {
           watcher.onPosition(latestPosition);
         }
       },
-      watcher.onError ?? (() => undefined)
+      () => undefined
     );
     return () => {
       isCancelled = true;
