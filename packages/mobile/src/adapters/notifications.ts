@@ -35,8 +35,8 @@ export interface NotificationsAdapter {
   cancel(notificationId: string): Promise<void>;
   cancelAll(): Promise<void>;
   /**
-   * Starts Android's location foreground service. Call it while the app is
-   * visible and after the location permission was granted.
+   * Starts Android's location foreground service as soon as the app is visible.
+   * Call it after the location permission was granted.
    */
   startOngoing(notification: OngoingNotification): Promise<void>;
   stopOngoing(): Promise<void>;

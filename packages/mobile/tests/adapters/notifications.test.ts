@@ -4,7 +4,7 @@ import notifee, {
   AndroidNotificationSetting,
   EventType,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createNotificationsAdapter } from '../../src/adapters/native/notifications';
 
@@ -45,6 +45,7 @@ async function subscribeToPresses(notifications) {
 beforeEach(() => {
   jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'android');
+  AppState.currentState = 'active';
   jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
 });
 
@@ -153,6 +154,21 @@ test('stopping during the start leaves no foreground service', async () => {
   ]);
 
   expect(notifee.displayNotification).not.toHaveBeenCalled();
+});
+
+test('the foreground service waits until the app is visible', async () => {
+  AppState.currentState = 'background';
+  void createNotificationsAdapter().startOngoing({
+    ...NOTIFICATION,
+    actions: [],
+  });
+  await flushPromises();
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
+
+  jest.mocked(AppState.addEventListener).mock.lastCall[1]('active');
+  await flushPromises();
+
+  expect(getDisplayedNotification().android.asForegroundService).toBe(true);
 });
 
 test('iOS shows the ongoing notification again after one of its actions', async () => {

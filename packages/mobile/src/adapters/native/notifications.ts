@@ -11,7 +11,7 @@ import notifee, {
   type EventDetail,
   type Notification,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type {
   LocalNotification,
@@ -96,6 +96,22 @@ async function canScheduleExactly(): Promise<boolean> {
   return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
+/** Android kills an app that starts a location service from the background. */
+function waitUntilServiceMayStart(): Promise<void> {
+  return new Promise(resolve => {
+    if (Platform.OS !== 'android' || AppState.currentState !== 'background') {
+      resolve();
+      return;
+    }
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
+}
+
 export function createNotificationsAdapter(): NotificationsAdapter {
   const presses = createEmitter<NotificationPress>();
   let listenerCount = 0;
@@ -126,7 +142,8 @@ export function createNotificationsAdapter(): NotificationsAdapter {
     const notification = ongoing;
     const built =
       notification && (await buildOngoingNotification(notification));
-    // stopOngoing may have run while the channel was being created.
+    await waitUntilServiceMayStart();
+    // stopOngoing may have run in the meantime.
     if (built && ongoing === notification) {
       await notifee.displayNotification(built);
     }
