@@ -18,7 +18,7 @@ export interface Camera {
   zoom: number;
 }
 
-const TILE_SIZE = 256;
+export const TILE_SIZE = 256;
 const MAX_FIT_ZOOM = 17;
 const FIT_MARGIN = 32;
 const MIN_FIT_EXTENT = 48;

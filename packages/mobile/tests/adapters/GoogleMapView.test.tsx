@@ -56,18 +56,41 @@ function renderMap(props = {}) {
   return ref.current;
 }
 
-beforeEach(() => jest.clearAllMocks());
+function advanceFrame() {
+  act(() => jest.runOnlyPendingTimers());
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
 
 test('a camera command waits until the map is ready', () => {
   const map = renderMap();
   act(() => map.centerOnPoint(HAUPTBAHNHOF, 16));
+  advanceFrame();
   expect(mockAnimateCamera).not.toHaveBeenCalled();
 
   fireEvent(screen.getByTestId('map'), 'mapReady');
+  advanceFrame();
 
   expect(mockAnimateCamera.mock.calls.map(([camera]) => camera)).toEqual([
     { center: { latitude: 48.2904, longitude: 14.2912 }, zoom: 16 },
   ]);
+});
+
+test('a camera command is not sent in the frame that changes the padding', () => {
+  const map = renderMap();
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+  advanceFrame();
+  mockAnimateCamera.mockClear();
+
+  screen.rerender(buildMap({ edgePadding: { bottom: 400 } }));
+  act(() => map.fitToPoints([HAUPTPLATZ, HAUPTBAHNHOF]));
+  expect(mockAnimateCamera).not.toHaveBeenCalled();
+
+  advanceFrame();
+  expect(mockAnimateCamera).toHaveBeenCalledTimes(1);
 });
 
 test('a long press reports its coordinate', () => {

@@ -1,6 +1,7 @@
 // The map view on Google Maps, for both platforms.
 import {
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useRef,
   useState,
@@ -65,21 +66,26 @@ export function GoogleMapView({
     []
   );
 
-  // Runs after rendering, so that the native map already has the current padding.
-  useEffect(() => {
-    if (!isReady || !size || !pendingCommand) {
-      return;
-    }
+  const moveCamera = useEffectEvent((command: CameraCommand, mapSize: Size) => {
     const camera =
-      'points' in pendingCommand
-        ? fitCamera(pendingCommand.points, size, padding)
-        : pendingCommand;
+      'points' in command
+        ? fitCamera(command.points, mapSize, padding)
+        : command;
     mapRef.current?.animateCamera(
       { center: convertToLatLng(camera.center), zoom: camera.zoom ?? zoom },
       { duration: CAMERA_ANIMATION_DURATION_MS }
     );
-    setPendingCommand(null);
-  }, [isReady, size, pendingCommand, padding, zoom]);
+    setPendingCommand(current => (current === command ? null : current));
+  });
+
+  // Within a frame Android runs commands before it applies props, and new padding stops the camera.
+  useEffect(() => {
+    if (!isReady || !size || !pendingCommand) {
+      return;
+    }
+    const frame = requestAnimationFrame(() => moveCamera(pendingCommand, size));
+    return () => cancelAnimationFrame(frame);
+  }, [isReady, size, pendingCommand]);
 
   function handleRegionChange(nativeRegion: Region): void {
     if (size && nativeRegion.longitudeDelta > 0) {

@@ -4,8 +4,8 @@ import type { LatLng, Region } from 'react-native-maps';
 
 import type { LatLon } from '../location';
 import type { MapLine, MapRegion } from '../map';
+import { TILE_SIZE } from '../mapCamera';
 
-const TILE_SIZE = 256;
 const EQUATOR_LENGTH_METERS = 40_075_017;
 
 export function convertToLatLng({ lat, lon }: LatLon): LatLng {
