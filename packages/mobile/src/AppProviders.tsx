@@ -31,7 +31,7 @@ function createRuntime({ deviceAdapters, apiUrl }: AppProps) {
 
 function SettingsProvider({ children }: { children: ReactNode }) {
   const { i18n } = useTranslation();
-  const { getLanguageTag } = useDeviceAdapters();
+  const { getLanguageTag, setColorScheme } = useDeviceAdapters();
   const settings = useSettings();
   const systemScheme = useColorScheme();
   const isDark =
@@ -47,6 +47,10 @@ function SettingsProvider({ children }: { children: ReactNode }) {
       void i18n.changeLanguage(language);
     }
   }, [i18n, language]);
+  useEffect(
+    () => setColorScheme(settings.theme),
+    [settings.theme, setColorScheme]
+  );
 
   return (
     <ThemeContext value={isDark ? darkTheme : lightTheme}>

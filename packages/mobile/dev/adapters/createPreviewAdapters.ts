@@ -113,6 +113,7 @@ export function createPreviewAdapters(apiUrl: string): DeviceAdapters {
     linking: createBrowserLinking(launchUrl),
     openSocket: openWebSocket,
     getLanguageTag: () => navigator.language,
+    setColorScheme: () => undefined,
     safeAreaMetrics: null,
   };
 }

@@ -88,6 +88,8 @@ export interface DeviceAdapters {
   openSocket: OpenSocket;
   /** The device's BCP 47 language tag, such as `de-AT`. */
   getLanguageTag(): string;
+  /** Applies the chosen theme to the system's own dialogs, menus and spinners. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
   /** For SafeAreaProvider's `initialMetrics`. */
   safeAreaMetrics: Metrics | null;
 }

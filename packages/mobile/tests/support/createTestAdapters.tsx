@@ -116,6 +116,7 @@ export function createTestAdapters({
     },
     openSocket: socketServer.openSocket,
     getLanguageTag: () => languageTag,
+    setColorScheme: jest.fn(),
     safeAreaMetrics: {
       frame: { x: 0, y: 0, width: 390, height: 844 },
       insets: { top: 47, right: 0, bottom: 34, left: 0 },

@@ -1,6 +1,7 @@
 // Assembles the adapters that use the phone's own features.
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { Appearance } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { openWebSocket } from '../socket';
@@ -35,6 +36,10 @@ export function createNativeAdapters(): DeviceAdapters {
     linking,
     openSocket: openWebSocket,
     getLanguageTag: () => Intl.DateTimeFormat().resolvedOptions().locale,
+    setColorScheme: colorScheme =>
+      Appearance.setColorScheme(
+        colorScheme === 'system' ? 'unspecified' : colorScheme
+      ),
     safeAreaMetrics: initialWindowMetrics,
   };
 }
