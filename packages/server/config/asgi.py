@@ -3,16 +3,17 @@
 import os
 import sys
 
+import django
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.conf import settings
-from django.core.asgi import get_asgi_application
 
+from config.http_handler import HttpHandler
 from config.load_shedding import ConcurrencyLimit
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-# Sets Django up, which must happen before a consumer imports a model.
-http_application = get_asgi_application()
+# Must happen before a consumer imports a model.
+django.setup(set_prefix=False)
 
 from pendlo.rides.websocket.routing import websocket_urlpatterns  # noqa: E402
 
@@ -22,7 +23,7 @@ sys.setswitchinterval(0.001)
 
 application = ProtocolTypeRouter(
     {
-        "http": ConcurrencyLimit(http_application, settings.MAX_CONCURRENT_REQUESTS),
+        "http": ConcurrencyLimit(HttpHandler(), settings.MAX_CONCURRENT_REQUESTS),
         "websocket": URLRouter(websocket_urlpatterns),
     }
 )

@@ -4,12 +4,15 @@ Daphne holds a whole body in memory before the application sees it, and has no o
 """
 
 import asyncio
+import gc
 import sys
+from importlib import import_module
 from typing import Any
 
 from daphne.cli import CommandLineInterface
 from daphne.http_protocol import HTTPFactory, WebRequest
 from daphne.server import Server
+from django.conf import settings
 from twisted.web.http_headers import Headers
 
 from config.error_views import create_error_response
@@ -78,6 +81,15 @@ class BoundedServer(Server):  # type: ignore[misc]
     def http_factory(self, default_factory: HTTPFactory) -> None:
         self._http_factory = BoundedHTTPFactory(self)
 
+    def run(self) -> None:
+        import_module(settings.ROOT_URLCONF)
+        compile_search()
+        # A full collection would otherwise pause the process to traverse every imported module.
+        gc.collect()
+        gc.freeze()
+        super().run()
+        gc.unfreeze()
+
 
 class BoundedCommandLineInterface(CommandLineInterface):  # type: ignore[misc]
     server_class = BoundedServer
@@ -93,5 +105,4 @@ class BoundedCommandLineInterface(CommandLineInterface):  # type: ignore[misc]
 
 
 if __name__ == "__main__":
-    compile_search()
     BoundedCommandLineInterface().run([*sys.argv[1:], "config.asgi:application"])
