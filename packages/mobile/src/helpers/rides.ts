@@ -36,6 +36,9 @@ export interface ItineraryStop {
   detour?: { kind: StopKind; passenger: RideUser };
 }
 
+// The server counts a pickup as reached within the same radius.
+const ARRIVAL_RADIUS_METERS = 200;
+
 export function getOrigin(
   offer: Pick<RideOffer, 'originLat' | 'originLon' | 'meetingPointName'>
 ): NamedPoint {
@@ -106,6 +109,24 @@ export function buildItinerary(
     ...detourStops,
     { point: destination, at: offer.arriveAt },
   ];
+}
+
+/** Returns the first stop of `itinerary` that `drivenPath` has not reached in order, or the last stop. */
+export function findNextStop(
+  itinerary: ItineraryStop[],
+  drivenPath: LatLon[]
+): ItineraryStop {
+  let stopIndex = 0;
+  for (const position of drivenPath) {
+    while (
+      stopIndex < itinerary.length - 1 &&
+      getDistanceMeters(position, itinerary[stopIndex]!.point) <=
+        ARRIVAL_RADIUS_METERS
+    ) {
+      stopIndex += 1;
+    }
+  }
+  return itinerary[stopIndex]!;
 }
 
 /** Returns the point of `path` that is nearest to `point`. */

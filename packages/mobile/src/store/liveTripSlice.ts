@@ -19,12 +19,15 @@ interface LiveTripState {
   /** The offer for which this device shares its position. */
   sharedTrip: SharedTrip | null;
   sharedPosition: (DevicePosition & { sentAt: number }) | null;
+  /** Every position sent for `sharedTrip`, oldest first. */
+  drivenPath: LatLon[];
   carsByOfferId: Record<string, LiveCar>;
 }
 
 const initialState: LiveTripState = {
   sharedTrip: null,
   sharedPosition: null,
+  drivenPath: [],
   carsByOfferId: {},
 };
 
@@ -49,11 +52,13 @@ export const liveTripSlice = createSlice({
     sharingStarted(state, action: PayloadAction<SharedTrip>) {
       state.sharedTrip = action.payload;
       state.sharedPosition = null;
+      state.drivenPath = [];
     },
     sharingStopped(state, { payload: offerId }: PayloadAction<string>) {
       if (state.sharedTrip?.offerId === offerId) {
         state.sharedTrip = null;
         state.sharedPosition = null;
+        state.drivenPath = [];
       }
     },
     positionSent(
@@ -62,6 +67,7 @@ export const liveTripSlice = createSlice({
     ) {
       const heading = payload.heading ?? state.sharedPosition?.heading ?? null;
       state.sharedPosition = { ...payload, heading };
+      state.drivenPath.push({ lat: payload.lat, lon: payload.lon });
     },
     carMoved: (state, action: PayloadAction<DriverLocation>) =>
       storeLocation(state, action.payload),

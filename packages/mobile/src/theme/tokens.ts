@@ -78,9 +78,10 @@ export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.45;
 
-/** Reserved for elements that float over the map. */
+/** Reserved for elements that float over the map. The light ring outlines them on the dark map. */
 export const floatingShadow = {
-  boxShadow: '0 2px 12px rgba(0, 0, 0, 0.16)',
+  boxShadow:
+    '0 0 0 1px rgba(255, 255, 255, 0.12), 0 2px 12px rgba(0, 0, 0, 0.16)',
 } as const;
 
 export const typography = {

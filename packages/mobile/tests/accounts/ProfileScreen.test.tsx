@@ -131,14 +131,20 @@ test('points to the system settings when notifications are blocked', async () =>
   expect(linking.openAppSettings).toHaveBeenCalled();
 });
 
-test('changes the language of the app and of e-mails', async () => {
-  await openProfile();
-  await pressButton(/^Language/);
+describe('choosing a language', () => {
+  beforeEach(async () => {
+    await openProfile();
+    await pressButton(/^Language/);
+    await pressButton('Deutsch', 'radio');
+  });
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
+  test('translates the app', () => {
+    expect(screen.getByText('Abmelden')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Abmelden')).toBeOnTheScreen();
-  expect(getJsonBodies('patch', '/me')).toEqual([{ language: 'de' }]);
+  test('saves the language for e-mails', () => {
+    expect(getJsonBodies('patch', '/me')).toEqual([{ language: 'de' }]);
+  });
 });
 
 test('signs out without a connection, and clears the keychain and the cache', async () => {

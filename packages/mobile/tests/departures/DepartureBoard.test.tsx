@@ -107,7 +107,7 @@ test('the board refreshes every 30 s', async () => {
   expect(getRequests('/departures')).toHaveLength(2);
 });
 
-test('the board rests in another tab and refreshes at once on return', async () => {
+test('the board stops polling in another tab and refreshes at once on return', async () => {
   await renderBoard();
 
   await openTab('Map');
@@ -118,7 +118,7 @@ test('the board rests in another tab and refreshes at once on return', async () 
   expect(getRequests('/departures')).toHaveLength(2);
 });
 
-test('the board rests in the background and refreshes at once on resume', async () => {
+test('the board stops polling in the background and refreshes at once on resume', async () => {
   await renderBoard();
 
   await changeAppState('background');

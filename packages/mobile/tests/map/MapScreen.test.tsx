@@ -39,6 +39,12 @@ async function fireMapEvent(eventName, value) {
   await advanceTime(0);
 }
 
+async function showParkingLayer() {
+  await renderMap();
+  await fireMapEvent('regionChange', REGION);
+  await pressElement(screen.getByRole('checkbox', { name: 'Parking' }));
+}
+
 beforeEach(() => {
   replyWithStations();
   fakeApi.onGet('/pois').reply(200, { pois: [CAR_PARK] });
@@ -126,20 +132,20 @@ test.each([
   }
 );
 
-test('the parking chip shows and hides its layer', async () => {
-  await renderMap();
-  await fireMapEvent('regionChange', REGION);
+test('the parking chip requests the car parks of the visible region', async () => {
+  await showParkingLayer();
 
-  await pressElement(screen.getByRole('checkbox', { name: 'Parking' }));
   expect(getRequests('/pois')[0].params).toEqual({
     kind: 'parking',
     bbox: '48.29,14.28,48.32,14.3',
   });
-  expect(
-    screen.getByLabelText('Car park Tiefgarage Promenade')
-  ).toBeOnTheScreen();
+});
+
+test('a second press on the parking chip hides its layer', async () => {
+  await showParkingLayer();
 
   await pressElement(screen.getByRole('checkbox', { name: 'Parking' }));
+
   expect(screen.queryByLabelText('Car park Tiefgarage Promenade')).toBeNull();
 });
 
@@ -164,9 +170,7 @@ test('"Set as start" fills the start in Plan', async () => {
 });
 
 test('a car park can be set as the destination under its own name', async () => {
-  await renderMap();
-  await fireMapEvent('regionChange', REGION);
-  await pressElement(screen.getByRole('checkbox', { name: 'Parking' }));
+  await showParkingLayer();
   await pressElement(screen.getByLabelText('Car park Tiefgarage Promenade'));
 
   await pressElement(screen.getByText('Set as destination'));

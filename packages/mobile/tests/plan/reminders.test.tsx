@@ -65,7 +65,7 @@ describe('reminder', () => {
     expect(await screen.findByTestId('route-timeline')).toBeOnTheScreen();
   });
 
-  it('does not count on a delay', async () => {
+  it('ignores a predicted delay', async () => {
     const delayedLeg = buildTransitLeg('2', '07:24', '08:04', {
       delaySec: 240,
     });
@@ -125,7 +125,7 @@ describe('reminder', () => {
 });
 
 describe('reminder of a transit trip', () => {
-  it('gives way to one warning when the trip is cancelled', async () => {
+  it('is replaced by one warning when the trip is cancelled', async () => {
     const { notifications, notificationId } = await setReminder(DIRECT_ROUTE);
     replyWithStatus('tripCancelled');
 
@@ -177,7 +177,7 @@ describe('reminder of a ride', () => {
     expect(notifications.cancel).toHaveBeenCalledWith(notificationId);
   });
 
-  it('gives way to a warning when the driver changes the time', async () => {
+  it('is replaced by a warning when the driver changes the time', async () => {
     const { notifications } = await setReminder(buildRoute([RIDE_LEG]));
     replyWithRide({}, '08:10');
 

@@ -1,7 +1,7 @@
 // The pure rules behind the ride screens.
 import { getArrival } from '../../src/helpers/arrival';
 import { clampDeparture, convertOffer } from '../../src/helpers/offerForm';
-import { buildItinerary } from '../../src/helpers/rides';
+import { buildItinerary, findNextStop } from '../../src/helpers/rides';
 import { formatClockTime } from '../../src/helpers/time';
 import { formatWeekdays } from '../../src/helpers/weekdays';
 import {
@@ -9,6 +9,8 @@ import {
   buildLocation,
   buildOffer,
   buildOwnOffer,
+  DESTINATION,
+  MEETING_POINT,
   OWN_PICKUP,
 } from '../support/rideFixtures';
 import { toTimestamp } from '../support/routeFixtures';
@@ -64,6 +66,18 @@ it('lists a passenger’s own stop between the offer’s ends, and a shared one 
   expect(
     buildItinerary(offer, offer.bookings).map(({ point }) => point.name)
   ).toEqual(['Parkplatz Dornach', OWN_PICKUP.name, 'Werkstor A']);
+});
+
+it.each([
+  ['no position', [], MEETING_POINT],
+  ['a later stop only', [OWN_PICKUP], MEETING_POINT],
+  ['the meeting point', [MEETING_POINT], OWN_PICKUP],
+  ['every stop', [MEETING_POINT, OWN_PICKUP, DESTINATION], DESTINATION],
+])('finds the next stop after %s', (_name, drivenPath, expected) => {
+  const offer = buildOwnOffer({ pickup: OWN_PICKUP });
+  const itinerary = buildItinerary(offer, offer.bookings);
+
+  expect(findNextStop(itinerary, drivenPath).point).toEqual(expected);
 });
 
 it.each([

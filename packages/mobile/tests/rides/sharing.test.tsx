@@ -9,6 +9,7 @@ import {
   BOOKING_ID,
   buildMessage,
   buildOwnOffer,
+  DESTINATION,
   MEETING_POINT,
   OFFER_ID,
 } from '../support/rideFixtures';
@@ -102,6 +103,16 @@ it('opens the meeting point in the navigation app', async () => {
   await pressButton('Navigate to meeting point');
 
   expect(device.linking.openNavigationApp).toHaveBeenCalledWith(MEETING_POINT);
+});
+
+it('navigates to the destination once the car has reached the meeting point', async () => {
+  const device = await startSharing();
+  device.location.setPosition({ ...MEETING_POINT, heading: null });
+  await advanceTime(10_000);
+
+  await pressButton('Navigate to next stop');
+
+  expect(device.linking.openNavigationApp).toHaveBeenCalledWith(DESTINATION);
 });
 
 it('shows an ongoing notification with "Running 5 min late" and "End trip"', async () => {

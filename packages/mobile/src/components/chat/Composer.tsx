@@ -18,8 +18,14 @@ import {
   typography,
   useTheme,
 } from '../../theme';
-import { Banner, Chip, IconButton, Row, Text } from '../common';
-import { DiscardChangesDialog } from '../profile/DiscardChangesDialog';
+import {
+  Banner,
+  Chip,
+  DiscardChangesDialog,
+  IconButton,
+  Row,
+  Text,
+} from '../common';
 
 const PHRASES = ['late', 'here', 'onMyWay', 'thanks'] as const;
 

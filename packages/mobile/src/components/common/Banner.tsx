@@ -1,13 +1,10 @@
-// Tinted messages above content: disruptions, failures and the offline state.
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+// A tinted message above content, with an optional action.
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Instant } from '../../helpers/time';
-import { useFormatters } from '../../hooks/common/useFormatters';
 import { radii, spacing, toneColors, useTheme, type Tone } from '../../theme';
+import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { InlineIcon } from './InlineIcon';
 import { Column } from './Stack';
@@ -18,7 +15,8 @@ interface BannerProps {
   title?: string;
   tone?: Tone;
   icon?: IconComponent;
-  /** Actions under the message. */
+  action?: { label: string; onPress: () => void };
+  /** Content under the message. */
   children?: ReactNode;
 }
 
@@ -27,6 +25,7 @@ export function Banner({
   title,
   tone = 'neutral',
   icon,
+  action,
   children,
 }: BannerProps) {
   const { colors } = useTheme();
@@ -52,6 +51,9 @@ export function Banner({
           <Text variant="secondary" color="text">
             {message}
           </Text>
+          {action && (
+            <Button {...action} compact variant="plain" style={styles.action} />
+          )}
         </Column>
       </View>
       {children}
@@ -59,18 +61,13 @@ export function Banner({
   );
 }
 
-/** Shows "Offline, updated hh:mm", or "Offline" when nothing has been loaded. */
-export function OfflineBanner({ updatedAt }: { updatedAt?: Instant }) {
-  const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const message =
-    updatedAt === undefined
-      ? t('common.offline')
-      : t('common.offlineUpdated', { time: formatTime(updatedAt) });
-  return <Banner icon={CloudOff} message={message} />;
-}
-
 const styles = StyleSheet.create({
   banner: { gap: spacing.md, padding: spacing.md, borderRadius: radii.md },
   content: { flexDirection: 'row', gap: spacing.sm },
+  // Aligns the label with the message. The button's padding overlaps the banner's.
+  action: {
+    alignSelf: 'flex-start',
+    margin: -spacing.md,
+    marginTop: -spacing.sm,
+  },
 });

@@ -1,7 +1,7 @@
 // Asks for confirmation of an action, and shows its progress and failure.
 import { useTranslation } from 'react-i18next';
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
 import { ModalSheet } from './ModalSheet';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -14,7 +14,7 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   destructive?: boolean;
   loading?: boolean;
-  error?: string;
+  error?: unknown;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -35,7 +35,7 @@ export function ConfirmDialog({
   return (
     <ModalSheet visible={visible} title={title} onClose={onCancel}>
       <Text color="secondaryText">{message}</Text>
-      {!!error && <Banner tone="error" message={error} />}
+      <ErrorBanner error={error} />
       <Column>
         <Button
           label={confirmLabel}

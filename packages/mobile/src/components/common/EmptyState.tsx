@@ -1,11 +1,6 @@
 // What a screen shows in place of content: an icon, one sentence and the next action.
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isNetworkError } from '../../helpers/apiError';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useIsCompactLayout } from '../../hooks/common/useIsCompactLayout';
 import { spacing } from '../../theme';
 import { Button } from './Button';
@@ -23,7 +18,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
-  // In a sheet, the padding and then the icon give way, so that the action stays in view.
+  // In a sheet, the padding and then the icon are omitted, so that the action stays in view.
   const isInSheet = useContext(IsInSheetContext);
   const isCompact = useIsCompactLayout();
   return (
@@ -48,27 +43,6 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
         <Button {...action} variant="secondary" style={styles.action} />
       )}
     </Column>
-  );
-}
-
-/** Shows the cause of a failed request and a Retry button. */
-export function ErrorState({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}) {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const isOffline = isNetworkError(error);
-  return (
-    <EmptyState
-      icon={isOffline ? CloudOff : CircleAlert}
-      title={t(isOffline ? 'common.noConnection' : 'common.loadFailed')}
-      message={getErrorMessage(error)}
-      action={{ label: t('common.retry'), onPress: onRetry }}
-    />
   );
 }
 

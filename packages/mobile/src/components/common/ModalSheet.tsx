@@ -11,12 +11,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  createStyles,
-  MAX_HEADING_FONT_SCALE,
-  radii,
-  spacing,
-} from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -62,7 +57,7 @@ export function ModalSheet({
             <Text
               variant="title"
               role="heading"
-              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+
               style={styles.title}
             >
               {title}

@@ -1,8 +1,6 @@
 // The frame of a screen without a map: safe areas, header, scrolling and keyboard avoidance.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, MAX_HEADING_FONT_SCALE, spacing } from '../../theme';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -42,7 +40,6 @@ export function Screen({
   scroll = true,
   children,
 }: ScreenProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -62,13 +59,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {(!!title || onBack) && (
           <Row gap="xs" style={[styles.header, onBack && styles.compactHeader]}>
-            {onBack && (
-              <IconButton
-                icon={ChevronLeft}
-                label={t('common.back')}
-                onPress={onBack}
-              />
-            )}
+            {onBack && <BackButton onPress={onBack} />}
             <Column gap="none" fill>
               {!!title && (
                 <Text

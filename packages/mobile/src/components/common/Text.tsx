@@ -23,6 +23,11 @@ export interface TextProps extends NativeTextProps {
 }
 
 const MUTED_VARIANTS: TextVariant[] = ['section', 'secondary', 'caption'];
+// As on iOS, large variants grow less than body text, but stay larger than it.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: MAX_HEADING_FONT_SCALE,
+  title: 1.7,
+};
 
 export function Text({
   variant = 'body',
@@ -36,9 +41,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        variant === 'display' ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color] },

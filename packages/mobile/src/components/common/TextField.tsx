@@ -13,7 +13,7 @@ import {
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends TextInputProps {
   label: string;
   error?: string;
   hint?: string;

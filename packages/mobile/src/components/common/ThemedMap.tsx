@@ -1,7 +1,6 @@
 // The device's map in the active colour scheme, optionally kept fitted to a set of points.
 import { useEffect, useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   useDeviceAdapters,
   type LatLon,
@@ -9,13 +8,7 @@ import {
   type MapProps,
 } from '../../adapters';
 import { CITY_CENTER } from '../../helpers/geo';
-import {
-  createStyles,
-  floatingShadow,
-  lightTheme,
-  radii,
-  useTheme,
-} from '../../theme';
+import { useTheme } from '../../theme';
 
 export interface ThemedMapProps extends Partial<
   Omit<MapProps, 'ref' | 'colorScheme'>
@@ -59,30 +52,3 @@ export function ThemedMap({
     />
   );
 }
-
-/** Marker content for the user's position. */
-export function PositionDot() {
-  const styles = useStyles();
-  return (
-    <View style={styles.halo}>
-      <View style={styles.dot} />
-    </View>
-  );
-}
-
-const useStyles = createStyles(({ colors }) => ({
-  halo: {
-    padding: 9,
-    borderRadius: radii.full,
-    backgroundColor: `${colors.primary}2E`,
-  },
-  dot: {
-    width: 20,
-    height: 20,
-    borderRadius: radii.full,
-    borderWidth: 3,
-    borderColor: lightTheme.colors.card,
-    backgroundColor: colors.primary,
-    ...floatingShadow,
-  },
-}));

@@ -10,7 +10,6 @@ import {
   type DepartureFilter,
 } from '../../helpers/departureFilter';
 import { getNextPageTime } from '../../helpers/departureRows';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import type { useDepartureBoard } from '../../hooks/stations/useDepartureBoard';
 import { spacing } from '../../theme';
@@ -19,6 +18,7 @@ import {
   Button,
   Column,
   EmptyState,
+  ErrorBanner,
   ErrorState,
   OfflineBanner,
   Text,
@@ -44,28 +44,22 @@ function BoardBanners({
 }: DepartureListProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const getErrorMessage = useErrorMessage();
   if (!board) {
     return null;
   }
   return (
     <Column style={styles.banners}>
       {isOffline && <OfflineBanner updatedAt={board.generatedAt} />}
-      {!isOffline && !!error && (
-        <Banner
+      {!isOffline && (
+        <ErrorBanner
+          tone="neutral"
           title={t('departures.refreshFailed', {
             time: formatTime(board.generatedAt),
           })}
-          message={getErrorMessage(error)}
+          error={error}
         />
       )}
-      {!!saveError && (
-        <Banner
-          tone="error"
-          title={t('departures.favoriteFailed')}
-          message={getErrorMessage(saveError)}
-        />
-      )}
+      <ErrorBanner title={t('departures.favoriteFailed')} error={saveError} />
       <DisruptionBanner alerts={board.alerts} />
       {board.notices.map(({ operatorName }) => (
         <Banner

@@ -24,8 +24,8 @@ export function MapControls({
 }: MapControlsProps) {
   const { t } = useTranslation();
   return (
-    <Row style={styles.transparent}>
-      <Row fill style={styles.transparent}>
+    <Row style={styles.passThrough}>
+      <Row fill style={styles.passThrough}>
         {LAYERS.map(layer => {
           const isSelected = layers.includes(layer);
           return (
@@ -60,6 +60,6 @@ export function MapControls({
 }
 
 const styles = StyleSheet.create({
-  transparent: { pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'box-none' },
   chip: { flexShrink: 1 },
 });

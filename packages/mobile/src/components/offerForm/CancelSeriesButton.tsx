@@ -2,7 +2,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/common/useConnection';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useCancelSeries } from '../../hooks/rides/useRide';
 import { Button, ConfirmDialog } from '../common';
 
@@ -14,7 +13,6 @@ export function CancelSeriesButton({
   onCancelled: () => void;
 }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [cancelSeries, { isLoading, error }] = useCancelSeries();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -40,7 +38,7 @@ export function CancelSeriesButton({
         confirmLabel={t('rideDetail.manage.cancelSeries')}
         cancelLabel={t('rideDetail.manage.keep')}
         loading={isLoading}
-        error={error && getErrorMessage(error)}
+        error={error}
         onConfirm={() => void confirmCancellation()}
         onCancel={() => setIsConfirming(false)}
       />

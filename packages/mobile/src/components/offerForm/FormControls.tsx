@@ -1,25 +1,21 @@
 // The offer form's small inputs, each bound to one field.
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ComponentProps } from 'react';
-import { useController, type FieldPathByValue } from 'react-hook-form';
+import {
+  useController,
+  type FieldError as FormError,
+  type FieldPathByValue,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { OfferFormValues } from '../../helpers/offerForm';
+import { useFormMessage } from '../../hooks/common/useFormMessage';
 import {
   MAX_SEAT_COUNT,
   MIN_SEAT_COUNT,
   type OfferFormState,
 } from '../../hooks/rides/useOfferForm';
-import {
-  Chip,
-  Column,
-  IconButton,
-  Row,
-  SwitchRow,
-  Text,
-  TextField,
-} from '../common';
+import { Chip, Column, IconButton, Row, SwitchRow, Text } from '../common';
 
 export interface ControlProps {
   control: OfferFormState['control'];
@@ -31,7 +27,8 @@ type FieldProps<Value> = ControlProps & {
 
 const MINUTE_OPTIONS = [0, 5, 10, 15];
 
-export function FieldError({ message }: { message: string | undefined }) {
+export function FieldError({ error }: { error: FormError | undefined }) {
+  const message = useFormMessage(error?.message);
   return (
     !!message && (
       <Text variant="secondary" color="error" role="alert">
@@ -119,26 +116,6 @@ export function SwitchField({
       divider={false}
       value={field.value}
       onValueChange={field.onChange}
-    />
-  );
-}
-
-export function TextInputField({
-  control,
-  name,
-  ...inputProps
-}: ControlProps & { name: 'carText' | 'note' } & ComponentProps<
-    typeof TextField
-  >) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TextField
-      {...inputProps}
-      ref={field.ref}
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
-      error={fieldState.error?.message}
     />
   );
 }

@@ -56,7 +56,7 @@ export function RouteFields({ control }: ControlProps) {
               ? getShortName(field.value.name)
               : t('offerForm.choose')}
           </Text>
-          <FieldError message={fieldState.error?.message} />
+          <FieldError error={fieldState.error} />
         </Column>
       </Touchable>
     );

@@ -47,7 +47,7 @@ function TimeField({
           onChange?.(date.toISOString());
         }}
       />
-      <FieldError message={fieldState.error?.message} />
+      <FieldError error={fieldState.error} />
     </Column>
   );
 }
@@ -90,7 +90,7 @@ function WeekdaysField({ control }: ControlProps) {
           );
         })}
       </Row>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError error={fieldState.error} />
     </Column>
   );
 }

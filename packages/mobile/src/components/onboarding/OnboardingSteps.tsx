@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatEmail } from '../../helpers/email';
 import { toPlaceLocation } from '../../helpers/savedPlace';
 import { useSignOut } from '../../hooks/account/useAccount';
 import type { OnboardingForm } from '../../hooks/account/useOnboarding';
@@ -17,10 +18,10 @@ import {
   ListRow,
   Row,
   Text,
-  TextField,
 } from '../common';
 import { PlaceSearchModal } from '../placeSearch/PlaceSearchModal';
 import { waypointIcons } from '../placeSearch/waypointIcons';
+import { DisplayNameField } from '../profile/DisplayNameField';
 import { ModeChecklist } from '../profile/ModeChecklist';
 import { PlacePreview } from '../profile/PlacePreview';
 
@@ -34,24 +35,19 @@ export function NameStep({
   onSubmit,
 }: StepProps & { email: string; onSubmit: () => void }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'displayName' });
+
   const { signOut, isSigningOut } = useSignOut();
   return (
     <>
-      <TextField
-        label={t('profile.name.label')}
-        hint={t('profile.name.hint')}
-        value={field.value}
-        onChangeText={field.onChange}
-        onSubmitEditing={onSubmit}
-        error={fieldState.error?.message}
-        autoComplete="name"
-        autoCapitalize="words"
+      <DisplayNameField
+        control={control}
+        name="displayName"
         enterKeyHint="next"
+        onSubmitEditing={onSubmit}
       />
       <Column gap="none" style={styles.account}>
         <Text variant="secondary" centered>
-          {t('onboarding.name.signedInAs', { email })}
+          {t('onboarding.name.signedInAs', { email: formatEmail(email) })}
         </Text>
         <Button
           compact

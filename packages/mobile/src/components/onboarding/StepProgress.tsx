@@ -1,9 +1,8 @@
 // The header of the onboarding steps: a back button and a segmented progress bar.
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
-import { IconButton, Row } from '../common';
+import { BackButton, Row } from '../common';
 
 interface StepProgressProps {
   stepIndex: number;
@@ -21,13 +20,7 @@ export function StepProgress({
   return (
     <Row style={styles.header}>
       <View style={styles.side}>
-        {onBack && (
-          <IconButton
-            icon={ChevronLeft}
-            label={t('common.back')}
-            onPress={onBack}
-          />
-        )}
+        {onBack && <BackButton onPress={onBack} />}
       </View>
       <Row
         fill

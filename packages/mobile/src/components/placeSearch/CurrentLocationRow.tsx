@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { useDeviceAdapters } from '../../adapters';
 import { createCurrentLocation, type Waypoint } from '../../helpers/waypoint';
 import { useDeviceLocation } from '../../hooks/common/useDeviceLocation';
-import { Banner, Button, ListRow } from '../common';
+import { Banner, ListRow } from '../common';
 import { waypointIcons } from './waypointIcons';
 
 export function CurrentLocationRow({
@@ -14,6 +14,7 @@ export function CurrentLocationRow({
   onSelect: (waypoint: Waypoint) => void;
 }) {
   const { t } = useTranslation();
+
   const { linking } = useDeviceAdapters();
   const { permission, position, requestLocation } = useDeviceLocation();
   const [status, setStatus] = useState<'idle' | 'locating' | 'failed'>('idle');
@@ -30,14 +31,13 @@ export function CurrentLocationRow({
   const hasFailed = status === 'failed' && !position;
   if (hasFailed && permission === 'denied') {
     return (
-      <Banner message={t('placeSearch.locationDenied')}>
-        <Button
-          compact
-          variant="plain"
-          label={t('common.openSettings')}
-          onPress={() => void linking.openAppSettings()}
-        />
-      </Banner>
+      <Banner
+        message={t('placeSearch.locationDenied')}
+        action={{
+          label: t('common.openSettings'),
+          onPress: () => void linking.openAppSettings(),
+        }}
+      />
     );
   }
   return (

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PlannedTrip } from '../../helpers/routeSearch';
 import { getMinutesBetween } from '../../helpers/time';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { useNow } from '../../hooks/common/useNow';
 import type { Commute } from '../../hooks/plan/useCommute';
@@ -17,6 +16,7 @@ import {
   Card,
   Column,
   Divider,
+  ErrorBanner,
   IconButton,
   Row,
   SkeletonGroup,
@@ -56,7 +56,6 @@ function NextTrip({
   onOpenTrip,
 }: Omit<CommuteCardProps, 'onShowAllRoutes'>) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { trip, isLoading, error, refetch } = commute;
   if (trip) {
     return (
@@ -77,14 +76,7 @@ function NextTrip({
     );
   }
   return error ? (
-    <Banner message={getErrorMessage(error)}>
-      <Button
-        compact
-        variant="plain"
-        label={t('common.retry')}
-        onPress={refetch}
-      />
-    </Banner>
+    <ErrorBanner tone="neutral" error={error} onRetry={refetch} />
   ) : (
     <Text color="secondaryText">{t('plan.commute.noRoute')}</Text>
   );

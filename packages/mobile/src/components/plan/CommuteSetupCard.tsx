@@ -1,4 +1,4 @@
-// Stands in for the commute card until both home and work are saved.
+// Replaces the commute card until both home and work are saved.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';

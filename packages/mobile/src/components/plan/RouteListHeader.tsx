@@ -7,15 +7,14 @@ import { StyleSheet } from 'react-native';
 import { getErrorCode, isApiError } from '../../helpers/apiError';
 import { ALL_MODES, type RouteSearch } from '../../helpers/routeSearch';
 import { useIsOffline } from '../../hooks/common/useConnection';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { RouteResults } from '../../hooks/plan/useRouteResults';
 import { spacing } from '../../theme';
 import {
   Banner,
-  Button,
   Card,
   Column,
   EmptyState,
+  ErrorBanner,
   ErrorState,
   OfflineBanner,
   SkeletonGroup,
@@ -88,7 +87,6 @@ export function RouteListHeader(props: RouteListHeaderProps) {
   const { search, results, isLocating, onEdit } = props;
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const getErrorMessage = useErrorMessage();
   const { from, to } = search;
   const { plan, routes, error } = results;
 
@@ -121,16 +119,7 @@ export function RouteListHeader(props: RouteListHeaderProps) {
   return (
     <Column style={hasBanner && styles.banners}>
       {isOffline && <OfflineBanner updatedAt={receivedAt} />}
-      {!isOffline && error && (
-        <Banner tone="error" message={getErrorMessage(error)}>
-          <Button
-            compact
-            variant="plain"
-            label={t('common.retry')}
-            onPress={results.refetch}
-          />
-        </Banner>
-      )}
+      {!isOffline && <ErrorBanner error={error} onRetry={results.refetch} />}
       {notices.length > 0 && (
         <Banner
           tone="warning"

@@ -14,13 +14,18 @@ import {
 
 interface SearchTimeSheetProps {
   time: SearchTime | null;
-  onSubmit: (time: SearchTime | null) => void;
+  kindLabels: Record<SearchTime['kind'], string>;
+  onSubmit: (time: SearchTime) => void;
+  /** Adds the "Leave now" button. */
+  onReset?: () => void;
   onClose: () => void;
 }
 
 export function SearchTimeSheet({
   time,
+  kindLabels,
   onSubmit,
+  onReset,
   onClose,
 }: SearchTimeSheetProps) {
   const { t } = useTranslation();
@@ -33,8 +38,8 @@ export function SearchTimeSheet({
     <ModalSheet visible title={t('plan.time.title')} onClose={onClose}>
       <SegmentedControl
         options={[
-          { value: 'depart', label: t('plan.time.depart') },
-          { value: 'arrive', label: t('plan.time.arrive') },
+          { value: 'depart', label: kindLabels.depart },
+          { value: 'arrive', label: kindLabels.arrive },
         ]}
         value={kind}
         onChange={setKind}
@@ -45,11 +50,13 @@ export function SearchTimeSheet({
           label={t('common.done')}
           onPress={() => onSubmit({ kind, at: date.toISOString() })}
         />
-        <Button
-          label={t('plan.time.now')}
-          variant="plain"
-          onPress={() => onSubmit(null)}
-        />
+        {onReset && (
+          <Button
+            label={t('plan.time.now')}
+            variant="plain"
+            onPress={onReset}
+          />
+        )}
       </Column>
     </ModalSheet>
   );

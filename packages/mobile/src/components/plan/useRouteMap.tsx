@@ -1,5 +1,4 @@
 // The lines, markers and camera that show a route on the map.
-import Flag from 'lucide-react-native/icons/flag';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +8,7 @@ import { getLegColor, isScheduledLeg } from '../../helpers/routeLegs';
 import type { Waypoint } from '../../helpers/waypoint';
 import type { Route } from '../../services/generated';
 import { createStyles, radii, useTheme } from '../../theme';
-import { Icon, PositionDot, type ThemedMapProps } from '../common';
+import { EndpointMarker, PositionDot, type ThemedMapProps } from '../common';
 import { EndpointDot } from './EndpointDot';
 import { LegBadge } from './LegChain';
 
@@ -128,12 +127,7 @@ export function useRouteMap({
     addMarker('from', from, from.name, <EndpointDot endpoint="from" />);
   }
   if (to) {
-    const flag = (
-      <View style={styles.destination}>
-        <Icon icon={Flag} size={13} color="onPrimary" filled />
-      </View>
-    );
-    addMarker('to', to, to.name, flag);
+    addMarker('to', to, to.name, <EndpointMarker endpoint="to" />);
   }
   return { lines, markers, fitPoints };
 }
@@ -150,12 +144,5 @@ const useStyles = createStyles(({ colors }) => ({
     padding: 2,
     borderRadius: radii.sm + 2,
     backgroundColor: colors.card,
-  },
-  destination: {
-    padding: 6,
-    borderRadius: radii.full,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.primary,
   },
 }));

@@ -5,12 +5,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountDeletion, useSignOut } from '../../hooks/account/useAccount';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { ConfirmDialog, ListRow, Section } from '../common';
 
 export function AccountSection({ companyName }: { companyName?: string }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { signOut, isSigningOut } = useSignOut();
   const { deleteAccount, isDeleting, error, clearError } = useAccountDeletion();
   const [openDialog, setOpenDialog] = useState<'signOut' | 'deletion' | null>(
@@ -59,7 +57,7 @@ export function AccountSection({ companyName }: { companyName?: string }) {
         message={t('profile.deletion.message')}
         confirmLabel={t('profile.deletion.action')}
         loading={isDeleting}
-        error={error && getErrorMessage(error)}
+        error={error}
         onConfirm={() => void deleteAccount()}
         onCancel={closeDialog}
       />

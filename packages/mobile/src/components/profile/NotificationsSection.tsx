@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceAdapters } from '../../adapters';
 import type { PatchedUserUpdateRequest, User } from '../../services/generated';
-import { Banner, Button, Section, SwitchRow } from '../common';
+import { Banner, Section, SwitchRow } from '../common';
 
 interface NotificationsSectionProps {
   user: User;
@@ -64,14 +64,11 @@ export function NotificationsSection({
         onValueChange={rideEmailsEnabled => onChange({ rideEmailsEnabled })}
       />
       {isBlocked && (
-        <Banner tone="warning" message={t('profile.notifications.blocked')}>
-          <Button
-            compact
-            variant="plain"
-            label={t('common.openSettings')}
-            onPress={openSettings}
-          />
-        </Banner>
+        <Banner
+          tone="warning"
+          message={t('profile.notifications.blocked')}
+          action={{ label: t('common.openSettings'), onPress: openSettings }}
+        />
       )}
     </Section>
   );

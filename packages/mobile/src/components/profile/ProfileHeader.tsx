@@ -2,21 +2,21 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../helpers/email';
 import { useDisplayNameForm } from '../../hooks/account/useProfile';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import type { User } from '../../services/generated';
 import {
   Avatar,
-  Banner,
   Button,
   Column,
+  ErrorBanner,
   IconButton,
   ModalSheet,
   Row,
   Text,
-  TextField,
 } from '../common';
+import { DisplayNameField } from './DisplayNameField';
 
 function DisplayNameForm({
   displayName,
@@ -26,26 +26,20 @@ function DisplayNameForm({
   onSaved: () => void;
 }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const { field, fieldState, submitForm, isSaving, saveError } =
-    useDisplayNameForm(displayName, onSaved);
+  const { control, submitForm, isSaving, saveError } = useDisplayNameForm(
+    displayName,
+    onSaved
+  );
   return (
     <>
-      <TextField
+      <DisplayNameField
         autoFocus
-        label={t('profile.name.label')}
-        hint={t('profile.name.hint')}
-        value={field.value}
-        onChangeText={field.onChange}
-        onSubmitEditing={submitForm}
-        error={fieldState.error?.message}
-        autoComplete="name"
-        autoCapitalize="words"
+        control={control}
+        name="displayName"
         enterKeyHint="done"
+        onSubmitEditing={submitForm}
       />
-      {saveError && (
-        <Banner tone="error" message={getErrorMessage(saveError)} />
-      )}
+      <ErrorBanner error={saveError} />
       <Button
         label={t('common.save')}
         loading={isSaving}
@@ -66,9 +60,7 @@ export function ProfileHeader({ user }: { user: User }) {
         {!isLargeText && <Avatar name={user.displayName} size={60} />}
         <Column gap="none" fill>
           <Text variant="title">{user.displayName}</Text>
-          <Text variant="secondary" numberOfLines={2}>
-            {user.email}
-          </Text>
+          <Text variant="secondary">{formatEmail(user.email)}</Text>
         </Column>
         <IconButton
           icon={Pencil}

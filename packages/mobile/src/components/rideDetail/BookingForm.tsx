@@ -10,8 +10,7 @@ import { useFormatters } from '../../hooks/common/useFormatters';
 import type { BookingDraft } from '../../hooks/rides/useBookingDraft';
 import { useAvailability } from '../../hooks/rides/useRide';
 import type { OfferDetail } from '../../services/generated';
-import { Button, Column, IconButton, Text } from '../common';
-import { ErrorBanner } from '../rides/ErrorBanner';
+import { Button, Column, ErrorBanner, IconButton, Text } from '../common';
 import { StopList, type ListedStop } from '../rides/StopList';
 import { StopPicker } from '../rides/StopPicker';
 

@@ -1,6 +1,5 @@
 // Confirms the withdrawal of a request or the cancellation of a booking, in either role.
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useCancelBooking } from '../../hooks/rides/useRide';
 import type { Booking } from '../../services/generated';
 import { ConfirmDialog } from '../common';
@@ -17,9 +16,9 @@ export function CancelBookingDialog({
   onClose,
 }: CancelBookingDialogProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const [cancelBooking, { isLoading, error }] = useCancelBooking();
-  const texts = booking.state === 'requested' ? 'withdraw' : 'cancelBooking';
+  const textGroup =
+    booking.state === 'requested' ? 'withdraw' : 'cancelBooking';
   const confirmCancellation = async (): Promise<void> => {
     if (!(await cancelBooking(booking.id)).error) {
       onClose();
@@ -29,12 +28,12 @@ export function CancelBookingDialog({
     <ConfirmDialog
       visible
       destructive
-      title={t(`rideDetail.${texts}.title`)}
-      message={t(`rideDetail.${texts}.message`, { name: counterpartName })}
-      confirmLabel={t(`rideDetail.${texts}.action`)}
-      cancelLabel={t(`rideDetail.${texts}.keep`)}
+      title={t(`rideDetail.${textGroup}.title`)}
+      message={t(`rideDetail.${textGroup}.message`, { name: counterpartName })}
+      confirmLabel={t(`rideDetail.${textGroup}.action`)}
+      cancelLabel={t(`rideDetail.${textGroup}.keep`)}
       loading={isLoading}
-      error={error && getErrorMessage(error)}
+      error={error}
       onConfirm={() => void confirmCancellation()}
       onCancel={onClose}
     />

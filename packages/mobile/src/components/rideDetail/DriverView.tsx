@@ -37,7 +37,7 @@ export function DriverView({ offer }: { offer: OfferDetail }) {
         at={offer.departAt}
         badge={<OfferStateBadge state={offer.state} />}
       />
-      {isUnderWay && <SharingPanel offer={offer} />}
+      {isUnderWay && <SharingPanel offer={offer} itinerary={itinerary} />}
       <StopList
         stops={itinerary.map(({ point, at, detour }, index) => ({
           name: point.name,

@@ -8,8 +8,7 @@ import { useFormatters } from '../../hooks/common/useFormatters';
 import { useIsCompactLayout } from '../../hooks/common/useIsCompactLayout';
 import { useFollowUps, useRequestFollowUp } from '../../hooks/rides/useRide';
 import type { FollowUp } from '../../services/generated';
-import { Button, ListRow, Section } from '../common';
-import { ErrorBanner } from '../rides/ErrorBanner';
+import { Button, ErrorBanner, ListRow, Section } from '../common';
 import { AvailabilityBadge } from '../rides/StatusBadges';
 
 const ICONS = { returnTrip: Undo2, nextRide: Repeat };

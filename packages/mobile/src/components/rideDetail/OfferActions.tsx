@@ -9,8 +9,14 @@ import { useIsOffline } from '../../hooks/common/useConnection';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { useCancelOffer, useCancelSeries } from '../../hooks/rides/useRide';
 import type { RideOffer } from '../../services/generated';
-import { Button, Column, ListRow, ModalSheet, Text } from '../common';
-import { ErrorBanner } from '../rides/ErrorBanner';
+import {
+  Button,
+  Column,
+  ErrorBanner,
+  ListRow,
+  ModalSheet,
+  Text,
+} from '../common';
 
 interface SheetProps {
   offer: RideOffer;

@@ -55,13 +55,14 @@ function CancelButton({
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const texts = booking.state === 'requested' ? 'withdraw' : 'cancelBooking';
+  const textGroup =
+    booking.state === 'requested' ? 'withdraw' : 'cancelBooking';
   return (
     <>
       <Button
         compact
         variant="destructive"
-        label={t(`rideDetail.${texts}.action`)}
+        label={t(`rideDetail.${textGroup}.action`)}
         disabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />

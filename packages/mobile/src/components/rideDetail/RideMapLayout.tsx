@@ -1,8 +1,5 @@
 // Ride detail's map and sheet. A moving car re-renders this component, but not its `children`.
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Flag from 'lucide-react-native/icons/flag';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +13,7 @@ import { useLiveCar } from '../../hooks/rides/useLiveCar';
 import { useSharedPosition } from '../../hooks/rides/useSharingControls';
 import type { Booking, NamedPoint, RideOffer } from '../../services/generated';
 import { createStyles, radii, useTheme } from '../../theme';
-import { Icon, IconButton, MapSheetLayout } from '../common';
+import { BackButton, EndpointMarker, MapSheetLayout } from '../common';
 import { RideOfflineBanner } from '../rides/RideOfflineBanner';
 import { CarMarker } from './CarMarker';
 
@@ -109,14 +106,7 @@ export function RideMapLayout({
       content: isIntermediate ? (
         <View style={styles.intermediateStop} />
       ) : (
-        <View style={[styles.stop, isLast && styles.lastStop]}>
-          <Icon
-            icon={isLast ? Flag : MapPin}
-            size={14}
-            color={isLast ? 'onPrimary' : 'card'}
-            filled={isLast}
-          />
-        </View>
+        <EndpointMarker endpoint={isLast ? 'to' : 'from'} />
       ),
     };
   });
@@ -140,14 +130,7 @@ export function RideMapLayout({
       middleHeightRatio={
         trackedBooking ? TRIP_SHEET_HEIGHT_RATIO : SHEET_HEIGHT_RATIO
       }
-      overlay={
-        <IconButton
-          variant="floating"
-          icon={ChevronLeft}
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
-      }
+      overlay={<BackButton floating onPress={navigation.goBack} />}
     >
       <RideOfflineBanner />
       {children}
@@ -156,13 +139,6 @@ export function RideMapLayout({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  stop: {
-    padding: 6,
-    borderRadius: radii.full,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.text,
-  },
   intermediateStop: {
     width: 14,
     height: 14,
@@ -171,5 +147,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.ride,
     backgroundColor: colors.card,
   },
-  lastStop: { backgroundColor: colors.primary },
 }));

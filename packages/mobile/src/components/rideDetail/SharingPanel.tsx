@@ -1,22 +1,28 @@
-// The driver's part of the trip: start sharing, navigate to the meeting point, and end the trip.
+// The driver's part of the trip: start sharing, navigate to the next stop, and end the trip.
 import Navigation from 'lucide-react-native/icons/navigation';
 import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceAdapters } from '../../adapters';
 import { STALE_POSITION_AGE_MS } from '../../helpers/arrival';
-import { getOrigin } from '../../helpers/rides';
+import { type ItineraryStop } from '../../helpers/rides';
 import { useIsOffline } from '../../hooks/common/useConnection';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useHasPassed } from '../../hooks/common/useHasPassed';
 import { useIsSocketReady } from '../../hooks/rides/useRideSocket';
 import {
+  useNextStop,
   useSharedPosition,
   useSharingControls,
 } from '../../hooks/rides/useSharingControls';
 import type { RideOffer } from '../../services/generated';
-import { Banner, Button, Column, ConfirmDialog, Text } from '../common';
-import { ErrorBanner } from '../rides/ErrorBanner';
+import {
+  Banner,
+  Button,
+  Column,
+  ConfirmDialog,
+  ErrorBanner,
+  Text,
+} from '../common';
 
 function SharingStatus({ offerId }: { offerId: string }) {
   const { t } = useTranslation();
@@ -39,14 +45,19 @@ function SharingStatus({ offerId }: { offerId: string }) {
   );
 }
 
-export function SharingPanel({ offer }: { offer: RideOffer }) {
+interface SharingPanelProps {
+  offer: RideOffer;
+  itinerary: ItineraryStop[];
+}
+
+export function SharingPanel({ offer, itinerary }: SharingPanelProps) {
   const { t } = useTranslation();
   const { linking } = useDeviceAdapters();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const sharing = useSharingControls(offer);
   const { isSharing, start, completion } = sharing;
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const nextStop = useNextStop(offer.id, itinerary);
 
   return (
     <Column>
@@ -57,14 +68,14 @@ export function SharingPanel({ offer }: { offer: RideOffer }) {
           <Text color="secondaryText">{t('rideDetail.sharing.ready')}</Text>
           <ErrorBanner error={start.error} />
           {sharing.isLocationDenied && (
-            <Banner tone="warning" message={t('rideDetail.sharing.denied')}>
-              <Button
-                compact
-                variant="plain"
-                label={t('common.openSettings')}
-                onPress={() => void linking.openAppSettings()}
-              />
-            </Banner>
+            <Banner
+              tone="warning"
+              message={t('rideDetail.sharing.denied')}
+              action={{
+                label: t('common.openSettings'),
+                onPress: () => void linking.openAppSettings(),
+              }}
+            />
           )}
           <Button
             icon={Radio}
@@ -78,8 +89,12 @@ export function SharingPanel({ offer }: { offer: RideOffer }) {
       <Button
         variant={isSharing ? 'primary' : 'secondary'}
         icon={Navigation}
-        label={t('rideDetail.sharing.navigate')}
-        onPress={() => void linking.openNavigationApp(getOrigin(offer))}
+        label={t(
+          nextStop === itinerary[0]
+            ? 'rideDetail.sharing.navigateToMeetingPoint'
+            : 'rideDetail.sharing.navigateToNextStop'
+        )}
+        onPress={() => void linking.openNavigationApp(nextStop.point)}
       />
       {(isSharing || offer.state === 'started') && (
         <Button
@@ -95,7 +110,7 @@ export function SharingPanel({ offer }: { offer: RideOffer }) {
         message={t('rideDetail.sharing.endMessage')}
         confirmLabel={t('rideDetail.sharing.end')}
         loading={completion.isLoading}
-        error={completion.error && getErrorMessage(completion.error)}
+        error={completion.error}
         onConfirm={sharing.endTrip}
         onCancel={() => setIsConfirmingEnd(false)}
       />

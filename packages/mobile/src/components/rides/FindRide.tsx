@@ -13,9 +13,9 @@ import {
 } from '../../hooks/rides/useRideSearch';
 import { spacing } from '../../theme';
 import { Chip, EmptyState, Row } from '../common';
+import { SearchTimeSheet } from '../plan/SearchTimeSheet';
 import { MatchCard } from './MatchCard';
 import { RideList } from './RideList';
-import { RideTimeSheet } from './RideTimeSheet';
 import { SubscribeButton, SubscriptionList } from './Subscriptions';
 
 function SearchControls({ state }: { state: RideSearchState }) {
@@ -48,9 +48,16 @@ function SearchControls({ state }: { state: RideSearchState }) {
         />
       )}
       {time && isPickingTime && (
-        <RideTimeSheet
+        <SearchTimeSheet
           time={time}
-          onSubmit={state.setTime}
+          kindLabels={{
+            depart: t('rides.time.depart'),
+            arrive: t('rides.time.arrive'),
+          }}
+          onSubmit={selectedTime => {
+            state.setTime(selectedTime);
+            setIsPickingTime(false);
+          }}
           onClose={() => setIsPickingTime(false)}
         />
       )}

@@ -7,7 +7,7 @@ import { spacing } from '../../theme';
 import { Avatar, Column, Row, Text } from '../common';
 
 interface PersonRowProps {
-  person: RideUser;
+  person: Pick<RideUser, 'displayName' | 'companyName'>;
   /** Defaults to the company. */
   detail?: string;
   /** Beside the name, or below it with large text. */

@@ -10,9 +10,8 @@ import {
   useDeclineBooking,
 } from '../../hooks/rides/useRide';
 import type { Booking, RideOffer } from '../../services/generated';
-import { Badge, Button, Card, Row, Text } from '../common';
+import { Badge, Button, Card, ErrorBanner, Row, Text } from '../common';
 import { ChatButton } from './ChatButton';
-import { ErrorBanner } from './ErrorBanner';
 import { PersonRow } from './PersonRow';
 import { StopList } from './StopList';
 
@@ -27,11 +26,11 @@ export const RequestCard = memo(function RequestCard({
   const { formatDay, formatTime } = useFormatters();
   const isOffline = useIsOffline();
   const isClosed = useHasPassed(offer.bookingClosesAt);
-  const [confirmBooking, confirmation] = useConfirmBooking();
-  const [declineBooking, refusal] = useDeclineBooking();
+  const [confirmBooking, confirmRequest] = useConfirmBooking();
+  const [declineBooking, declineRequest] = useDeclineBooking();
   // The card stays busy after a success, until the reloaded list no longer holds it.
-  const isConfirming = confirmation.isLoading || confirmation.isSuccess;
-  const isDeclining = refusal.isLoading || refusal.isSuccess;
+  const isConfirming = confirmRequest.isLoading || confirmRequest.isSuccess;
+  const isDeclining = declineRequest.isLoading || declineRequest.isSuccess;
   const isFull = offer.seatsLeft === 0;
   const { passenger, detourMin } = booking;
 
@@ -67,7 +66,7 @@ export const RequestCard = memo(function RequestCard({
               })}
         </Text>
       </Row>
-      <ErrorBanner error={confirmation.error ?? refusal.error} />
+      <ErrorBanner error={confirmRequest.error ?? declineRequest.error} />
       <Row>
         <Button
           compact

@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks/common/useConnection';
 import type { PagedList } from '../../hooks/rides/useRideLists';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import {
   Button,
   Card,
   Column,
   ErrorState,
-  Row,
-  Skeleton,
   SkeletonGroup,
   Text,
   useRefreshControl,
 } from '../common';
 import { RideOfflineBanner } from './RideOfflineBanner';
+import { RideSkeleton } from './RideSkeleton';
 
 interface RideSection<Item> {
   title?: string;
@@ -34,22 +33,6 @@ interface RideListProps<Item> extends RideSection<Item> {
   past?: { list: PagedList<Item> | undefined; onShow: () => void };
   /** Defaults to reloading `list`. */
   onRefresh?: () => Promise<unknown>;
-}
-
-export function RideSkeleton() {
-  return (
-    <Column gap="lg">
-      <Row gap="md">
-        <Skeleton width={40} height={40} radius={radii.full} />
-        <Column fill>
-          <Skeleton width="50%" height={14} />
-          <Skeleton width="30%" height={10} />
-        </Column>
-      </Row>
-      <Skeleton width="80%" />
-      <Skeleton width="65%" />
-    </Column>
-  );
 }
 
 function SectionStatus<Item>({

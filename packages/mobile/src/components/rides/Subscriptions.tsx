@@ -15,11 +15,11 @@ import {
   Banner,
   Button,
   Column,
+  ErrorBanner,
   IconButton,
   ListRow,
   Section,
 } from '../common';
-import { ErrorBanner } from './ErrorBanner';
 
 export function SubscribeButton({ search }: { search: RideSearch }) {
   const { t } = useTranslation();

@@ -67,16 +67,15 @@ export function ReminderButton({ trip }: { trip: PlannedTrip }) {
         onPress={() => void toggleReminder()}
       />
       {result && result !== 'scheduled' && (
-        <Banner tone="warning" message={t(`routeDetail.reminder.${result}`)}>
-          {result !== 'failed' && (
-            <Button
-              compact
-              variant="plain"
-              label={t('common.openSettings')}
-              onPress={openSettings}
-            />
-          )}
-        </Banner>
+        <Banner
+          tone="warning"
+          message={t(`routeDetail.reminder.${result}`)}
+          action={
+            result === 'failed'
+              ? undefined
+              : { label: t('common.openSettings'), onPress: openSettings }
+          }
+        />
       )}
     </>
   );

@@ -7,7 +7,8 @@ import { useIsOffline } from '../../hooks/common/useConnection';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { useNow } from '../../hooks/common/useNow';
 import type { Leg } from '../../services/generated';
-import { Avatar, Badge, Button, Card, Column, Row, Text } from '../common';
+import { Badge, Button, Card, Column, Row, Text } from '../common';
+import { PersonRow } from '../rides/PersonRow';
 
 interface RideLegCardProps {
   leg: Leg;
@@ -37,15 +38,9 @@ export function RideLegCard({ leg, trip }: RideLegCardProps) {
   const isClosed = now >= toEpochMs(ride.bookingClosesAt);
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={ride.driverName} size={40} />
-        <Column gap="none" fill>
-          <Text variant="bodyStrong">{ride.driverName}</Text>
-          {!!ride.companyName && (
-            <Text variant="secondary">{ride.companyName}</Text>
-          )}
-        </Column>
-      </Row>
+      <PersonRow
+        person={{ displayName: ride.driverName, companyName: ride.companyName }}
+      />
       <Row wrap gap="xs">
         {ride.isColleague && (
           <Badge tone="primary" label={t('rides.colleague')} />

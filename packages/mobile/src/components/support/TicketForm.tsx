@@ -14,10 +14,10 @@ import {
   Button,
   Chip,
   Column,
+  FormTextField,
   IconButton,
   Row,
   Text,
-  TextField,
 } from '../common';
 
 function ScreenshotField({ form }: { form: TicketFormState }) {
@@ -72,10 +72,7 @@ export function TicketForm({ form }: { form: TicketFormState }) {
     control: form.control,
     name: 'category',
   });
-  const { field: text, fieldState } = useController({
-    control: form.control,
-    name: 'text',
-  });
+
   return (
     <Column gap="md">
       <Column gap="xs">
@@ -92,13 +89,13 @@ export function TicketForm({ form }: { form: TicketFormState }) {
           ))}
         </Row>
       </Column>
-      <TextField
+      <FormTextField
+        control={form.control}
+        name="text"
         multiline
         label={t('support.text')}
         placeholder={t('support.textPlaceholder')}
-        value={text.value}
-        onChangeText={text.onChange}
-        error={fieldState.error?.message}
+
         counterLimit={MAX_TICKET_LENGTH}
         readOnly={form.isSending}
         style={styles.text}

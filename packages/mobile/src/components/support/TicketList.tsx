@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSupportTickets } from '../../hooks/account/useSupport';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { spacing } from '../../theme';
 import {
-  Banner,
   Button,
   Column,
   EmptyState,
+  ErrorBanner,
   ErrorState,
   SkeletonRows,
   useRefreshControl,
@@ -24,7 +23,6 @@ interface TicketListProps {
 
 export function TicketList({ header, onCreate }: TicketListProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const {
     tickets,
     error,
@@ -61,14 +59,7 @@ export function TicketList({ header, onCreate }: TicketListProps) {
           <Column gap="md">
             {header}
             {isStale && (
-              <Banner tone="warning" message={getErrorMessage(error)}>
-                <Button
-                  compact
-                  variant="plain"
-                  label={t('common.retry')}
-                  onPress={refetch}
-                />
-              </Banner>
+              <ErrorBanner tone="warning" error={error} onRetry={refetch} />
             )}
           </Column>
         ) : null

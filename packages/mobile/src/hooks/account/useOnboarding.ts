@@ -9,7 +9,7 @@ import type { PlaceLocation } from '../../helpers/savedPlace';
 import type { User } from '../../services/generated';
 import { zMode } from '../../services/generated/zod.gen';
 import { profileApi } from '../../services/profileApi';
-import { createDisplayNameSchema } from '../common/formSchemas';
+import { displayNameSchema } from '../common/formSchemas';
 
 export const ONBOARDING_STEPS = [
   'name',
@@ -26,7 +26,7 @@ export function useOnboarding(user: User) {
   const [stepIndex, setStepIndex] = useState(0);
   const [saveError, setSaveError] = useState<unknown>();
   const schema = z.object({
-    displayName: createDisplayNameSchema(t),
+    displayName: displayNameSchema,
     home: z.custom<PlaceLocation | null>(),
     work: z.custom<PlaceLocation | null>(),
     defaultModes: z.array(zMode),

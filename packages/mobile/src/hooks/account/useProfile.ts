@@ -1,11 +1,10 @@
 // What the Profile screen reads and changes.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { profileApi } from '../../services/profileApi';
 import { regionApi } from '../../services/regionApi';
-import { createDisplayNameSchema } from '../common/formSchemas';
+import { displayNameSchema } from '../common/formSchemas';
 
 export function useProfile() {
   const { data: user, error, refetch } = profileApi.useGetProfileQuery();
@@ -25,13 +24,10 @@ export function useDataCredits() {
 }
 
 export function useDisplayNameForm(displayName: string, onSaved: () => void) {
-  const { t } = useTranslation();
   const [updateProfile, { isLoading, error }] =
     profileApi.useUpdateProfileMutation();
   const form = useForm({
-    resolver: zodResolver(
-      z.object({ displayName: createDisplayNameSchema(t) })
-    ),
+    resolver: zodResolver(z.object({ displayName: displayNameSchema })),
     defaultValues: { displayName },
   });
   const submitForm = form.handleSubmit(async values => {
@@ -41,7 +37,7 @@ export function useDisplayNameForm(displayName: string, onSaved: () => void) {
     }
   });
   return {
-    ...useController({ control: form.control, name: 'displayName' }),
+    control: form.control,
     submitForm: () => void submitForm(),
     isSaving: isLoading,
     saveError: error,

@@ -7,7 +7,7 @@ import { toPlaceLocation, type PlaceLocation } from '../../helpers/savedPlace';
 import type { Waypoint } from '../../helpers/waypoint';
 import type { Place, PlaceRole } from '../../services/generated';
 import { profileApi } from '../../services/profileApi';
-import { createPlaceLabelSchema } from '../common/formSchemas';
+import { placeLabelSchema } from '../common/formSchemas';
 
 export function useSavedPlaceForm(
   place: Place | undefined,
@@ -20,7 +20,7 @@ export function useSavedPlaceForm(
   const form = useForm({
     resolver: zodResolver(
       z.object({
-        label: createPlaceLabelSchema(t),
+        label: placeLabelSchema,
         location: z.custom<PlaceLocation | null>(),
       })
     ),
@@ -47,7 +47,7 @@ export function useSavedPlaceForm(
   });
 
   return {
-    label,
+    control: form.control,
     location: location.value,
     selectLocation(waypoint: Waypoint): void {
       location.onChange(toPlaceLocation(waypoint));

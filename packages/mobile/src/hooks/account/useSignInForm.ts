@@ -1,26 +1,27 @@
 // The work e-mail field of the Sign-in screen.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { isNetworkError } from '../../helpers/apiError';
 import { useErrorMessage } from '../common/useErrorMessage';
+import { encodeFormMessage, useFormMessage } from '../common/useFormMessage';
 import { useSignIn } from './useSignIn';
 
+const schema = z.object({
+  email: z
+    .string()
+    .transform(text => text.replace(/\s/g, '').toLowerCase())
+    .pipe(
+      z.email({
+        pattern: z.regexes.unicodeEmail,
+        error: encodeFormMessage('signIn.emailInvalid'),
+      })
+    ),
+});
+
 export function useSignInForm() {
-  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const schema = z.object({
-    email: z
-      .string()
-      .transform(text => text.replace(/\s/g, '').toLowerCase())
-      .pipe(
-        z.email({
-          pattern: z.regexes.unicodeEmail,
-          error: t('signIn.emailInvalid'),
-        })
-      ),
-  });
+
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: '' },
@@ -29,6 +30,7 @@ export function useSignInForm() {
     control: form.control,
     name: 'email',
   });
+  const validationMessage = useFormMessage(fieldState.error?.message);
   const { startSignIn, clearError, error, ...status } = useSignIn(email =>
     form.setValue('email', email)
   );
@@ -42,8 +44,7 @@ export function useSignInForm() {
     },
     submitForm: () =>
       void form.handleSubmit(({ email }) => startSignIn(email))(),
-    errorMessage:
-      fieldState.error?.message ?? (error && getErrorMessage(error)),
+    errorMessage: validationMessage ?? (error && getErrorMessage(error)),
     canRetry: isNetworkError(error),
   };
 }

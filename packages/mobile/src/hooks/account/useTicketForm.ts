@@ -1,6 +1,6 @@
 // The support form. A failed request keeps the input, and its retry creates no second ticket.
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { TFunction } from 'i18next';
+import type { ParseKeys } from 'i18next';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +10,9 @@ import { isApiError } from '../../helpers/apiError';
 import { createIdempotencyKey } from '../../helpers/idempotencyKey';
 import { zNewTicketRequest } from '../../services/generated/zod.gen';
 import { supportApi } from '../../services/supportApi';
-import { countCharacters } from '../common/formSchemas';
-import { useErrorMessage } from '../common/useErrorMessage';
+import { countCharacters, createTextSchema } from '../common/formSchemas';
+import { getErrorKey } from '../common/useErrorMessage';
+import { encodeFormMessage } from '../common/useFormMessage';
 
 const { category: categorySchema, text: textSchema } = zNewTicketRequest.shape;
 export const TICKET_CATEGORIES = categorySchema.options;
@@ -19,34 +20,25 @@ export const MAX_TICKET_LENGTH = textSchema.maxLength!;
 const MIN_TICKET_LENGTH = textSchema.minLength!;
 const MAX_SCREENSHOT_BYTES = 10 * 1024 * 1024;
 
-function createSchema(t: TFunction) {
-  return z.object({
-    category: categorySchema,
-    text: z
-      .string()
-      .trim()
-      .refine(
-        text => countCharacters(text) >= MIN_TICKET_LENGTH,
-        t('support.textTooShort', { limit: MIN_TICKET_LENGTH })
-      )
-      .refine(
-        text => countCharacters(text) <= MAX_TICKET_LENGTH,
-        t('common.textTooLong', { limit: MAX_TICKET_LENGTH })
-      ),
-    screenshot: z.custom<PickedImage | null>(),
-  });
-}
+const schema = z.object({
+  category: categorySchema,
+  text: createTextSchema(MAX_TICKET_LENGTH).refine(
+    text => countCharacters(text) >= MIN_TICKET_LENGTH,
+    encodeFormMessage('support.textTooShort', MIN_TICKET_LENGTH)
+  ),
+  screenshot: z.custom<PickedImage | null>(),
+});
 
 export function useTicketForm(onSent: () => void) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+
   const { imagePicker } = useDeviceAdapters();
   const [createTicket, { isLoading, error, originalArgs }] =
     supportApi.useCreateSupportTicketMutation();
   const failedTicket = error && originalArgs;
-  const [pickerError, setPickerError] = useState<string>();
+  const [pickerErrorKey, setPickerErrorKey] = useState<ParseKeys>();
   const form = useForm({
-    resolver: zodResolver(createSchema(t)),
+    resolver: zodResolver(schema),
     defaultValues: { category: 'question', text: '', screenshot: null },
   });
   const [text, screenshot] = useWatch({
@@ -57,8 +49,8 @@ export function useTicketForm(onSent: () => void) {
   const setScreenshot = (image: PickedImage | null): void => {
     const isTooLarge = image !== null && image.sizeBytes > MAX_SCREENSHOT_BYTES;
     form.setValue('screenshot', isTooLarge ? null : image);
-    setPickerError(
-      isTooLarge ? t('support.errors.payload_too_large') : undefined
+    setPickerErrorKey(
+      isTooLarge ? 'support.errors.payload_too_large' : undefined
     );
   };
 
@@ -78,7 +70,7 @@ export function useTicketForm(onSent: () => void) {
     });
     if (!result.error) {
       form.reset();
-      setPickerError(undefined);
+      setPickerErrorKey(undefined);
       onSent();
     }
   });
@@ -86,16 +78,19 @@ export function useTicketForm(onSent: () => void) {
   const isScreenshotRefused =
     isScreenshotError(error) &&
     failedTicket?.screenshot?.uri === screenshot?.uri;
+  const screenshotErrorKey = isScreenshotRefused
+    ? getErrorKey(error)
+    : pickerErrorKey;
 
   return {
     control: form.control,
     screenshot,
-    screenshotError: isScreenshotRefused ? getErrorMessage(error) : pickerError,
+    screenshotError: screenshotErrorKey && t(screenshotErrorKey),
     pickScreenshot: () =>
       void imagePicker
         .pickImage()
         .then(setScreenshot, () =>
-          setPickerError(t('support.screenshot.pickerFailed'))
+          setPickerErrorKey('support.screenshot.pickerFailed')
         ),
     removeScreenshot: () => setScreenshot(null),
     sendTicket: () => void sendTicket(),

@@ -1,10 +1,10 @@
 // Field rules that several forms share. Their limits come from the generated API schemas.
-import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import {
   zPatchedUserUpdateRequest,
   zPlace,
 } from '../../services/generated/zod.gen';
+import { encodeFormMessage } from './useFormMessage';
 
 const { displayName } = zPatchedUserUpdateRequest.shape;
 
@@ -13,21 +13,25 @@ export function countCharacters(text: string): number {
   return [...text].length;
 }
 
-function createNameSchema(t: TFunction, limit: number) {
+/** Trimmed text of at most `maxLength` characters. */
+export function createTextSchema(maxLength: number) {
   return z
     .string()
     .trim()
-    .min(1, t('profile.name.required'))
     .refine(
-      name => countCharacters(name) <= limit,
-      t('common.textTooLong', { limit })
+      text => countCharacters(text) <= maxLength,
+      encodeFormMessage('common.textTooLong', maxLength)
     );
 }
 
-export function createDisplayNameSchema(t: TFunction) {
-  return createNameSchema(t, displayName.unwrap().maxLength!);
+function createNameSchema(maxLength: number) {
+  return createTextSchema(maxLength).min(
+    1,
+    encodeFormMessage('profile.name.required')
+  );
 }
 
-export function createPlaceLabelSchema(t: TFunction) {
-  return createNameSchema(t, zPlace.shape.label.maxLength!);
-}
+export const displayNameSchema = createNameSchema(
+  displayName.unwrap().maxLength!
+);
+export const placeLabelSchema = createNameSchema(zPlace.shape.label.maxLength!);

@@ -1,20 +1,23 @@
 // Translates API errors by their code.
+import type { ParseKeys } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../helpers/apiError';
 import { en } from '../../locales/en';
 
-/** Returns a function that looks an error's code up in the `errors` of every feature's locale file. */
+/** Looks the code of `error` up in the `errors` of every feature's locale file. */
+export function getErrorKey(error: unknown): ParseKeys {
+  const code = getErrorCode(error);
+  const [feature] =
+    Object.entries(en).find(
+      ([, texts]) => 'errors' in texts && code in texts.errors
+    ) ?? [];
+  return feature
+    ? (`${feature}.errors.${code}` as ParseKeys)
+    : 'common.errors.unexpected_error';
+}
+
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
-  return useCallback(
-    error =>
-      t(
-        Object.keys(en).map(
-          feature => `${feature}.errors.${getErrorCode(error)}`
-        ),
-        { defaultValue: t('common.errors.unexpected_error') }
-      ),
-    [t]
-  );
+  return useCallback(error => t(getErrorKey(error)), [t]);
 }

@@ -1,10 +1,8 @@
 // The offer form for a new offer, one existing offer or a whole series.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useDeviceAdapters, type LatLon } from '../../adapters';
 import { isApiError } from '../../helpers/apiError';
@@ -25,8 +23,9 @@ import type { CommuteDirection, NamedPoint } from '../../services/generated';
 import { zNewOfferRequest } from '../../services/generated/zod.gen';
 import { offersApi } from '../../services/offersApi';
 import { getServerTime } from '../../services/serverClock';
-import { countCharacters } from '../common/formSchemas';
-import { useErrorMessage } from '../common/useErrorMessage';
+import { createTextSchema } from '../common/formSchemas';
+import { getErrorKey } from '../common/useErrorMessage';
+import { encodeFormMessage, useFormMessage } from '../common/useFormMessage';
 import { useRequestId } from '../common/useRequestId';
 
 export interface OfferFormSource {
@@ -55,19 +54,15 @@ const FORM_FIELDS: Partial<Record<string, keyof OfferFormValues>> = {
   note: 'note',
 };
 
-function createSchema(t: TFunction, savedDepartAt: string | undefined) {
+function createSchema(savedDepartAt: string | undefined) {
   const createPlaceSchema = (field: 'origin' | 'destination') =>
     z
       .custom<NamedPoint | null>()
-      .refine(place => place !== null, t(`offerForm.required.${field}`));
-  const createTextSchema = (limit: number) =>
-    z
-      .string()
-      .trim()
       .refine(
-        text => countCharacters(text) <= limit,
-        t('common.textTooLong', { limit })
+        place => place !== null,
+        encodeFormMessage(`offerForm.required.${field}`)
       );
+
   return z
     .object({
       origin: createPlaceSchema('origin'),
@@ -90,11 +85,14 @@ function createSchema(t: TFunction, savedDepartAt: string | undefined) {
         isWeekly ||
         departAt === savedDepartAt ||
         isDepartureAllowed(departAt, getServerTime()),
-      { path: ['departAt'], error: t('rides.errors.departure_too_soon') }
+      {
+        path: ['departAt'],
+        error: encodeFormMessage('rides.errors.departure_too_soon'),
+      }
     )
     .refine(({ isWeekly, weekdays }) => !isWeekly || weekdays.length > 0, {
       path: ['weekdays'],
-      error: t('offerForm.required.weekdays'),
+      error: encodeFormMessage('offerForm.required.weekdays'),
     });
 }
 
@@ -157,14 +155,12 @@ export function useOfferForm(
   source: OfferFormSource,
   initialValues: OfferFormValues
 ) {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { notifications } = useDeviceAdapters();
   const saveOffer = useSaveOffer(source);
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm<OfferFormValues, unknown, ValidOfferFormValues>({
     resolver: zodResolver(
-      createSchema(t, source.offerId && initialValues.departAt)
+      createSchema(source.offerId && initialValues.departAt)
     ),
     defaultValues: initialValues,
   });
@@ -175,7 +171,7 @@ export function useOfferForm(
     if (error) {
       const [rejected] = isApiError(error) ? error.fields : [];
       form.setError(FORM_FIELDS[rejected?.field ?? ''] ?? 'root', {
-        message: getErrorMessage(error),
+        message: encodeFormMessage(getErrorKey(error)),
       });
     } else {
       void notifications.requestPermission();
@@ -184,6 +180,7 @@ export function useOfferForm(
   });
 
   const [firstError] = Object.values(errors);
+  const errorMessage = useFormMessage(firstError?.message);
   return {
     control: form.control,
     submitForm: () => void submitForm(),
@@ -191,6 +188,6 @@ export function useOfferForm(
     isSaved,
     hasUnsavedChanges: isDirty && !isSaved,
     /** Repeats the first error beside the button, because its field may be scrolled out of view. */
-    errorMessage: firstError?.message,
+    errorMessage,
   };
 }

@@ -1,6 +1,7 @@
 // The driver's controls for one trip: start sharing and end the trip.
 import { useState } from 'react';
 import { useDeviceAdapters } from '../../adapters';
+import { findNextStop, type ItineraryStop } from '../../helpers/rides';
 import type { RideOffer } from '../../services/generated';
 import { offersApi } from '../../services/offersApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -45,5 +46,18 @@ export function useSharingControls({ id: offerId, completesAt }: RideOffer) {
 export function useSharedPosition(offerId: string) {
   return useAppSelector(({ liveTrip }) =>
     liveTrip.sharedTrip?.offerId === offerId ? liveTrip.sharedPosition : null
+  );
+}
+
+/** Returns the stop of `itinerary` to drive to, judged by the positions sent for `offerId`. */
+export function useNextStop(
+  offerId: string,
+  itinerary: ItineraryStop[]
+): ItineraryStop {
+  return useAppSelector(({ liveTrip }) =>
+    findNextStop(
+      itinerary,
+      liveTrip.sharedTrip?.offerId === offerId ? liveTrip.drivenPath : []
+    )
   );
 }

@@ -94,7 +94,8 @@ export const rideDetail: typeof english = {
     locating: 'Warten auf ein GPS-Signal.',
     denied:
       'Erlaube Pendlo den Standortzugriff, damit Mitfahrende das Auto sehen.',
-    navigate: 'Zum Treffpunkt navigieren',
+    navigateToMeetingPoint: 'Zum Treffpunkt navigieren',
+    navigateToNextStop: 'Zum nächsten Halt navigieren',
     end: 'Fahrt beenden',
     endTitle: 'Fahrt beenden?',
     endMessage:

@@ -41,7 +41,6 @@ export const rides: typeof english = {
     completed: 'Beendet',
   },
   time: {
-    title: 'Wann?',
     depart: 'Abfahrt gegen',
     arrive: 'Ankunft gegen',
     arrivePill: 'Ankunft {{time}}',

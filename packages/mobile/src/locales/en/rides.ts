@@ -43,7 +43,6 @@ export const rides = {
     completed: 'Completed',
   },
   time: {
-    title: 'When?',
     depart: 'Leave around',
     arrive: 'Arrive around',
     arrivePill: 'Arrive {{time}}',

@@ -1,7 +1,13 @@
 // Onboarding: name, home and work, default modes, then the location permission.
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Column, Screen, Text } from '../../components/common';
+import {
+  Button,
+  Column,
+  ErrorBanner,
+  Screen,
+  Text,
+} from '../../components/common';
 import {
   LocationStep,
   ModesStep,
@@ -13,13 +19,11 @@ import {
   ONBOARDING_STEPS,
   useOnboarding,
 } from '../../hooks/account/useOnboarding';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useHardwareBack } from '../../hooks/common/useHardwareBack';
 import type { User } from '../../services/generated';
 
 export function OnboardingScreen({ user }: { user: User }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const {
     form,
     step,
@@ -41,9 +45,7 @@ export function OnboardingScreen({ user }: { user: User }) {
   const footer =
     step === 'location' ? (
       <>
-        {!!saveError && (
-          <Banner tone="error" message={getErrorMessage(saveError)} />
-        )}
+        <ErrorBanner error={saveError} />
         <Button
           label={t('onboarding.location.allow')}
           loading={isSaving}

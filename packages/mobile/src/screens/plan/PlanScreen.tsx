@@ -163,7 +163,12 @@ export function PlanScreen({
       {editedField === 'time' && (
         <SearchTimeSheet
           time={search.time}
+          kindLabels={{
+            depart: t('plan.time.depart'),
+            arrive: t('plan.time.arrive'),
+          }}
           onSubmit={time => submitEditor({ time })}
+          onReset={() => submitEditor({ time: null })}
           onClose={closeEditor}
         />
       )}

@@ -1,9 +1,7 @@
 // Route detail: the route on the map, its summary and its live timeline.
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useTranslation } from 'react-i18next';
 import {
+  BackButton,
   Divider,
-  IconButton,
   MapSheetLayout,
   OfflineBanner,
 } from '../../components/common';
@@ -25,7 +23,6 @@ export function RouteDetailScreen({
   navigation,
   route: { params },
 }: RootScreenProps<'RouteDetail'>) {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { position } = useDeviceLocation();
   const { removeReminder } = useReminderActions();
@@ -43,14 +40,7 @@ export function RouteDetailScreen({
       hasCornerOverlay
       contentKey={params.route.id}
       middleHeightRatio={SHEET_HEIGHT_RATIO}
-      overlay={
-        <IconButton
-          variant="floating"
-          icon={ChevronLeft}
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
-      }
+      overlay={<BackButton floating onPress={navigation.goBack} />}
     >
       {isOffline && <OfflineBanner updatedAt={trip.receivedAt} />}
       {connectionStatus !== 'feasible' && (

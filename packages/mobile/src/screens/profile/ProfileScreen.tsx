@@ -4,7 +4,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Banner,
+  ErrorBanner,
   ErrorState,
   ListRow,
   ModalSheet,
@@ -21,12 +21,10 @@ import { ProfileHeader } from '../../components/profile/ProfileHeader';
 import { SavedPlacesSection } from '../../components/profile/SavedPlacesSection';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useIsOffline } from '../../hooks/common/useConnection';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const { user, error, refetch, updatePreferences, saveError } = useProfile();
   const [areCreditsOpen, setAreCreditsOpen] = useState(false);
@@ -36,11 +34,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
       onBack={navigation.goBack}
       footer={
         saveError && (
-          <Banner
-            tone="error"
-            title={t('profile.notSaved')}
-            message={getErrorMessage(saveError)}
-          />
+          <ErrorBanner title={t('profile.notSaved')} error={saveError} />
         )
       }
     >

@@ -2,22 +2,21 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Banner,
   Button,
   Column,
   ConfirmDialog,
+  DiscardChangesDialog,
+  ErrorBanner,
+  FormTextField,
   ListRow,
   Screen,
-  TextField,
 } from '../../components/common';
 import { PlaceSearch } from '../../components/placeSearch/PlaceSearch';
 import { PlaceSearchModal } from '../../components/placeSearch/PlaceSearchModal';
 import { waypointIcons } from '../../components/placeSearch/waypointIcons';
-import { DiscardChangesDialog } from '../../components/profile/DiscardChangesDialog';
 import { PlacePreview } from '../../components/profile/PlacePreview';
 import { usePlaces } from '../../hooks/account/useProfile';
 import { useSavedPlaceForm } from '../../hooks/account/useSavedPlaceForm';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { RootScreenProps } from '../../navigation/types';
 
 const SEARCH_OPTIONS = { showsCurrentLocation: false, showsSavedPlaces: false };
@@ -28,7 +27,6 @@ export function SavedPlaceScreen({
 }: RootScreenProps<'SavedPlace'>) {
   const { placeId, role } = route.params;
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { places } = usePlaces();
   // Keeps the place on screen while it is being removed.
   const [place] = useState(() => places?.find(({ id }) => id === placeId));
@@ -58,9 +56,7 @@ export function SavedPlaceScreen({
       onBack={navigation.goBack}
       footer={
         <>
-          {form.saveError && (
-            <Banner tone="error" message={getErrorMessage(form.saveError)} />
-          )}
+          <ErrorBanner error={form.saveError} />
           <Button
             label={t('common.save')}
             loading={form.isSaving}
@@ -70,13 +66,14 @@ export function SavedPlaceScreen({
       }
     >
       {!role && (
-        <TextField
+        <FormTextField
+          control={form.control}
+          name="label"
           label={t('profile.places.label')}
           placeholder={t('profile.places.labelPlaceholder')}
-          value={form.label.field.value}
-          onChangeText={form.label.field.onChange}
+
           onSubmitEditing={form.savePlace}
-          error={form.label.fieldState.error?.message}
+
           selectTextOnFocus
           enterKeyHint="done"
         />
@@ -116,7 +113,7 @@ export function SavedPlaceScreen({
         message={t('profile.places.removeMessage')}
         confirmLabel={t('profile.places.remove')}
         loading={form.removal.isLoading}
-        error={form.removal.error && getErrorMessage(form.removal.error)}
+        error={form.removal.error}
         onConfirm={form.removePlace}
         onCancel={closeModal}
       />

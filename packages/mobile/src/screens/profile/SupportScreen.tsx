@@ -5,19 +5,20 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  DiscardChangesDialog,
+  ErrorBanner,
   OfflineBanner,
   Screen,
   SegmentedControl,
 } from '../../components/common';
-import { DiscardChangesDialog } from '../../components/profile/DiscardChangesDialog';
 import { SupportHoursCard } from '../../components/support/SupportHoursCard';
 import { TicketForm } from '../../components/support/TicketForm';
 import { TicketList } from '../../components/support/TicketList';
+import { formatEmail } from '../../helpers/email';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useSupportHours } from '../../hooks/account/useSupport';
 import { useTicketForm } from '../../hooks/account/useTicketForm';
 import { useIsOffline } from '../../hooks/common/useConnection';
-import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { RootScreenProps } from '../../navigation/types';
 
 const SECTIONS = ['form', 'tickets'] as const;
@@ -29,7 +30,6 @@ interface SupportView {
 
 export function SupportScreen({ navigation }: RootScreenProps<'Support'>) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const user = useCurrentUser();
   const hours = useSupportHours();
@@ -42,9 +42,7 @@ export function SupportScreen({ navigation }: RootScreenProps<'Support'>) {
 
   const footer = section === 'form' && (
     <>
-      {form.sendError && (
-        <Banner tone="error" message={getErrorMessage(form.sendError)} />
-      )}
+      <ErrorBanner error={form.sendError} />
       <Button
         label={t(form.sendError ? 'common.retry' : 'support.send')}
         loading={form.isSending}
@@ -83,7 +81,9 @@ export function SupportScreen({ navigation }: RootScreenProps<'Support'>) {
               <Banner
                 tone="success"
                 icon={CircleCheck}
-                message={t('support.sent', { email: user?.email })}
+                message={t('support.sent', {
+                  email: user && formatEmail(user.email),
+                })}
               />
             )
           }

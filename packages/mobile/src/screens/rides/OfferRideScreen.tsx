@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  DiscardChangesDialog,
   ErrorState,
+  FormTextField,
   Screen,
   Section,
   SkeletonRows,
@@ -14,14 +16,12 @@ import {
   MinutesField,
   SeatStepper,
   SwitchField,
-  TextInputField,
 } from '../../components/offerForm/FormControls';
 import { RouteFields } from '../../components/offerForm/RouteFields';
 import {
   ScheduleFields,
   type OfferFormMode,
 } from '../../components/offerForm/ScheduleFields';
-import { DiscardChangesDialog } from '../../components/profile/DiscardChangesDialog';
 import { RideOfflineBanner } from '../../components/rides/RideOfflineBanner';
 import type { OfferFormValues } from '../../helpers/offerForm';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
@@ -109,13 +109,13 @@ function OfferForm({ navigation, source, initialValues }: OfferFormProps) {
         )}
       </Section>
       <Section title={t('offerForm.details')} gap="lg">
-        <TextInputField
+        <FormTextField
           control={control}
           name="carText"
           label={t('offerForm.carText')}
           placeholder={t('offerForm.carTextPlaceholder')}
         />
-        <TextInputField
+        <FormTextField
           control={control}
           name="note"
           label={t('offerForm.note')}

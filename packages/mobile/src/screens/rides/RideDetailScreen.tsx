@@ -8,7 +8,7 @@ import {
 } from '../../components/common';
 import { DriverView } from '../../components/rideDetail/DriverView';
 import { PassengerView } from '../../components/rideDetail/PassengerView';
-import { RideSkeleton } from '../../components/rides/RideList';
+import { RideSkeleton } from '../../components/rides/RideSkeleton';
 import { getErrorCode } from '../../helpers/apiError';
 import { useOffer } from '../../hooks/rides/useRide';
 import type { RootScreenProps } from '../../navigation/types';

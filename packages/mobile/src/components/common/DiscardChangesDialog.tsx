@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../common';
+import { ConfirmDialog } from './ConfirmDialog';
 
 export function DiscardChangesDialog({
   hasUnsavedChanges,
