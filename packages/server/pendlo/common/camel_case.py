@@ -6,6 +6,8 @@ from typing import Any
 from djangorestframework_camel_case.util import camelize
 from rest_framework.renderers import JSONRenderer
 
+CONTAINER_TYPES = (dict, list, tuple)
+
 
 class CamelCaseRenderer(JSONRenderer):
     """The library's renderer runs a regular expression per key: 10 ms for a list of routes."""
@@ -16,7 +18,10 @@ class CamelCaseRenderer(JSONRenderer):
 
 def convert_keys(data: Any) -> Any:
     if isinstance(data, dict):
-        return {_convert_key(key): convert_keys(value) for key, value in data.items()}
+        return {
+            _convert_key(key): convert_keys(value) if isinstance(value, CONTAINER_TYPES) else value
+            for key, value in data.items()
+        }
     if isinstance(data, (list, tuple)):
         return [convert_keys(item) for item in data]
     return data

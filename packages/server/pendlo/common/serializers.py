@@ -6,7 +6,18 @@ from functools import cache, cached_property
 from operator import attrgetter
 from typing import Any
 
+from django.utils import timezone
 from rest_framework import serializers
+
+type Field = serializers.Field[Any, Any, Any, Any]
+
+# The built-in that does what a field's `to_representation` does, without a Python call.
+BUILTIN_CONVERTERS: dict[Callable[..., Any], type] = {
+    serializers.BooleanField.to_representation: bool,
+    serializers.CharField.to_representation: str,
+    serializers.FloatField.to_representation: float,
+    serializers.IntegerField.to_representation: int,
+}
 
 
 def validate_input(
@@ -40,24 +51,31 @@ def _get_shared_serializer(
 class AttributeSerializer(serializers.Serializer[Any]):
     def to_representation(self, instance: Any) -> dict[str, Any]:
         return {
-            name: None if (value := get_value(instance)) is None else represent_value(value)
-            for name, get_value, represent_value in self._accessors
+            name: None if (value := get_value(instance)) is None else convert_value(value)
+            for name, get_value, convert_value in self._accessors
         }
 
     @cached_property
     def _accessors(self) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
         return [
-            (name, _choose_getter(field), field.to_representation)
+            (name, _choose_getter(field), _choose_converter(field))
             for name, field in self.fields.items()
         ]
 
 
-def _choose_getter(field: serializers.Field[Any, Any, Any, Any]) -> Callable[[Any], Any]:
+def _choose_getter(field: Field) -> Callable[[Any], Any]:
     source = str(field.source)
     # Only DRF's lookup handles the whole object and a None in the middle of a path.
     if source == "*" or (field.allow_null and "." in source):
         return field.get_attribute
     return attrgetter(source)
+
+
+def _choose_converter(field: Field) -> Callable[[Any], Any]:
+    if isinstance(field, serializers.DateTimeField):
+        # No request activates another time zone, and DRF would look it up for every value.
+        field.timezone = timezone.get_default_timezone()
+    return BUILTIN_CONVERTERS.get(type(field).to_representation, field.to_representation)
 
 
 class FiniteFloatField(serializers.FloatField):

@@ -1,6 +1,7 @@
 """The offers that a user may see, and what the user can do with them."""
 
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
 from django.db.models import (
@@ -45,11 +46,16 @@ def get_visible_offers(user: User) -> QuerySet[RideOffer]:
 
 def get_offers_of_others(user: User) -> QuerySet[RideOffer]:
     """Returns the offers that matching considers for `user`."""
+    return _get_published_offers().filter(build_visibility_filter(user), ~Q(driver=user.id))
+
+
+@cache
+def _get_published_offers() -> QuerySet[RideOffer]:
+    """Built once and never evaluated: resolving its joins would slow down every search."""
     return (
-        get_visible_offers(user)
-        .filter(state__in=ACTIVE_OFFER_STATES, driver__is_active=True)
-        .exclude(driver=user)
+        RideOffer.objects.filter(state__in=ACTIVE_OFFER_STATES, driver__is_active=True)
         .exclude(driver__company__is_active=False)
+        .select_related("driver__company")
     )
 
 
