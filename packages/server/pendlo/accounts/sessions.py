@@ -10,7 +10,7 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import Token
 
 from pendlo.accounts.models import Session, User
-from pendlo.common.channel_groups import publish_after_commit
+from pendlo.common.channel_groups import Publication, publish_after_commit
 
 SESSION_LIFETIME = timedelta(days=30)
 
@@ -62,5 +62,5 @@ def end_sessions(sessions: QuerySet[Session]) -> None:
     """Invalidates the tokens of `sessions` and closes their sockets after commit."""
     session_ids = list(sessions.values_list("id", flat=True))
     Session.objects.filter(id__in=session_ids).delete()
-    for session_id in session_ids:
-        publish_after_commit(get_session_group_name(session_id), {"type": "session.ended"})
+    group_names = map(get_session_group_name, session_ids)
+    publish_after_commit([Publication(name, {"type": "session.ended"}) for name in group_names])

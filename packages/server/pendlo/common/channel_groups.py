@@ -2,7 +2,8 @@
 
 import asyncio
 import logging
-from typing import Any
+from collections.abc import Sequence
+from typing import Any, NamedTuple
 
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
@@ -23,16 +24,28 @@ UNUSED_KEY = "pendlo:connection-watch"
 _pending_publications: set[asyncio.Task[None]] = set()
 
 
-def publish_after_commit(group_name: str, message: dict[str, Any]) -> None:
-    transaction.on_commit(lambda: async_to_sync(_publish_message)(group_name, message))
+class Publication(NamedTuple):
+    group_name: str
+    message: dict[str, Any]
 
 
-async def _publish_message(group_name: str, message: dict[str, Any]) -> None:
+def publish_after_commit(publications: Sequence[Publication]) -> None:
+    """Takes several at once, because each call costs a switch to the event loop and back."""
+    if publications:
+        transaction.on_commit(lambda: async_to_sync(_publish_messages)(publications))
+
+
+async def _publish_messages(publications: Sequence[Publication]) -> None:
     """A slow publication continues in the background: cancelling it would lose the message."""
-    task = asyncio.create_task(_send_to_group(group_name, message))
+    task = asyncio.create_task(_send_to_groups(publications))
     _pending_publications.add(task)
     task.add_done_callback(_pending_publications.discard)
     await asyncio.wait([task], timeout=MAX_PUBLISH_WAIT_SECONDS)
+
+
+async def _send_to_groups(publications: Sequence[Publication]) -> None:
+    for publication in publications:
+        await _send_to_group(*publication)
 
 
 async def _send_to_group(group_name: str, message: dict[str, Any]) -> None:

@@ -31,11 +31,10 @@ def encode_screenshot(upload: File[Any]) -> bytes:
             f"screenshot is not an image in {ACCEPTED_FORMATS}.",
             field="screenshot",
         ) from error
-    # A new image inherits no EXIF block, comment or colour profile.
-    flattened = Image.new("RGB", image.size, "white")
-    flattened.paste(image, mask=image if image.mode == "RGBA" else None)
+    # Drops the EXIF block, the comment and the colour profile.
+    image.info.clear()
     output = BytesIO()
-    flattened.save(output, "JPEG", quality=88)
+    image.save(output, "JPEG", quality=88)
     return output.getvalue()
 
 
@@ -47,7 +46,17 @@ def _decode_image(upload: File[Any]) -> Image.Image:
         raise _create_pixel_count_error()
     image.thumbnail(MAX_STORED_SIZE)
     ImageOps.exif_transpose(image, in_place=True)
-    return image.convert("RGBA" if image.has_transparency_data else "RGB")
+    return _flatten_image(image)
+
+
+def _flatten_image(image: Image.Image) -> Image.Image:
+    """Returns `image` in RGB, on white where it is transparent."""
+    if not image.has_transparency_data:
+        return image.convert("RGB")
+    foreground = image.convert("RGBA")
+    flattened = Image.new("RGB", image.size, "white")
+    flattened.paste(foreground, mask=foreground)
+    return flattened
 
 
 def _create_pixel_count_error() -> InvalidInputError:

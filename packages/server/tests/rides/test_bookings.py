@@ -103,7 +103,7 @@ def test_repeated_request_creates_nothing(passenger_client, offer):
 def test_repeated_request_id_does_not_undo_a_decline(driver, passenger_client, offer):
     request_id = str(uuid.uuid4())
     booking_id = post_booking(passenger_client, offer, requestId=request_id).json()["id"]
-    decline_booking(driver, booking_id)
+    decline_booking(driver, uuid.UUID(booking_id))
 
     assert post_booking(passenger_client, offer, requestId=request_id).json()["state"] == "declined"
     assert Booking.objects.count() == 1
@@ -169,7 +169,8 @@ def test_declined_booking_stays_upcoming_with_its_trip(driver, passenger_client,
         "end": get_grid_point(6000, 750)._asdict(),
         "arriveBy": "2026-10-13T12:45:00+02:00",
     }
-    decline_booking(driver, post_booking(passenger_client, offer, trip=trip).json()["id"])
+    booking_id = post_booking(passenger_client, offer, trip=trip).json()["id"]
+    decline_booking(driver, uuid.UUID(booking_id))
 
     [booking] = passenger_client.get("/bookings").json()["results"]
 

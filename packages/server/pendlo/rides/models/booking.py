@@ -55,6 +55,10 @@ class Booking(models.Model):
     is_pickup_reached = models.BooleanField(default=False)
     is_dropped_off = models.BooleanField(default=False)
 
+    # Annotated by `selectors.offer_bookings.get_detailed_bookings`.
+    driver_unread_count: int
+    passenger_unread_count: int
+
     class Meta:
         constraints = [
             models.UniqueConstraint(
@@ -144,3 +148,7 @@ class Booking(models.Model):
 
     def get_role(self, user_id: uuid.UUID) -> RideRole:
         return RideRole.PASSENGER if user_id == self.passenger_id else RideRole.DRIVER
+
+    def get_unread_count(self, user_id: uuid.UUID) -> int:
+        is_passenger = user_id == self.passenger_id
+        return self.passenger_unread_count if is_passenger else self.driver_unread_count

@@ -17,6 +17,14 @@ from pendlo.routing.geometry import Point
 if TYPE_CHECKING:
     from pendlo.rides.models.booking import Booking
 
+ORIGIN_FIELDS = ("origin_lat", "origin_lon", "meeting_point_name")
+DESTINATION_FIELDS = ("dest_lat", "dest_lon", "destination_name")
+EDITABLE_DETAIL_FIELDS = (
+    *ORIGIN_FIELDS,
+    *DESTINATION_FIELDS,
+    *("seats_total", "flex_min", "max_detour_min", "car_text", "note", "company_only"),
+)
+
 
 class OfferDetails(models.Model):
     """The fields that a single offer and a series share."""
@@ -83,6 +91,8 @@ class RideOffer(OfferDetails):
 
     # Loaded by `selectors.offers.prefetch_bookings`.
     visible_bookings: list["Booking"]
+    # Loaded by `selectors.offer_bookings.list_all_bookings`.
+    all_bookings: list["Booking"]
 
     class Meta(OfferDetails.Meta):
         constraints = [

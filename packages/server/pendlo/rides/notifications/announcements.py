@@ -1,18 +1,16 @@
 """Decides who hears about each change, by socket event and by e-mail."""
 
+from collections.abc import Sequence
+
 from pendlo.common.serializers import serialize_value
-from pendlo.rides.choices import (
-    ACTIVE_BOOKING_STATES,
-    BookingChange,
-    BookingEndReason,
-    RideRole,
-)
+from pendlo.rides.choices import BookingChange, BookingEndReason, RideRole
 from pendlo.rides.matching.matcher import RideMatch
 from pendlo.rides.models import Booking, ChatMessage, OfferSubscription, RideOffer
 from pendlo.rides.notifications.email_texts import EmailKind
 from pendlo.rides.notifications.emails import queue_booking_email, queue_ride_email
-from pendlo.rides.notifications.events import publish_event
+from pendlo.rides.notifications.events import encode_frame, publish_frames
 from pendlo.rides.selectors.live_car import LiveCar
+from pendlo.rides.selectors.offer_bookings import list_active_bookings
 from pendlo.rides.serializers.chat import ChatMessageSerializer
 from pendlo.rides.serializers.events import (
     BookingStateEventSerializer,
@@ -40,6 +38,7 @@ def announce_booking_change(
 ) -> None:
     """`actor` is None for a change that a deadline or the car's position caused."""
     driver, passenger = booking.offer.driver, booking.passenger
+    frames = []
     for recipient, counterpart in ((driver, passenger), (passenger, driver)):
         role = booking.get_role(recipient.id)
         event = {
@@ -54,29 +53,34 @@ def announce_booking_change(
             "pickup_at": booking.pickup_at,
         }
         data = serialize_value(BookingStateEventSerializer, event)
-        publish_event(recipient.id, booking.channel_name, "booking.state", data)
+        frames.append((recipient.id, encode_frame(booking.channel_name, "booking.state", data)))
+    publish_frames(frames)
     kind = EMAIL_KINDS_BY_CHANGE.get(change) or EMAIL_KINDS_BY_END_REASON.get(booking.end_reason)
     if kind is not None:
         queue_booking_email(kind, booking)
 
 
-def announce_offer_state(offer: RideOffer) -> None:
-    data = serialize_value(OfferStateEventSerializer, offer)
-    bookings = offer.bookings.filter(state__in=ACTIVE_BOOKING_STATES)
-    for user_id in (offer.driver_id, *bookings.values_list("passenger", flat=True)):
-        publish_event(user_id, offer.channel_name, "offer.state", data)
+def announce_offer_states(offers: Sequence[RideOffer]) -> None:
+    frames = []
+    for offer in offers:
+        data = serialize_value(OfferStateEventSerializer, offer)
+        frame = encode_frame(offer.channel_name, "offer.state", data)
+        passenger_ids = [booking.passenger_id for booking in list_active_bookings(offer)]
+        frames += [(user_id, frame) for user_id in (offer.driver_id, *passenger_ids)]
+    publish_frames(frames)
 
 
 def announce_message(message: ChatMessage) -> None:
     """The sender's copy acknowledges the message and reaches their other devices."""
     booking, data = message.booking, serialize_value(ChatMessageSerializer, message)
-    for user_id in (booking.offer.driver_id, booking.passenger_id):
-        publish_event(user_id, booking.channel_name, "chat.message", data)
+    frame = encode_frame(booking.channel_name, "chat.message", data)
+    publish_frames([(booking.offer.driver_id, frame), (booking.passenger_id, frame)])
 
 
 def announce_live_car(booking: Booking, live_car: LiveCar) -> None:
     data = serialize_value(DriverLocationSerializer, live_car)
-    publish_event(booking.passenger_id, booking.offer.channel_name, "loc.update", data)
+    frame = encode_frame(booking.offer.channel_name, "loc.update", data)
+    publish_frames([(booking.passenger_id, frame)])
 
 
 def announce_subscription_match(subscription: OfferSubscription, match: RideMatch) -> None:
@@ -92,7 +96,7 @@ def announce_subscription_match(subscription: OfferSubscription, match: RideMatc
         "pickup_at": match.plan.pickup_at,
     }
     data = serialize_value(SubscriptionMatchEventSerializer, event)
-    publish_event(user.id, match.offer.channel_name, "subscription.match", data)
+    publish_frames([(user.id, encode_frame(match.offer.channel_name, "subscription.match", data))])
     queue_ride_email(
         EmailKind.SUBSCRIPTION_MATCH, user, match.offer.driver, match.offer, match.plan
     )

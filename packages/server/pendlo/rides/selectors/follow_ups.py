@@ -1,5 +1,6 @@
 """The same driver's return trip and next ride, which a passenger can request in one tap."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
@@ -32,17 +33,23 @@ class FollowUp:
 
 
 def list_follow_ups(region: Region, user: User, booking: Booking) -> list[FollowUp]:
-    follow_ups = (find_follow_up(region, user, booking, kind) for kind in FollowUpKind)
+    later_offers = _list_later_offers(user, booking.offer)
+    offers_by_kind = {
+        kind: offer
+        for kind in FollowUpKind
+        if (offer := _choose_offer(later_offers, booking.offer, kind))
+    }
+    prefetch_bookings(user, list(offers_by_kind.values()))
+    follow_ups = (
+        _plan_follow_up(region, user, booking, kind, offer)
+        for kind, offer in offers_by_kind.items()
+    )
     return [follow_up for follow_up in follow_ups if follow_up is not None]
 
 
-def find_follow_up(
-    region: Region, user: User, booking: Booking, kind: FollowUpKind
+def _plan_follow_up(
+    region: Region, user: User, booking: Booking, kind: FollowUpKind, offer: RideOffer
 ) -> FollowUp | None:
-    offer = _find_follow_up_offer(user, booking, kind)
-    if offer is None:
-        return None
-    prefetch_bookings(user, [offer])
     availability = get_availability(offer, user)
     if active_booking := find_active_booking(offer, user):
         return FollowUp(kind, offer, RidePlan.from_booking(active_booking), availability)
@@ -56,19 +63,24 @@ def find_follow_up(
         return None
 
 
-def _find_follow_up_offer(user: User, booking: Booking, kind: FollowUpKind) -> RideOffer | None:
-    previous = booking.offer
+def _list_later_offers(user: User, previous: RideOffer) -> list[RideOffer]:
     offers = get_offers_of_others(user).filter(
         driver=previous.driver_id,
         depart_at__gt=max(previous.depart_at, timezone.now() + limits.BOOKING_CUTOFF),
     )
+    return list(offers.select_related(None).order_by("depart_at"))
+
+
+def _choose_offer(
+    offers: Sequence[RideOffer], previous: RideOffer, kind: FollowUpKind
+) -> RideOffer | None:
     start, end = previous.origin.point, previous.destination.point
     if kind == FollowUpKind.RETURN_TRIP:
         start, end = end, start
-        offers = offers.filter(depart_at__lte=previous.depart_at + MAX_RETURN_DELAY)
+        offers = [o for o in offers if o.depart_at <= previous.depart_at + MAX_RETURN_DELAY]
     # The two areas of a short ride would overlap and admit the opposite direction.
     radius_meters = min(limits.MATCH_RADIUS_METERS, compute_distance(start, end) / 3)
-    for offer in offers.order_by("depart_at"):
+    for offer in offers:
         ends = ((offer.origin.point, start), (offer.destination.point, end))
         if all(compute_distance(*pair) <= radius_meters for pair in ends):
             return offer

@@ -4,17 +4,7 @@ from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from django.db.models import (
-    Count,
-    IntegerField,
-    OuterRef,
-    Prefetch,
-    Q,
-    QuerySet,
-    Subquery,
-    prefetch_related_objects,
-)
-from django.db.models.functions import Coalesce
+from django.db.models import Prefetch, Q, QuerySet, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -29,12 +19,13 @@ from pendlo.rides.choices import (
     OfferState,
     RideScope,
 )
-from pendlo.rides.models import Booking, ChatMessage, RideOffer
+from pendlo.rides.models import Booking, RideOffer
+from pendlo.rides.selectors.offer_bookings import get_detailed_bookings
 
 
 def build_visibility_filter(user: User, prefix: str = "") -> Q:
     """A companyOnly offer does not exist for other companies. `prefix` is the path to the offer."""
-    condition = Q(**{f"{prefix}company_only": False}) | Q(**{f"{prefix}driver": user})
+    condition = Q(**{f"{prefix}company_only": False}) | Q(**{f"{prefix}driver": user.id})
     if user.company_id is not None:
         condition |= Q(**{f"{prefix}driver__company": user.company_id})
     return condition
@@ -73,27 +64,13 @@ def list_own_offers(user: User, scope: RideScope) -> QuerySet[RideOffer]:
     return offers.filter(is_upcoming if scope == RideScope.UPCOMING else ~is_upcoming)
 
 
-def annotate_unread_count(bookings: QuerySet[Booking], user: User) -> QuerySet[Booking]:
-    counts = (
-        ChatMessage.objects.filter(booking=OuterRef("pk"), is_read=False)
-        .exclude(sender=user)
-        .values("booking")
-        .annotate(message_count=Count("*"))
-        .values("message_count")
-    )
-    return bookings.annotate(unread_count=Coalesce(Subquery(counts, IntegerField()), 0))
-
-
 def prefetch_bookings(user: User, offers: Sequence[RideOffer]) -> None:
     """Sets `visible_bookings` on each offer: all for its driver, otherwise the user's own."""
     own_offer_ids = [offer.id for offer in offers if offer.driver_id == user.id]
-    bookings = (
-        Booking.objects.filter(Q(passenger=user) | Q(offer__in=own_offer_ids))
-        .select_related("passenger__company")
-        .order_by("-created_at")
-    )
-    prefetch = Prefetch("bookings", annotate_unread_count(bookings, user), "visible_bookings")
-    prefetch_related_objects(offers, prefetch)
+    bookings = get_detailed_bookings()
+    if len(own_offer_ids) < len(offers):
+        bookings = bookings.filter(Q(passenger=user.id) | Q(offer__in=own_offer_ids))
+    prefetch_related_objects(offers, Prefetch("bookings", bookings, "visible_bookings"))
 
 
 def find_active_booking(offer: RideOffer, user: User) -> Booking | None:

@@ -52,11 +52,17 @@ class PassengerTripSerializer(AttributeSerializer):
     arrive_by = serializers.DateTimeField(source="trip_arrive_by")
 
 
+class UnreadCountField(serializers.IntegerField):
+    def to_representation(self, value: Any) -> int:
+        booking: Booking = value
+        return booking.get_unread_count(get_viewer().id)
+
+
 class ChatThreadSerializer(AttributeSerializer):
     id = serializers.UUIDField()
     booking_id = serializers.UUIDField(source="id")
     external_conversation_id = serializers.CharField(source="channel_name")
-    unread_count = serializers.IntegerField()
+    unread_count = UnreadCountField(source="*")
     can_send_messages = serializers.BooleanField()
 
 

@@ -12,6 +12,7 @@ from pendlo.accounts.models import User
 from pendlo.accounts.signals import account_deleting, accounts_deactivated
 from pendlo.rides.choices import ACTIVE_BOOKING_STATES, ACTIVE_OFFER_STATES, BookingEndReason
 from pendlo.rides.models import Booking, OfferSeries, RideOffer
+from pendlo.rides.selectors.offer_bookings import list_active_bookings
 from pendlo.rides.services import transitions
 from pendlo.rides.services.locking import lock_offers
 
@@ -44,7 +45,7 @@ def _end_rides(user_ids: Collection[UUID], offers: QuerySet[RideOffer]) -> None:
             transitions.cancel_locked_offer(offer)
             continue
         transitions.apply_deadlines(offer)
-        for booking in transitions.list_active_bookings(offer):
+        for booking in list_active_bookings(offer):
             if booking.passenger_id in user_ids:
                 transitions.end_booking(booking, BookingEndReason.CANCELLED_BY_PASSENGER)
-                transitions.recount_seats(offer)
+                transitions.save_offers([offer])

@@ -26,7 +26,8 @@ from pendlo.rides.locations import NamedPoint, PassengerTrip
 from pendlo.rides.matching.plans import RidePlan, plan_ride, require_detour_fits
 from pendlo.rides.models import Booking, RideOffer
 from pendlo.rides.notifications.announcements import announce_booking_change
-from pendlo.rides.selectors.follow_ups import find_follow_up
+from pendlo.rides.selectors.follow_ups import list_follow_ups
+from pendlo.rides.selectors.offer_bookings import list_all_bookings
 from pendlo.rides.selectors.offers import get_public_availability, get_visible_offers
 from pendlo.rides.services import transitions
 from pendlo.rides.services.locking import lock_booking, lock_offers
@@ -54,7 +55,7 @@ def request_booking(
     offer = get_object_or_404(lock_offers(get_visible_offers(passenger)), id=offer_id)
     if offer.driver_id == passenger.id:
         raise ConflictError("own_offer", "A driver cannot book their own offer.")
-    earlier_bookings = list(offer.bookings.filter(passenger=passenger))
+    earlier_bookings = [b for b in list_all_bookings(offer) if b.passenger_id == passenger.id]
     for booking in earlier_bookings:
         is_repeated = request_id is not None and booking.request_id == request_id
         if is_repeated or booking.effective_state in ACTIVE_BOOKING_STATES:
@@ -68,6 +69,7 @@ def request_booking(
 
     plan = plan_ride(region, offer, pickup, dropoff)
     booking = Booking(offer=offer, passenger=passenger, request_id=request_id)
+    booking.driver_unread_count = booking.passenger_unread_count = 0
     transitions.apply_plan(booking, plan)
     _apply_trip(region, booking, plan, trip or PassengerTrip(plan.pickup.point, plan.dropoff.point))
     booking.save(force_insert=True)
@@ -78,7 +80,8 @@ def request_booking(
 def request_follow_up(
     region: Region, passenger: User, booking: Booking, kind: FollowUpKind
 ) -> tuple[Booking, bool]:
-    follow_up = find_follow_up(region, passenger, booking, kind)
+    follow_ups = list_follow_ups(region, passenger, booking)
+    follow_up = next((candidate for candidate in follow_ups if candidate.kind == kind), None)
     if follow_up is None:
         raise ConflictError("no_follow_up", f"The driver offers no bookable {kind}.")
     trip = PassengerTrip(booking.trip_start, booking.trip_end)
@@ -91,38 +94,37 @@ def request_follow_up(
 
 
 @transaction.atomic
-def confirm_booking(driver: User, booking_id: UUID) -> None:
+def confirm_booking(driver: User, booking_id: UUID) -> Booking:
     booking = _lock_booking_as_driver(driver, booking_id)
     if booking.effective_state == BookingState.CONFIRMED:
-        return
+        return booking
     _require_request(booking)
     _require_free_seat(booking.offer)
     if booking.is_detour:
         require_detour_fits(booking.offer, booking.detour_min)
     booking.state = BookingState.CONFIRMED
     booking.save(update_fields=["state"])
-    transitions.recount_seats(booking.offer)
+    transitions.save_offers([booking.offer])
     announce_booking_change(booking, BookingChange.CONFIRMED, RideRole.DRIVER)
+    return booking
 
 
 @transaction.atomic
-def decline_booking(driver: User, booking_id: UUID) -> None:
+def decline_booking(driver: User, booking_id: UUID) -> Booking:
     booking = _lock_booking_as_driver(driver, booking_id)
     if booking.effective_state != BookingState.DECLINED:
         _require_request(booking)
         transitions.end_booking(booking, BookingEndReason.DECLINED_BY_DRIVER)
+    return booking
 
 
 @transaction.atomic
-def cancel_booking(user: User, booking_id: UUID) -> None:
-    cancel_locked_booking(user, lock_booking(user, booking_id))
-
-
-def cancel_locked_booking(user: User, booking: Booking) -> None:
+def cancel_booking(user: User, booking_id: UUID) -> Booking:
     """Either side cancels a confirmed booking; only the passenger withdraws a request."""
+    booking = lock_booking(user, booking_id)
     state = booking.effective_state
     if state == BookingState.CANCELLED:
-        return
+        return booking
     if booking.get_role(user.id) == RideRole.PASSENGER:
         reason, is_allowed = BookingEndReason.CANCELLED_BY_PASSENGER, state in ACTIVE_BOOKING_STATES
     else:
@@ -133,7 +135,8 @@ def cancel_locked_booking(user: User, booking: Booking) -> None:
         raise ConflictError("offer_ended", "The offer is completed.")
     transitions.end_booking(booking, reason)
     if state == BookingState.CONFIRMED:
-        transitions.recount_seats(booking.offer)
+        transitions.save_offers([booking.offer])
+    return booking
 
 
 def _lock_booking_as_driver(driver: User, booking_id: UUID) -> Booking:

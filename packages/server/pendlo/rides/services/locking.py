@@ -5,18 +5,19 @@ An offer's lock also guards its bookings, their messages and its position.
 
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
+from django.http import Http404
 from django.shortcuts import get_object_or_404
 
 from pendlo.accounts.models import User
 from pendlo.rides.models import Booking, RideOffer
-from pendlo.rides.selectors.bookings import get_visible_bookings
+from pendlo.rides.selectors.offer_bookings import list_all_bookings
+from pendlo.rides.selectors.offers import build_visibility_filter
 
 
 def lock_offers(offers: QuerySet[RideOffer]) -> QuerySet[RideOffer]:
-    return (
-        offers.select_for_update(no_key=True, of=["self"]).select_related("driver").order_by("id")
-    )
+    offers = offers.select_for_update(no_key=True, of=["self"])
+    return offers.select_related("driver__company").order_by("id")
 
 
 def lock_own_offer(driver: User, offer_id: UUID) -> RideOffer:
@@ -25,6 +26,9 @@ def lock_own_offer(driver: User, offer_id: UUID) -> RideOffer:
 
 def lock_booking(user: User, booking_id: UUID) -> Booking:
     """Locks the offer, then reads the booking, whose state may have changed during the wait."""
-    offer_ids = get_visible_bookings(user).filter(id=booking_id).values("offer")
-    offer = get_object_or_404(lock_offers(RideOffer.objects.filter(id__in=offer_ids)))
-    return get_object_or_404(offer.bookings.select_related("passenger"), id=booking_id)
+    is_passenger = Q(bookings__passenger=user.id) & build_visibility_filter(user)
+    offers = RideOffer.objects.filter(Q(driver=user.id) | is_passenger, bookings=booking_id)
+    for booking in list_all_bookings(get_object_or_404(lock_offers(offers))):
+        if booking.id == booking_id:
+            return booking
+    raise Http404

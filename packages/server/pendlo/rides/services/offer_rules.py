@@ -1,7 +1,8 @@
 """The validation and the driving route that offers and series share."""
 
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from datetime import datetime, timedelta
+from functools import cache, partial
 from typing import Any
 
 from django.utils import timezone
@@ -17,6 +18,8 @@ from pendlo.routing.geometry import Point, encode_polyline
 from pendlo.routing.streets import Profile, StreetRoute
 
 NAME_RADIUS_METERS = 200
+
+type RouteFinder = Callable[[Point, Point], StreetRoute]
 
 
 def is_departure_allowed(depart_at: datetime) -> bool:
@@ -53,13 +56,13 @@ def fill_missing_names(region: Region, details: OfferDetails) -> None:
         details.destination_name = _find_public_name(region, details.destination.point)
 
 
-def find_driving_route(region: Region, origin: Point, destination: Point) -> StreetRoute:
-    route = region.streets.find_route(Profile.CAR, origin, destination)
-    if route is None:
-        raise InvalidInputError(
-            "no_driving_route", "No road connects the origin and the destination.", field="destLat"
-        )
-    return route
+def create_route_finder(region: Region) -> RouteFinder:
+    """Asks the router once per origin and destination, which the days of a series share."""
+    return cache(partial(_find_driving_route, region))
+
+
+def update_route(offer: RideOffer, find_route: RouteFinder) -> None:
+    apply_route(offer, find_route(offer.origin.point, offer.destination.point))
 
 
 def apply_route(offer: RideOffer, route: StreetRoute) -> None:
@@ -75,6 +78,15 @@ def assign_changes(details: OfferDetails, values: Mapping[str, Any]) -> dict[str
     for name, value in changes.items():
         setattr(details, name, value)
     return changes
+
+
+def _find_driving_route(region: Region, origin: Point, destination: Point) -> StreetRoute:
+    route = region.streets.find_route(Profile.CAR, origin, destination)
+    if route is None:
+        raise InvalidInputError(
+            "no_driving_route", "No road connects the origin and the destination.", field="destLat"
+        )
+    return route
 
 
 def _find_public_name(region: Region, point: Point) -> str:

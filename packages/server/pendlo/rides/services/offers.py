@@ -23,6 +23,7 @@ from pendlo.rides.choices import (
 from pendlo.rides.matching.plans import RidePlan, compute_plan
 from pendlo.rides.models import Booking, RideOffer, SubscriptionCheck
 from pendlo.rides.notifications.announcements import announce_booking_change
+from pendlo.rides.selectors.offer_bookings import list_active_bookings
 from pendlo.rides.selectors.offers import are_colleagues
 from pendlo.rides.services import offer_rules, transitions
 from pendlo.rides.services.locking import lock_own_offer
@@ -47,23 +48,29 @@ def create_offer(region: Region, driver: User, **values: Any) -> RideOffer:
             "too_many_offers", f"A driver can have {limits.MAX_ACTIVE_OFFER_COUNT} active offers."
         )
     offer_rules.fill_missing_names(region, offer)
-    _update_route(region, offer)
+    offer_rules.update_route(offer, offer_rules.create_route_finder(region))
     offer.save(force_insert=True)
     SubscriptionCheck.objects.create(offer=offer)
     return offer
 
 
 @transaction.atomic
-def update_offer(region: Region, driver: User, offer_id: UUID, **values: Any) -> None:
-    update_locked_offer(region, lock_own_offer(driver, offer_id), values)
+def update_offer(region: Region, driver: User, offer_id: UUID, **values: Any) -> RideOffer:
+    offer = lock_own_offer(driver, offer_id)
+    edit_locked_offer(region, offer, values, offer_rules.create_route_finder(region))
+    transitions.save_offers([offer])
+    return offer
 
 
-def update_locked_offer(region: Region, offer: RideOffer, values: Mapping[str, Any]) -> None:
+def edit_locked_offer(
+    region: Region, offer: RideOffer, values: Mapping[str, Any], find_route: offer_rules.RouteFinder
+) -> None:
+    """Stores the changes of the bookings. The caller passes `offer` to `save_offers`."""
     # A later departure must not revive the requests that the cut-off has declined.
     transitions.apply_deadlines(offer)
     if offer.state not in UNSTARTED_OFFER_STATES:
         raise ConflictError("offer_not_editable", f"The offer is {offer.state}.")
-    bookings = transitions.list_active_bookings(offer)
+    bookings = list_active_bookings(offer)
     own_stops = [(booking.own_pickup, booking.own_dropoff) for booking in bookings]
 
     changes = offer_rules.assign_changes(offer, values)
@@ -72,26 +79,21 @@ def update_locked_offer(region: Region, offer: RideOffer, values: Mapping[str, A
     offer_rules.validate_details(region, offer)
     _require_room_for_passengers(offer, bookings)
     if ROUTE_FIELDS.intersection(changes):
-        _update_route(region, offer)
+        offer_rules.update_route(offer, find_route)
     if PLAN_FIELDS.intersection(changes):
         for booking, stops in zip(bookings, own_stops, strict=True):
             _reschedule_booking(booking, compute_plan(region, offer, *stops))
     _require_confirmed_detours_fit(offer, bookings)
-    transitions.recount_seats(offer)
 
 
 @transaction.atomic
-def cancel_offer(driver: User, offer_id: UUID) -> None:
+def cancel_offer(driver: User, offer_id: UUID) -> RideOffer:
     offer = lock_own_offer(driver, offer_id)
     if offer.effective_state == OfferState.COMPLETED:
         raise ConflictError("offer_ended", "The offer is completed.")
     if offer.state != OfferState.CANCELLED:
         transitions.cancel_locked_offer(offer)
-
-
-def _update_route(region: Region, offer: RideOffer) -> None:
-    route = offer_rules.find_driving_route(region, offer.origin.point, offer.destination.point)
-    offer_rules.apply_route(offer, route)
+    return offer
 
 
 def _require_room_for_passengers(offer: RideOffer, bookings: list[Booking]) -> None:
@@ -133,4 +135,4 @@ def _reschedule_booking(booking: Booking, plan: RidePlan | None) -> None:
     if previous_schedule != (plan.pickup, plan.pickup_at, plan.dropoff):
         booking.is_reminder_sent = False
         announce_booking_change(booking, BookingChange.RESCHEDULED, RideRole.DRIVER)
-    booking.save()
+    booking.save(update_fields=[*transitions.BOOKING_PLAN_FIELDS, "is_reminder_sent"])

@@ -4,7 +4,6 @@ import logging
 from collections.abc import Iterator, Mapping, Sequence
 from copy import copy
 from datetime import date, datetime, timedelta
-from functools import cache, partial
 from typing import Any
 from uuid import UUID
 
@@ -20,23 +19,20 @@ from pendlo.region.active import Region
 from pendlo.rides import limits
 from pendlo.rides.choices import UNSTARTED_OFFER_STATES, OfferState
 from pendlo.rides.local_time import combine_local_time
-from pendlo.rides.models import Booking, OfferSeries, RideOffer, SubscriptionCheck
+from pendlo.rides.models import OfferSeries, RideOffer, SubscriptionCheck
+from pendlo.rides.models.offer import DESTINATION_FIELDS, EDITABLE_DETAIL_FIELDS, ORIGIN_FIELDS
+from pendlo.rides.selectors.offer_bookings import list_all_bookings, prefetch_all_bookings
 from pendlo.rides.services import offer_rules
 from pendlo.rides.services.locking import lock_offers
-from pendlo.rides.services.offers import update_locked_offer
-from pendlo.rides.services.transitions import cancel_locked_offer
+from pendlo.rides.services.offer_rules import RouteFinder
+from pendlo.rides.services.offers import edit_locked_offer
+from pendlo.rides.services.transitions import cancel_locked_offer, save_offers
 
 logger = logging.getLogger(__name__)
 
-OUTBOUND_ENDS = ("origin_lat", "origin_lon", "meeting_point_name")
-RETURN_ENDS = ("dest_lat", "dest_lon", "destination_name")
 # Maps a series field to the offer field that it fills on the return trip.
 RETURN_FIELD_NAMES = dict(
-    zip(OUTBOUND_ENDS + RETURN_ENDS, RETURN_ENDS + OUTBOUND_ENDS, strict=True)
-)
-SHARED_FIELDS = (
-    *RETURN_FIELD_NAMES,
-    *("seats_total", "flex_min", "max_detour_min", "car_text", "note", "company_only"),
+    zip(ORIGIN_FIELDS + DESTINATION_FIELDS, DESTINATION_FIELDS + ORIGIN_FIELDS, strict=True)
 )
 
 
@@ -54,14 +50,15 @@ def create_series(region: Region, driver: User, **values: Any) -> OfferSeries:
             f"startsOn must be at most {limits.MAX_OFFER_LEAD_TIME.days} days ahead.",
             field="startsOn",
         )
-    _validate_series(region, series)
+    find_route = offer_rules.create_route_finder(region)
+    _validate_series(region, series, find_route)
     if own_series.count() >= limits.MAX_SERIES_COUNT:
         raise ConflictError(
             "too_many_series", f"A driver can have {limits.MAX_SERIES_COUNT} series."
         )
     offer_rules.fill_missing_names(region, series)
     series.save(force_insert=True)
-    _publish_occurrences(region, series)
+    _publish_occurrences(series, find_route)
     return series
 
 
@@ -71,21 +68,28 @@ def update_series(region: Region, driver: User, series_id: UUID, **values: Any) 
     series = _lock_own_series(driver, series_id)
     previous = copy(series)
     changes = offer_rules.assign_changes(series, values)
-    _validate_series(region, series)
+    find_route = offer_rules.create_route_finder(region)
+    _validate_series(region, series, find_route)
     series.save()
-    offers = series.offers.filter(depart_at__gt=timezone.now() + limits.BOOKING_CUTOFF)
-    for offer in lock_offers(offers):
-        _update_occurrence(region, offer, previous, series, changes)
-    _publish_occurrences(region, series)
+    removed_offers, edited_offers = [], []
+    for offer in _lock_occurrences(series, depart_at__gt=timezone.now() + limits.BOOKING_CUTOFF):
+        offer_values = _derive_offer_changes(offer, previous, series, changes)
+        if offer_values is None:
+            removed_offers.append(offer)
+        elif offer_values and offer.state != OfferState.CANCELLED:
+            edit_locked_offer(region, offer, offer_values, find_route)
+            edited_offers.append(offer)
+    save_offers(edited_offers)
+    _remove_occurrences(removed_offers)
+    _publish_occurrences(series, find_route)
     return series
 
 
 @transaction.atomic
 def cancel_series(driver: User, series_id: UUID) -> None:
     series = _lock_own_series(driver, series_id)
-    offers = series.offers.filter(depart_at__gt=timezone.now())
-    offers = offers.filter(state__in=(*UNSTARTED_OFFER_STATES, OfferState.CANCELLED))
-    _remove_occurrences(list(lock_offers(offers)))
+    states = (*UNSTARTED_OFFER_STATES, OfferState.CANCELLED)
+    _remove_occurrences(_lock_occurrences(series, depart_at__gt=timezone.now(), state__in=states))
     series.delete()
 
 
@@ -96,7 +100,7 @@ def extend_all_series(region: Region) -> None:
         try:
             with transaction.atomic():
                 for series in OfferSeries.objects.select_for_update().filter(id=series_id):
-                    _publish_occurrences(region, series)
+                    _publish_occurrences(series, offer_rules.create_route_finder(region))
         except InvalidInputError as error:
             logger.warning("Series %s was not extended: %s.", series_id, error.code)
 
@@ -105,23 +109,28 @@ def _lock_own_series(driver: User, series_id: UUID) -> OfferSeries:
     return get_object_or_404(OfferSeries.objects.select_for_update(), driver=driver, id=series_id)
 
 
-def _validate_series(region: Region, series: OfferSeries) -> None:
+def _lock_occurrences(series: OfferSeries, **lookups: Any) -> list[RideOffer]:
+    offers = list(lock_offers(series.offers.filter(**lookups)))
+    prefetch_all_bookings(offers)
+    return offers
+
+
+def _validate_series(region: Region, series: OfferSeries, find_route: RouteFinder) -> None:
     offer_rules.validate_details(region, series)
-    offer_rules.find_driving_route(region, series.origin.point, series.destination.point)
+    find_route(series.origin.point, series.destination.point)
     if series.return_time == series.depart_time:
         raise InvalidInputError(
             "return_equals_departure", "returnTime must differ from departTime.", field="returnTime"
         )
 
 
-def _publish_occurrences(region: Region, series: OfferSeries) -> None:
+def _publish_occurrences(series: OfferSeries, find_route: RouteFinder) -> None:
     """A cancelled occurrence keeps its row, which stops it from being published again."""
     # Yesterday's night shift may return today.
     first_date = timezone.localdate() - timedelta(days=1)
     existing_offers = series.offers.filter(series_date__gte=first_date)
     existing_keys = set(existing_offers.values_list("series_date", "is_return"))
-    details = {name: getattr(series, name) for name in SHARED_FIELDS}
-    find_route = cache(partial(offer_rules.find_driving_route, region))
+    details = {name: getattr(series, name) for name in EDITABLE_DETAIL_FIELDS}
     offers = []
     for day, is_return, depart_at in _iterate_occurrences(series, first_date):
         if (day, is_return) in existing_keys or not offer_rules.is_departure_allowed(depart_at):
@@ -134,7 +143,7 @@ def _publish_occurrences(region: Region, series: OfferSeries) -> None:
             depart_at=depart_at,
             **_select_offer_values(details, is_return),
         )
-        offer_rules.apply_route(offer, find_route(offer.origin.point, offer.destination.point))
+        offer_rules.update_route(offer, find_route)
         offers.append(offer)
     RideOffer.objects.bulk_create(offers)
     SubscriptionCheck.objects.bulk_create(SubscriptionCheck(offer=offer) for offer in offers)
@@ -163,34 +172,33 @@ def _get_departure(series: OfferSeries, day: date, is_return: bool) -> datetime 
     return combine_local_time(day + timedelta(days=1 if is_overnight else 0), series.return_time)
 
 
-def _update_occurrence(
-    region: Region,
-    offer: RideOffer,
-    previous: OfferSeries,
-    series: OfferSeries,
-    changes: Mapping[str, Any],
-) -> None:
+def _derive_offer_changes(
+    offer: RideOffer, previous: OfferSeries, series: OfferSeries, changes: Mapping[str, Any]
+) -> dict[str, Any] | None:
+    """Returns the offer fields that `changes` affects, or None if `series` dropped the day."""
     assert offer.series_date is not None
     depart_at = _get_departure(series, offer.series_date, offer.is_return)
     if depart_at is None:
-        _remove_occurrences([offer])
-        return
+        return None
     values = _select_offer_values(changes, offer.is_return)
     is_time_changed = depart_at != _get_departure(previous, offer.series_date, offer.is_return)
     if is_time_changed and offer_rules.is_departure_allowed(depart_at):
         values["depart_at"] = depart_at
-    if values and offer.state != OfferState.CANCELLED:
-        update_locked_offer(region, offer, values)
+    return values
 
 
 def _remove_occurrences(offers: Sequence[RideOffer]) -> None:
     """Keeps a row only for its passengers, who see the cancellation on their booking."""
-    booked_ids = set(Booking.objects.filter(offer__in=offers).values_list("offer", flat=True))
-    RideOffer.objects.filter(id__in={offer.id for offer in offers} - booked_ids).delete()
+    unbooked_ids = []
     for offer in offers:
-        if offer.id in booked_ids:
+        if list_all_bookings(offer):
             offer.series, offer.series_date = None, None
+            offer.save(update_fields=["series", "series_date"])
             cancel_locked_offer(offer)
+        else:
+            unbooked_ids.append(offer.id)
+    if unbooked_ids:
+        RideOffer.objects.filter(id__in=unbooked_ids).delete()
 
 
 def _select_offer_values(series_values: Mapping[str, Any], is_return: bool) -> dict[str, Any]:
@@ -198,5 +206,5 @@ def _select_offer_values(series_values: Mapping[str, Any], is_return: bool) -> d
     return {
         field_names.get(name, name): value
         for name, value in series_values.items()
-        if name in SHARED_FIELDS
+        if name in EDITABLE_DETAIL_FIELDS
     }

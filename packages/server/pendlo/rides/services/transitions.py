@@ -1,9 +1,8 @@
 """State changes that several operations share. The caller holds the offer's lock."""
 
-from django.db.models import Count, Sum
+from collections.abc import Sequence
 
 from pendlo.rides.choices import (
-    ACTIVE_BOOKING_STATES,
     SEATED_BOOKING_STATES,
     UNSTARTED_OFFER_STATES,
     BookingChange,
@@ -14,7 +13,9 @@ from pendlo.rides.choices import (
 )
 from pendlo.rides.matching.plans import RidePlan
 from pendlo.rides.models import Booking, DriverLocation, RideOffer, SubscriptionCheck
-from pendlo.rides.notifications.announcements import announce_booking_change, announce_offer_state
+from pendlo.rides.models.offer import EDITABLE_DETAIL_FIELDS
+from pendlo.rides.notifications.announcements import announce_booking_change, announce_offer_states
+from pendlo.rides.selectors.offer_bookings import list_active_bookings, list_all_bookings
 
 # The state that each reason leads to, and who causes it.
 ENDINGS = {
@@ -24,10 +25,17 @@ ENDINGS = {
     BookingEndReason.CANCELLED_BY_DRIVER: (BookingState.CANCELLED, RideRole.DRIVER),
     BookingEndReason.OFFER_CANCELLED: (BookingState.CANCELLED, RideRole.DRIVER),
 }
-
-
-def list_active_bookings(offer: RideOffer) -> list[Booking]:
-    return list(offer.bookings.filter(state__in=ACTIVE_BOOKING_STATES).select_related("passenger"))
+# What `apply_plan` sets.
+BOOKING_PLAN_FIELDS = (
+    *("pickup_lat", "pickup_lon", "pickup_name", "pickup_at"),
+    *("dropoff_lat", "dropoff_lon", "dropoff_name", "direct_dropoff_at", "detour_min"),
+)
+# Writing a column of a unique constraint would take a stronger lock than `lock_offers` does.
+MUTABLE_OFFER_FIELDS = (
+    *EDITABLE_DETAIL_FIELDS,
+    *("depart_at", "direct_arrive_at", "distance_meters", "polyline"),
+    *("state", "confirmed_count", "confirmed_detour_min"),
+)
 
 
 def apply_plan(booking: Booking, plan: RidePlan) -> None:
@@ -39,27 +47,26 @@ def apply_plan(booking: Booking, plan: RidePlan) -> None:
 
 
 def end_booking(booking: Booking, reason: BookingEndReason) -> None:
-    """Does not free a seat: call `recount_seats` after ending a confirmed booking."""
+    """Does not free a seat: call `save_offers` after ending a confirmed booking."""
     state, actor = ENDINGS[reason]
     booking.state, booking.end_reason = state, reason
     booking.save(update_fields=["state", "end_reason"])
     announce_booking_change(booking, BookingChange(state), actor)
 
 
-def recount_seats(offer: RideOffer) -> None:
-    """Derives the totals and the open or full state from the bookings, and saves the offer."""
-    totals = offer.bookings.filter(state__in=SEATED_BOOKING_STATES).aggregate(
-        booking_count=Count("id"), detour_min=Sum("detour_min", default=0)
+def save_offers(offers: Sequence[RideOffer]) -> None:
+    """Recounts the seats of `offers`, and stores and announces them."""
+    for offer in offers:
+        _recount_seats(offer)
+    # One statement like `bulk_update`, whose CASE per row and column is slow to build.
+    RideOffer.objects.bulk_create(
+        offers, update_conflicts=True, unique_fields=["id"], update_fields=MUTABLE_OFFER_FIELDS
     )
-    offer.confirmed_count = totals["booking_count"]
-    offer.confirmed_detour_min = totals["detour_min"]
-    if offer.state in UNSTARTED_OFFER_STATES:
-        offer.state = OfferState.OPEN if offer.seats_left else OfferState.FULL
-    if offer.state == OfferState.OPEN:
-        # A freed seat or an edit can make the offer match a subscription.
-        SubscriptionCheck.objects.create(offer=offer)
-    offer.save()
-    announce_offer_state(offer)
+    # A freed seat or an edit can make an offer match a subscription.
+    SubscriptionCheck.objects.bulk_create(
+        SubscriptionCheck(offer=offer) for offer in offers if offer.state == OfferState.OPEN
+    )
+    announce_offer_states(offers)
 
 
 def cancel_locked_offer(offer: RideOffer) -> None:
@@ -68,14 +75,14 @@ def cancel_locked_offer(offer: RideOffer) -> None:
         end_booking(booking, BookingEndReason.OFFER_CANCELLED)
     offer.state = OfferState.CANCELLED
     DriverLocation.objects.filter(offer=offer).delete()
-    recount_seats(offer)
+    save_offers([offer])
 
 
 def complete_locked_offer(offer: RideOffer) -> None:
     offer.state = OfferState.COMPLETED
     offer.save(update_fields=["state"])
     DriverLocation.objects.filter(offer=offer).delete()
-    announce_offer_state(offer)
+    announce_offer_states([offer])
 
 
 def apply_deadlines(offer: RideOffer) -> None:
@@ -91,3 +98,12 @@ def apply_deadlines(offer: RideOffer) -> None:
             booking.state = BookingState.COMPLETED
             booking.save(update_fields=["state"])
             announce_booking_change(booking, BookingChange.COMPLETED, actor=None)
+
+
+def _recount_seats(offer: RideOffer) -> None:
+    """Derives the totals and the open or full state from the bookings."""
+    seated_bookings = [b for b in list_all_bookings(offer) if b.state in SEATED_BOOKING_STATES]
+    offer.confirmed_count = len(seated_bookings)
+    offer.confirmed_detour_min = sum(booking.detour_min for booking in seated_bookings)
+    if offer.state in UNSTARTED_OFFER_STATES:
+        offer.state = OfferState.OPEN if offer.seats_left else OfferState.FULL

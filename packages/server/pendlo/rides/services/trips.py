@@ -20,16 +20,19 @@ from pendlo.routing.geometry import Point, compute_distance
 
 
 @transaction.atomic
-def start_offer(driver: User, offer_id: UUID) -> None:
-    _start_locked_offer(lock_own_offer(driver, offer_id))
+def start_offer(driver: User, offer_id: UUID) -> RideOffer:
+    offer = lock_own_offer(driver, offer_id)
+    _start_locked_offer(offer)
+    return offer
 
 
 @transaction.atomic
-def complete_offer(driver: User, offer_id: UUID) -> None:
+def complete_offer(driver: User, offer_id: UUID) -> RideOffer:
     offer = lock_own_offer(driver, offer_id)
     if offer.effective_state != OfferState.COMPLETED:
         _require_sharing_window(offer)
         transitions.complete_locked_offer(offer)
+    return offer
 
 
 @transaction.atomic
@@ -62,7 +65,7 @@ def _start_locked_offer(offer: RideOffer) -> None:
         transitions.apply_deadlines(offer)
         offer.state = OfferState.STARTED
         offer.save(update_fields=["state"])
-        announcements.announce_offer_state(offer)
+        announcements.announce_offer_states([offer])
 
 
 def _require_sharing_window(offer: RideOffer) -> None:

@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -13,7 +12,7 @@ from pendlo.region.active import get_active_region
 from pendlo.rides.choices import FollowUpKind, RideRole, RideScope
 from pendlo.rides.models import Booking
 from pendlo.rides.parameters import BookingListParameters
-from pendlo.rides.selectors.bookings import get_booking, get_bookings_in_role, list_bookings
+from pendlo.rides.selectors.bookings import get_booking, get_passenger_booking, list_bookings
 from pendlo.rides.selectors.follow_ups import list_follow_ups
 from pendlo.rides.selectors.live_car import find_live_car
 from pendlo.rides.selectors.offers import get_offer
@@ -32,13 +31,9 @@ CREATION_RESPONSES = {200: BookingDetailSerializer, 201: BookingDetailSerializer
 
 
 class BookingView(RideView):
-    def respond_with_booking(self, booking_id: UUID, is_new: bool = False) -> Response:
-        data = self.build_payload(BookingDetailSerializer, get_booking(self.user, booking_id))
+    def respond_with_booking(self, booking: Booking, is_new: bool = False) -> Response:
+        data = self.build_payload(BookingDetailSerializer, booking)
         return Response(data, status.HTTP_201_CREATED if is_new else status.HTTP_200_OK)
-
-    def get_passenger_booking(self, booking_id: UUID) -> Booking:
-        own_bookings = get_bookings_in_role(self.user, RideRole.PASSENGER)
-        return get_object_or_404(own_bookings.select_related("offer"), id=booking_id)
 
 
 class OfferBookingListView(BookingView):
@@ -54,7 +49,7 @@ class OfferBookingListView(BookingView):
         values = self.parse_body(NewBookingSerializer)
         region = get_active_region()
         booking, is_new = bookings.request_booking(region, self.user, offer_id, **values)
-        return self.respond_with_booking(booking.id, is_new)
+        return self.respond_with_booking(booking, is_new)
 
 
 class BookingListView(BookingView):
@@ -79,41 +74,39 @@ class BookingListView(BookingView):
 class BookingDetailView(BookingView):
     @extend_schema(operation_id="getBooking", responses=BookingDetailSerializer)
     def get(self, request: Request, booking_id: UUID) -> Response:
-        return self.respond_with_booking(booking_id)
+        return self.respond_with_booking(get_booking(self.user, booking_id))
 
 
 class BookingConfirmView(BookingView):
     @extend_schema(operation_id="confirmBooking", request=None, responses=BookingDetailSerializer)
     def post(self, request: Request, booking_id: UUID) -> Response:
-        bookings.confirm_booking(self.user, booking_id)
-        return self.respond_with_booking(booking_id)
+        return self.respond_with_booking(bookings.confirm_booking(self.user, booking_id))
 
 
 class BookingDeclineView(BookingView):
     @extend_schema(operation_id="declineBooking", request=None, responses=BookingDetailSerializer)
     def post(self, request: Request, booking_id: UUID) -> Response:
-        bookings.decline_booking(self.user, booking_id)
-        return self.respond_with_booking(booking_id)
+        return self.respond_with_booking(bookings.decline_booking(self.user, booking_id))
 
 
 class BookingCancelView(BookingView):
     @extend_schema(operation_id="cancelBooking", request=None, responses=BookingDetailSerializer)
     def post(self, request: Request, booking_id: UUID) -> Response:
-        bookings.cancel_booking(self.user, booking_id)
-        return self.respond_with_booking(booking_id)
+        return self.respond_with_booking(bookings.cancel_booking(self.user, booking_id))
 
 
 class BookingLocationView(BookingView):
     @extend_schema(operation_id="getDriverLocation", responses=DriverLocationResultSerializer)
     def get(self, request: Request, booking_id: UUID) -> Response:
-        live_car = find_live_car(get_active_region(), self.get_passenger_booking(booking_id))
+        booking = get_passenger_booking(self.user, booking_id)
+        live_car = find_live_car(get_active_region(), booking)
         return Response(self.build_payload(DriverLocationResultSerializer, {"location": live_car}))
 
 
 class FollowUpListView(BookingView):
     @extend_schema(operation_id="listFollowUps", responses=FollowUpSerializer(many=True))
     def get(self, request: Request, booking_id: UUID) -> Response:
-        booking = self.get_passenger_booking(booking_id)
+        booking = get_passenger_booking(self.user, booking_id)
         follow_ups = list_follow_ups(get_active_region(), self.user, booking)
         return Response(self.build_payload(FollowUpSerializer, follow_ups, many=True))
 
@@ -124,6 +117,6 @@ class FollowUpListView(BookingView):
     )
     def post(self, request: Request, booking_id: UUID) -> Response:
         kind = FollowUpKind(self.parse_body(FollowUpInputSerializer)["kind"])
-        previous = self.get_passenger_booking(booking_id)
+        previous = get_passenger_booking(self.user, booking_id)
         booking, is_new = bookings.request_follow_up(get_active_region(), self.user, previous, kind)
-        return self.respond_with_booking(booking.id, is_new)
+        return self.respond_with_booking(booking, is_new)
