@@ -1,98 +1,65 @@
-"""Runs Daphne with a limit on request bodies: `python -m config.server [Daphne's options]`.
-
-Daphne holds a whole body in memory before the application sees it, and has no option for a limit.
-"""
+"""Runs Daphne for production: `python -m config.server [Daphne's options]`."""
 
 import asyncio
+import faulthandler
 import gc
 import sys
 from importlib import import_module
-from typing import Any
 
 from daphne.cli import CommandLineInterface
-from daphne.http_protocol import HTTPFactory, WebRequest
+from daphne.http_protocol import HTTPFactory
 from daphne.server import Server
 from django.conf import settings
-from twisted.web.http_headers import Headers
 
-from config.error_views import create_error_response
+from config.body_limit import BoundedHTTPFactory
 from pendlo.routing.transit.warm_up import compile_search
 
-# The largest screenshot, and room for the rest of its form.
-MAX_BODY_BYTES = 11 * 1024 * 1024
 MAX_WEBSOCKET_MESSAGE_BYTES = 128 * 1024
-# Closing at once would reset a client that is still sending, before it has read the refusal.
-LINGER_SECONDS = 5
+SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
-class BoundedRequest(WebRequest):  # type: ignore[misc]
-    def __init__(self, *args: Any, **kwargs: Any) -> None:
-        # Twisted would parse each form in the event loop, before Django parses it again.
-        super().__init__(*args, parsePOSTFormSubmission=False, **kwargs)
-        self._is_refused = False
-
-    def gotLength(self, length: int | None) -> None:  # noqa: N802
-        super().gotLength(length)
-        if length is not None and length > MAX_BODY_BYTES:
-            self._send_refusal()
-
-    def handleContentChunk(self, data: bytes) -> None:  # noqa: N802
-        if self._is_refused:
-            return
-        super().handleContentChunk(data)
-        if self.content.tell() > MAX_BODY_BYTES:
-            self._send_refusal()
-
-    def process(self) -> None:
-        if self._is_refused:
-            self.loseConnection()
-        else:
-            super().process()
-
-    def _send_refusal(self) -> None:
-        self._is_refused = True
-        message = f"The request body exceeds {MAX_BODY_BYTES} bytes."
-        body = create_error_response(413, "payload_too_large", message).content
-        headers = {
-            "Content-Type": ["application/json"],
-            "Content-Length": [str(len(body))],
-            "Connection": ["close"],
-        }
-        self.channel.writeHeaders(b"HTTP/1.1", b"413", b"Content Too Large", Headers(headers))
-        self.channel.write(body)
-        asyncio.get_running_loop().call_later(LINGER_SECONDS, self.loseConnection)
-
-
-class BoundedHTTPFactory(HTTPFactory):  # type: ignore[misc]
-    def buildProtocol(self, address: Any) -> Any:  # noqa: N802
-        protocol = super().buildProtocol(address)
-        protocol.requestFactory = BoundedRequest
-        return protocol
-
-
-class BoundedServer(Server):  # type: ignore[misc]
-    """Replaces the HTTP factory that `Server.run` assigns."""
-
+class PendloServer(Server):  # type: ignore[misc]
     @property
     def http_factory(self) -> BoundedHTTPFactory:
         return self._http_factory
 
     @http_factory.setter
     def http_factory(self, default_factory: HTTPFactory) -> None:
+        """Replaces the factory that `Server.run` assigns."""
         self._http_factory = BoundedHTTPFactory(self)
 
     def run(self) -> None:
-        import_module(settings.ROOT_URLCONF)
-        compile_search()
-        # A full collection would otherwise pause the process to traverse every imported module.
-        gc.collect()
-        gc.freeze()
+        _warm_up()
         super().run()
+        # The interpreter's exit joins every thread, including one that waits for a database lock.
+        faulthandler.dump_traceback_later(SHUTDOWN_TIMEOUT_SECONDS, exit=True)
+        self._finish_applications()
         gc.unfreeze()
 
+    def kill_all_applications(self) -> None:
+        """Cancels nothing: each application instance ends when Twisted closes its connection."""
 
-class BoundedCommandLineInterface(CommandLineInterface):  # type: ignore[misc]
-    server_class = BoundedServer
+    def _finish_applications(self) -> None:
+        """Resumes the stopped event loop, for which a thread that publishes an event waits."""
+        instances = [
+            details["application_instance"]
+            for details in self.connections.values()
+            if "application_instance" in details
+        ]
+        if instances:
+            asyncio.get_event_loop().run_until_complete(asyncio.wait(instances))
+
+
+def _warm_up() -> None:
+    import_module(settings.ROOT_URLCONF)
+    compile_search()
+    # A full collection would otherwise pause the process to traverse every imported module.
+    gc.collect()
+    gc.freeze()
+
+
+class PendloCommandLineInterface(CommandLineInterface):  # type: ignore[misc]
+    server_class = PendloServer
 
     def __init__(self) -> None:
         super().__init__()
@@ -105,4 +72,4 @@ class BoundedCommandLineInterface(CommandLineInterface):  # type: ignore[misc]
 
 
 if __name__ == "__main__":
-    BoundedCommandLineInterface().run([*sys.argv[1:], "config.asgi:application"])
+    PendloCommandLineInterface().run([*sys.argv[1:], "config.asgi:application"])

@@ -15,6 +15,7 @@ from config.settings.environment import SERVER_DIRECTORY
 from tests.helpers.local_servers import find_free_port, is_listening, wait_until
 
 START_TIMEOUT_SECONDS = 180
+EXIT_TIMEOUT_SECONDS = 60
 
 
 class ManagedProcess:
@@ -56,6 +57,18 @@ class ManagedProcess:
                 os.killpg(self.process.pid, self.stop_signal)
             self.process.wait()
             self.process = None
+
+    def request_shutdown(self):
+        """Sends SIGTERM, and returns once the port is closed."""
+        self.process.terminate()
+        wait_until(lambda: not is_listening(self.port))
+
+    def wait_for_exit(self):
+        """Returns the exit status."""
+        try:
+            return self.process.wait(EXIT_TIMEOUT_SECONDS)
+        finally:
+            self.kill()
 
     @contextmanager
     def suspend(self):
