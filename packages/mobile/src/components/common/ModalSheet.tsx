@@ -11,6 +11,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModalKeyboard } from '../../hooks/common/useModalKeyboard';
 import { createStyles, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -32,8 +33,10 @@ export function ModalSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardProps = useModalKeyboard();
   return (
     <Modal
+      {...keyboardProps}
       visible={visible}
       aria-label={title}
       transparent

@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScrollToFocusedInput } from '../../hooks/common/useScrollToFocusedInput';
 import { createStyles, MAX_HEADING_FONT_SCALE, spacing } from '../../theme';
 import { BackButton } from './BackButton';
 import { Column, Row } from './Stack';
@@ -46,6 +47,7 @@ export function Screen({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const scrollsUnderInset = scroll && !footer;
   const [isScrolled, setIsScrolled] = useState(false);
+  const focusProps = useScrollToFocusedInput();
   return (
     <View
       style={[
@@ -87,6 +89,7 @@ export function Screen({
         {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         {scroll ? (
           <ScrollView
+            {...focusProps}
             style={[styles.scrollView, isScrolled && styles.scrolledView]}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[

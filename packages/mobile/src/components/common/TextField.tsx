@@ -100,7 +100,8 @@ const useStyles = createStyles(({ colors }) => ({
     color: colors.text,
     fontSize: typography.body.fontSize,
   },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  // Longer text scrolls inside, so that the whole input fits above the keyboard.
+  multiline: { minHeight: 112, maxHeight: 160, textAlignVertical: 'top' },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },
   footer: { alignItems: 'flex-start' },

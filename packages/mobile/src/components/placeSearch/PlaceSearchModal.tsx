@@ -1,6 +1,7 @@
 // The place search as a full-screen modal.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { Modal } from 'react-native';
+import { useModalKeyboard } from '../../hooks/common/useModalKeyboard';
 import { Screen } from '../common';
 import { IsInSheetContext } from '../common/IsInSheetContext';
 import { PlaceSearch, type PlaceSearchProps } from './PlaceSearch';
@@ -18,11 +19,13 @@ export function PlaceSearchModal({
   onClose,
   ...searchProps
 }: PlaceSearchModalProps) {
+  const keyboardProps = useModalKeyboard();
   if (!visible) {
     return null;
   }
   return (
     <Modal
+      {...keyboardProps}
       aria-label={title}
       statusBarTranslucent
       navigationBarTranslucent
