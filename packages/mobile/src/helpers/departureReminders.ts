@@ -6,7 +6,13 @@ import { formatPoint } from './geo';
 import { isScheduledLeg } from './routeLegs';
 import { isScheduled } from './routeList';
 import type { PlannedTrip } from './routeSearch';
-import { formatClockTime, MINUTE_MS, SECOND_MS, toEpochMs } from './time';
+import {
+  formatClockTime,
+  getMinutesBetween,
+  MINUTE_MS,
+  SECOND_MS,
+  toEpochMs,
+} from './time';
 
 export interface RemindedTrip extends PlannedTrip {
   /** The connection no longer works, so the reminder is not scheduled. */
@@ -40,7 +46,10 @@ export function buildDepartureNotification(
     departure: formatClockTime(getLeavingTime(trip)),
     arrival: formatClockTime(trip.route.arriveAt),
     destination: trip.to.name,
+    delayMin: getMinutesBetween(getLeavingTime(trip), trip.route.departAt),
+    checkedAt: formatClockTime(trip.receivedAt),
   };
+  const bodyKey = values.delayMin > 0 ? 'delayedBody' : 'body';
   return {
     id: getTripId(trip),
     title: t(
@@ -48,7 +57,7 @@ export function buildDepartureNotification(
       values
     ),
     body: t(
-      `routeDetail.reminder.${trip.isBroken ? 'brokenBody' : 'body'}`,
+      `routeDetail.reminder.${trip.isBroken ? 'brokenBody' : bodyKey}`,
       values
     ),
     channel: { id: 'departures', name: t('routeDetail.reminder.channel') },

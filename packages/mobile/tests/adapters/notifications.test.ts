@@ -67,6 +67,15 @@ test('a notification scheduled for the past is displayed at once', async () => {
   expect(getDisplayedNotification().id).toBe('chat');
 });
 
+test('a notification rescheduled into the past loses its earlier trigger', async () => {
+  await createNotificationsAdapter().schedule(
+    NOTIFICATION,
+    new Date(Date.now() - 1)
+  );
+
+  expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith('chat');
+});
+
 test('a notification scheduled for the future gets a trigger', async () => {
   const timestamp = Date.now() + 60_000;
 

@@ -30,6 +30,16 @@ function replyWithStatus(connectionStatus) {
     .reply(200, { route: DIRECT_ROUTE, connectionStatus, alternative: null });
 }
 
+/** Refreshes DIRECT_ROUTE, which is scheduled from 07:20 to 08:00. */
+function replyWithPrediction(start, end, delaySec) {
+  const route = buildRoute([buildTransitLeg('2', start, end, { delaySec })], {
+    id: DIRECT_ROUTE.id,
+  });
+  fakeApi
+    .onPost('/routes/refresh')
+    .reply(200, { route, connectionStatus: 'feasible', alternative: null });
+}
+
 function replyWithRide(booking = {}, departure = '08:30') {
   fakeApi
     .onGet(`/offers/${RIDE_LEG.rideOfferId}`)
@@ -125,6 +135,48 @@ describe('reminder', () => {
 });
 
 describe('reminder of a transit trip', () => {
+  it('reports a later delay, and keeps its time', async () => {
+    const { notifications } = await setReminder(DIRECT_ROUTE);
+
+    replyWithPrediction('07:26', '08:06', 360);
+    await advanceTime(61_000);
+
+    expect(notifications.schedule).toHaveBeenLastCalledWith(
+      expect.objectContaining({
+        body: expect.stringMatching(
+          /^At 07:01 your connection was 6 min late\. Leave at 07:20/
+        ),
+      }),
+      new Date(toTimestamp('07:15'))
+    );
+  });
+
+  it('is scheduled earlier when the vehicle runs early', async () => {
+    const { notifications } = await setReminder(DIRECT_ROUTE);
+
+    replyWithPrediction('07:18', '07:58', -120);
+    await advanceTime(61_000);
+
+    expect(notifications.schedule).toHaveBeenLastCalledWith(
+      expect.objectContaining({
+        body: 'Leave at 07:18 to reach Work at 07:58.',
+      }),
+      new Date(toTimestamp('07:13'))
+    );
+  });
+
+  it('is not scheduled again after it has fired', async () => {
+    replyWithPrediction('07:20', '08:00', 0);
+    const { notifications } = await setReminder(DIRECT_ROUTE);
+    await advanceTime(15 * 60_000);
+    notifications.schedule.mockClear();
+
+    replyWithPrediction('07:26', '08:06', 360);
+    await advanceTime(61_000);
+
+    expect(notifications.schedule).not.toHaveBeenCalled();
+  });
+
   it('is replaced by one warning when the trip is cancelled', async () => {
     const { notifications, notificationId } = await setReminder(DIRECT_ROUTE);
     replyWithStatus('tripCancelled');

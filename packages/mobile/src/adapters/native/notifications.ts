@@ -188,6 +188,7 @@ export function createNotificationsAdapter(): NotificationsAdapter {
         : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
       // Notifee rejects a trigger in the past.
       if (displayAt.getTime() <= Date.now()) {
+        await notifee.cancelTriggerNotification(notification.id);
         await notifee.displayNotification(built);
         return;
       }

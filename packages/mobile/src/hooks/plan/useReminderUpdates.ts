@@ -1,4 +1,4 @@
-// Keeps a departure reminder in step with its trip: a broken connection replaces it with a warning.
+// Keeps a departure reminder in step with its trip's live times, and replaces it with a warning when the connection breaks.
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,9 +22,9 @@ import { useIsInForeground } from '../common/useConnection';
 import { useHasPassed } from '../common/useHasPassed';
 import { useReminderActions } from './useReminders';
 
-/** Returns undefined until the server has answered, and once the user has had to leave. */
-function useIsTripBroken(trip: RemindedTrip): boolean | undefined {
-  const { refreshToken, legs } = trip.route;
+/** Returns `trip` with the server's latest answer. Asks no more once the user has had to leave. */
+function useRefreshedTrip(trip: RemindedTrip): RemindedTrip {
+  const { id, refreshToken, legs } = trip.route;
   const options = {
     skip: useHasPassed(getLeavingTime(trip)),
     pollingInterval: MINUTE_MS,
@@ -41,12 +41,25 @@ function useIsTripBroken(trip: RemindedTrip): boolean | undefined {
     options
   );
 
-  if (!rideLeg?.ride) {
-    return refresh && refresh.connectionStatus !== 'feasible';
+  if (getErrorCode(error) === 'not_found') {
+    return { ...trip, isBroken: true };
   }
-  return getErrorCode(error) === 'not_found'
-    ? true
-    : offer && !isRideAvailable(rideLeg.ride, offer);
+  if (offer && rideLeg?.ride) {
+    return { ...trip, isBroken: !isRideAvailable(rideLeg.ride, offer) };
+  }
+  if (!refresh) {
+    return trip;
+  }
+  if (refresh.connectionStatus !== 'feasible') {
+    return { ...trip, isBroken: true };
+  }
+  return {
+    ...trip,
+    // Every response has a new token, which would start another query.
+    route: { ...refresh.route, id, refreshToken },
+    receivedAt: refresh.receivedAt,
+    isBroken: false,
+  };
 }
 
 export function useReminderUpdates(trip: RemindedTrip): void {
@@ -55,24 +68,26 @@ export function useReminderUpdates(trip: RemindedTrip): void {
   const { notifications } = useDeviceAdapters();
   const { scheduleReminder } = useReminderActions();
   const isInForeground = useIsInForeground();
-  const isBroken = useIsTripBroken(trip) ?? trip.isBroken;
+  const refreshedTrip = useRefreshedTrip(trip);
+  const { isBroken, receivedAt } = refreshedTrip;
 
   const updateReminder = useEffectEvent(async () => {
-    const updatedTrip = { ...trip, isBroken };
+    dispatch(reminderSaved(refreshedTrip));
     if (isBroken !== trip.isBroken) {
-      dispatch(reminderSaved(updatedTrip));
       await notifications.cancel(getTripId(trip));
       if (isBroken) {
-        await notifications.display(buildDepartureNotification(t, updatedTrip));
+        await notifications.display(
+          buildDepartureNotification(t, refreshedTrip)
+        );
       }
     }
-    if (!isBroken && getReminderTime(trip) > getServerTime()) {
-      await scheduleReminder(trip);
+    const hasFired = getReminderTime(trip) <= getServerTime();
+    if (!isBroken && !hasFired) {
+      await scheduleReminder(refreshedTrip);
     }
   });
-
   // The device's clock and its permission for exact alarms can change while the app is away.
   useEffect(() => {
     void updateReminder();
-  }, [isBroken, isInForeground]);
+  }, [isBroken, receivedAt, isInForeground]);
 }

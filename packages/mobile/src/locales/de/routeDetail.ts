@@ -41,5 +41,7 @@ export const routeDetail: typeof english = {
     channel: 'Erinnerungen ans Losgehen',
     title: 'In {{minutes}} min losgehen',
     body: 'Geh um {{departure}} los. Ankunft um {{arrival}}: {{destination}}.',
+    delayedBody:
+      'Um {{checkedAt}} hatte deine Verbindung {{delayMin}} min Verspätung. Geh um {{departure}} los, falls sie aufholt, oder tippe für Live-Zeiten.',
   },
 };

@@ -34,5 +34,7 @@ export const routeDetail = {
     channel: 'Departure reminders',
     title: 'Leave in {{minutes}} min',
     body: 'Leave at {{departure}} to reach {{destination}} at {{arrival}}.',
+    delayedBody:
+      'At {{checkedAt}} your connection was {{delayMin}} min late. Leave at {{departure}} in case it catches up, or tap for live times.',
   },
 };
