@@ -9,6 +9,7 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
   'plan',
   'departures',
   'rides',
+  'savedRides',
   'responseSnapshots',
 ];
 

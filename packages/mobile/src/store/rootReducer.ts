@@ -10,6 +10,7 @@ import { recentPlacesSlice } from './recentPlacesSlice';
 import { ridesSlice } from './ridesSlice';
 import { routeSearchSlice } from './routeSearchSlice';
 import { responseSnapshotsSlice } from './responseSnapshotsSlice';
+import { savedRidesSlice } from './savedRidesSlice';
 import { sessionSlice, signedIn, signedOut } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
@@ -24,6 +25,7 @@ const combinedReducer = combineSlices(
   ridesSlice,
   routeSearchSlice,
   responseSnapshotsSlice,
+  savedRidesSlice,
   sessionSlice,
   settingsSlice
 );

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks/common/useConnection';
-import type { PagedList } from '../../hooks/rides/useRideLists';
+import type { PagedList } from '../../hooks/common/usePagedList';
 import { spacing } from '../../theme';
 import {
   Button,

@@ -24,12 +24,12 @@ interface TicketListProps {
 export function TicketList({ header, onCreate }: TicketListProps) {
   const { t } = useTranslation();
   const {
-    tickets,
+    items: tickets,
     error,
     refetch,
     isFetching,
-    loadOlderTickets,
-    isLoadingOlderTickets,
+    loadMore,
+    isLoadingMore,
   } = useSupportTickets();
   const refreshControl = useRefreshControl(refetch);
   const isStale = !!error && !!tickets?.length;
@@ -66,12 +66,12 @@ export function TicketList({ header, onCreate }: TicketListProps) {
       }
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
-        loadOlderTickets && (
+        loadMore && (
           <Button
             variant="plain"
             label={t('support.showOlder')}
-            loading={isLoadingOlderTickets}
-            onPress={loadOlderTickets}
+            loading={isLoadingMore}
+            onPress={loadMore}
           />
         )
       }

@@ -1,5 +1,6 @@
 // The support hours and the user's tickets.
 import { supportApi } from '../../services/supportApi';
+import { usePagedList } from '../common/usePagedList';
 
 export function useSupportHours() {
   return supportApi.useGetSupportHoursQuery(undefined, {
@@ -8,23 +9,8 @@ export function useSupportHours() {
 }
 
 export function useSupportTickets() {
-  const {
-    data,
-    error,
-    refetch,
-    isFetching,
-    hasNextPage,
-    fetchNextPage,
-    isFetchingNextPage,
-  } = supportApi.useListSupportTicketsInfiniteQuery(undefined, {
+  const query = supportApi.useListSupportTicketsInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
-  return {
-    tickets: data?.pages.flatMap(page => page.results),
-    error,
-    refetch,
-    isFetching,
-    loadOlderTickets: hasNextPage ? () => void fetchNextPage() : undefined,
-    isLoadingOlderTickets: isFetchingNextPage,
-  };
+  return { ...usePagedList(query), isFetching: query.isFetching };
 }

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { messageSent, messageSettled } from '../../store/ridesSlice';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { useIsOffline, useIsScreenVisible } from '../common/useConnection';
-import { usePagedList } from './useRideLists';
+import { usePagedList } from '../common/usePagedList';
 import { useIsSocketReady, useRideSocket } from './useRideSocket';
 
 export const MAX_MESSAGE_LENGTH = zNewChatMessageRequest.shape.text.maxLength!;

@@ -3,7 +3,9 @@ import { MINUTE_MS } from '../../helpers/time';
 import { bookingsApi } from '../../services/bookingsApi';
 import type { Availability, OfferDetail } from '../../services/generated';
 import { offersApi } from '../../services/offersApi';
-import { usePollingInterval } from '../common/useConnection';
+import { useAppSelector } from '../../store/hooks';
+import { selectSavedOffer } from '../../store/savedRidesSlice';
+import { useIsOffline, usePollingInterval } from '../common/useConnection';
 import { useHasPassed } from '../common/useHasPassed';
 
 export function useOffer(offerId: string) {
@@ -16,7 +18,11 @@ export function useOffer(offerId: string) {
       error: result.error,
     }),
   });
-  return { offer: currentData, error, refetch };
+  const needsSavedOffer = useIsOffline() && !currentData;
+  const savedOffer = useAppSelector(state =>
+    needsSavedOffer ? selectSavedOffer(state, offerId) : undefined
+  );
+  return { offer: currentData ?? savedOffer, error, refetch };
 }
 
 /** Returns the server's `availability`, closed from the moment the booking deadline passes. */

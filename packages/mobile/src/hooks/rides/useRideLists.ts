@@ -1,40 +1,18 @@
 // The user's own bookings, offers and series, and the counts that need their attention.
-import { useMemo } from 'react';
 import { bookingsApi } from '../../services/bookingsApi';
 import type { BookingDetail, RideRole } from '../../services/generated';
 import { offersApi, type RideScope } from '../../services/offersApi';
 import { rideSummaryApi } from '../../services/rideSummaryApi';
+import { useAppSelector } from '../../store/hooks';
+import { useIsOffline } from '../common/useConnection';
+import { usePagedList, type PagedList } from '../common/usePagedList';
 
-export interface PagedList<Item> {
-  /** Undefined until the first page has loaded. */
-  items: Item[] | undefined;
-  error: unknown;
-  refetch: () => Promise<unknown>;
-  /** Undefined on the last page. */
-  loadMore: (() => void) | undefined;
-  isLoadingMore: boolean;
-}
-
-interface InfiniteQueryResult<Item> {
-  currentData?: { pages: { results: Item[] }[] };
-  error?: unknown;
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  refetch: () => Promise<unknown>;
-  fetchNextPage: () => Promise<unknown>;
-}
-
-export function usePagedList<Item>(
-  query: InfiniteQueryResult<Item>
+function useOfflineFallback<Item>(
+  list: PagedList<Item>,
+  savedItems: Item[] | undefined
 ): PagedList<Item> {
-  const pages = query.currentData?.pages;
-  return {
-    items: useMemo(() => pages?.flatMap(({ results }) => results), [pages]),
-    error: query.error,
-    refetch: query.refetch,
-    loadMore: query.hasNextPage ? () => void query.fetchNextPage() : undefined,
-    isLoadingMore: query.isFetchingNextPage,
-  };
+  const isOffline = useIsOffline();
+  return isOffline && !list.items ? { ...list, items: savedItems } : list;
 }
 
 export function useBookingList(
@@ -42,21 +20,39 @@ export function useBookingList(
   scope: RideScope,
   isEnabled = true
 ) {
-  return usePagedList(
+  const list = usePagedList(
     bookingsApi.useListBookingsInfiniteQuery(
       { role, scope },
       { refetchOnMountOrArgChange: true, skip: !isEnabled }
     )
   );
+  const savedBookings = useAppSelector(({ savedRides }) =>
+    scope === 'upcoming' ? savedRides.bookingsByRole[role] : undefined
+  );
+  return useOfflineFallback(list, savedBookings);
 }
 
 export function useOfferList(scope: RideScope, isEnabled = true) {
-  return usePagedList(
+  const list = usePagedList(
     offersApi.useListOffersInfiniteQuery(scope, {
       refetchOnMountOrArgChange: true,
       skip: !isEnabled,
     })
   );
+  const savedOffers = useAppSelector(({ savedRides }) =>
+    scope === 'upcoming' ? savedRides.offers : undefined
+  );
+  return useOfflineFallback(list, savedOffers);
+}
+
+/** Keeps the saved rides current, whichever screen is open. */
+export function useSavedRideUpdates(): void {
+  useBookingList('passenger', 'upcoming');
+  const hasPassengers = !!useBookingList('driver', 'upcoming').items?.length;
+  const hasSavedOffers = useAppSelector(
+    ({ savedRides }) => !!savedRides.offers?.length
+  );
+  useOfferList('upcoming', hasPassengers || hasSavedOffers);
 }
 
 export function useSeriesList() {
