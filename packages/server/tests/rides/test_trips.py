@@ -13,10 +13,12 @@ from tests.helpers.street_grid import get_grid_point
 from tests.rides.helpers import (
     DEPART_AT,
     DESTINATION,
+    HILL,
     MARKET,
     MILL,
     ORIGIN,
     create_confirmed_booking,
+    create_request,
 )
 
 
@@ -93,6 +95,62 @@ def test_eta_of_a_later_pickup_waits_for_the_departure(drive_to, offer, passenge
 
     assert position["phase"] == "approaching"
     assert datetime.fromisoformat(position["etaAt"]) == booking.pickup_at
+
+
+def test_eta_includes_an_earlier_pickup_of_another_passenger(drive_to, offer, passenger):
+    create_confirmed_booking(offer, passenger, pickup=MARKET)
+    create_confirmed_booking(offer, pickup=HILL)
+
+    position = drive_to(ORIGIN.point, 0)[passenger.id]
+
+    # 9 km along the route, and 1 km to HILL and back.
+    assert get_eta_minutes(position) == pytest.approx(16.5, abs=0.5)
+
+
+def test_eta_on_board_includes_another_passengers_dropoff(drive_to, offer, passenger):
+    create_confirmed_booking(offer, passenger)
+    create_confirmed_booking(offer, dropoff=HILL)
+    drive_to(ORIGIN.point, 0)
+
+    position = drive_to(MILL.point, 6)[passenger.id]
+
+    assert get_eta_minutes(position) == pytest.approx(15, abs=0.5)
+
+
+def test_eta_before_the_departure_includes_an_earlier_pickup(drive_to, offer, passenger):
+    create_confirmed_booking(offer, passenger, pickup=MARKET)
+    create_confirmed_booking(offer, pickup=HILL)
+
+    position = drive_to(ORIGIN.point, -10)[passenger.id]
+
+    assert get_eta_minutes(position) == pytest.approx(10 + 16.5, abs=0.5)
+
+
+def test_eta_excludes_a_later_pickup(drive_to, offer, passenger):
+    create_confirmed_booking(offer, passenger, pickup=MILL)
+    create_confirmed_booking(offer, pickup=HILL)
+
+    position = drive_to(ORIGIN.point, 0)[passenger.id]
+
+    assert get_eta_minutes(position) == pytest.approx(6, abs=0.3)
+
+
+def test_eta_excludes_an_unconfirmed_pickup(drive_to, offer, passenger):
+    create_confirmed_booking(offer, passenger, pickup=MARKET)
+    create_request(offer, pickup=HILL)
+
+    position = drive_to(ORIGIN.point, 0)[passenger.id]
+
+    assert get_eta_minutes(position) == pytest.approx(13.5, abs=0.5)
+
+
+def test_eta_excludes_a_pickup_that_the_car_has_skipped(drive_to, offer, passenger):
+    create_confirmed_booking(offer, passenger, pickup=MARKET)
+    create_confirmed_booking(offer, pickup=HILL)
+
+    position = drive_to(get_grid_point(2000, 0), 12)[passenger.id]
+
+    assert get_eta_minutes(position) == pytest.approx(1.5, abs=0.2)
 
 
 def test_phase_follows_the_car(drive_to, offer, passenger):

@@ -10,10 +10,10 @@ from pendlo.accounts.models import User
 from pendlo.common.errors import ConflictError
 from pendlo.region.active import Region
 from pendlo.rides import limits
-from pendlo.rides.choices import ACTIVE_OFFER_STATES, BookingChange, BookingState, OfferState
+from pendlo.rides.choices import ACTIVE_OFFER_STATES, BookingChange, OfferState
 from pendlo.rides.models import Booking, DriverLocation, RideOffer
 from pendlo.rides.notifications import announcements
-from pendlo.rides.selectors.live_car import build_live_car
+from pendlo.rides.selectors import live_car
 from pendlo.rides.services import transitions
 from pendlo.rides.services.locking import lock_offers, lock_own_offer
 from pendlo.routing.geometry import Point, compute_distance
@@ -51,11 +51,15 @@ def record_location(
         transitions.complete_locked_offer(offer)
         return location
     location.save()
-    for booking in offer.bookings.filter(state=BookingState.CONFIRMED):
+    bookings = live_car.list_confirmed_bookings(offer)
+    for booking in bookings:
         if booking.receives_positions:
             _advance_booking(booking, location)
+    # Each ETA depends on which stops the car has served, so all bookings advance first.
+    for booking in bookings:
         if booking.receives_positions:
-            announcements.announce_live_car(booking, build_live_car(region, booking, location))
+            car = live_car.build_live_car(region, booking, location, bookings)
+            announcements.announce_live_car(booking, car)
     return location
 
 
@@ -94,11 +98,7 @@ def _has_reached_pickup(booking: Booking, location: DriverLocation) -> bool:
 def _has_reached_dropoff(booking: Booking, location: DriverLocation) -> bool:
     if booking.is_pickup_reached and _is_near(location, booking.dropoff.point):
         return True
-    # No position fell near the stop, for example in a gap of reception, but the car is past it.
-    destination = booking.offer.destination.point
-    remaining_meters = compute_distance(location.point, destination)
-    is_past = remaining_meters < compute_distance(booking.dropoff.point, destination)
-    return is_past and location.at >= booking.direct_dropoff_at
+    return live_car.is_past_stop(location, booking.offer, live_car.get_dropoff(booking))
 
 
 def _is_near(location: DriverLocation, point: Point) -> bool:
