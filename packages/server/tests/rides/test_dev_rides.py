@@ -10,7 +10,7 @@ from dev.rides.simulation import run_simulation_step
 from dev.users import get_or_create_dev_user
 from pendlo.mail.models import OutgoingEmail
 from pendlo.rides.models import Booking, RideOffer
-from pendlo.rides.selectors.bookings import get_ride_summary
+from pendlo.rides.selectors.bookings import find_next_booking
 from pendlo.rides.selectors.live_car import find_live_car
 from pendlo.rides.services.chat import send_message
 from tests.rides.helpers import create_request
@@ -50,7 +50,7 @@ def test_seeding_again_replaces_only_the_sample(region, anna, offer):
 
 
 def test_simulated_car_drives_the_whole_trip(clock, region, anna):
-    booking_id, phases = get_ride_summary(anna).next_booking.id, []
+    booking_id, phases = find_next_booking(anna).id, []
 
     for _ in range(60):
         run_simulation_step(region)

@@ -1,8 +1,6 @@
 """The bookings and messages that a user takes part in."""
 
-from dataclasses import dataclass
 from functools import cache
-from typing import Any
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef, Q, QuerySet
@@ -19,17 +17,8 @@ from pendlo.rides.choices import (
     RideScope,
 )
 from pendlo.rides.models import Booking, ChatMessage
-from pendlo.rides.selectors.commutes import NextCommute, get_next_commute
 from pendlo.rides.selectors.offer_bookings import get_detailed_bookings
 from pendlo.rides.selectors.offers import build_visibility_filter
-
-
-@dataclass(frozen=True)
-class RideSummary:
-    unread_count: int
-    open_request_count: int
-    next_booking: Booking | None
-    next_commute: NextCommute
 
 
 def get_passenger_booking(user: User, booking_id: UUID) -> Booking:
@@ -54,29 +43,28 @@ def list_bookings(user: User, role: RideRole, scope: RideScope) -> QuerySet[Book
     )
 
 
-def get_ride_summary(user: User) -> RideSummary:
-    booking_ids = _get_booking_ids(user)
-    messages = ChatMessage.objects.filter(
-        ~Q(sender=user.id), booking__in=booking_ids, is_read=False
+def find_next_booking(user: User) -> Booking | None:
+    """Returns the user's next confirmed ride in either role, including one under way."""
+    bookings = Booking.objects.filter(
+        _build_unfinished_filter(), state=BookingState.CONFIRMED, is_dropped_off=False
     )
-    open_requests = Booking.objects.filter(
-        offer__driver=user.id,
+    # Planning the union together with the joins of the details takes longer than two queries.
+    row = _unite_roles(user, bookings.values("id", "pickup_at")).order_by("pickup_at").first()
+    return _get_bookings_with_offers().filter(id=row["id"]).first() if row else None
+
+
+def count_open_requests(driver: User) -> int:
+    return Booking.objects.filter(
+        offer__driver=driver,
         offer__depart_at__gt=timezone.now() + limits.BOOKING_CUTOFF,
         state=BookingState.REQUESTED,
-    )
-    # Includes a ride that is under way.
-    next_bookings = _get_bookings_with_offers().filter(
-        _build_unfinished_filter(),
-        id__in=booking_ids,
-        state=BookingState.CONFIRMED,
-        is_dropped_off=False,
-    )
-    return RideSummary(
-        unread_count=messages.count(),
-        open_request_count=open_requests.count(),
-        next_booking=next_bookings.order_by("pickup_at").first(),
-        next_commute=get_next_commute(user),
-    )
+    ).count()
+
+
+def count_unread_messages(user: User) -> int:
+    booking_ids = _unite_roles(user, Booking.objects.values("id"))
+    messages = ChatMessage.objects.filter(booking__in=booking_ids, is_read=False)
+    return messages.exclude(sender=user).count()
 
 
 def list_messages(user: User, booking_id: UUID) -> QuerySet[ChatMessage]:
@@ -99,11 +87,9 @@ def _get_listed_bookings() -> QuerySet[Booking]:
     return _get_bookings_with_offers().alias(is_superseded=Exists(newer_bookings))
 
 
-def _get_booking_ids(user: User) -> QuerySet[Booking, Any]:
+def _unite_roles[Row](user: User, bookings: QuerySet[Booking, Row]) -> QuerySet[Booking, Row]:
     """A union uses one index per role, where an OR across the join would scan all bookings."""
-    as_driver, as_passenger = (
-        Booking.objects.filter(_build_role_filter(user, role)).values("id") for role in RideRole
-    )
+    as_driver, as_passenger = (bookings.filter(_build_role_filter(user, role)) for role in RideRole)
     return as_driver.union(as_passenger, all=True)
 
 

@@ -60,7 +60,7 @@ def list_own_offers(user: User, scope: RideScope) -> QuerySet[RideOffer]:
     now = timezone.now()
     is_upcoming = Q(state__in=ACTIVE_OFFER_STATES, depart_at__gt=now - limits.COMPLETION_DELAY)
     is_upcoming |= Q(state=OfferState.CANCELLED, depart_at__gt=now)
-    offers = RideOffer.objects.filter(driver=user).select_related("driver__company")
+    offers = RideOffer.objects.filter(driver=user)
     return offers.filter(is_upcoming if scope == RideScope.UPCOMING else ~is_upcoming)
 
 

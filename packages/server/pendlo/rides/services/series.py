@@ -106,11 +106,15 @@ def extend_all_series(region: Region) -> None:
 
 
 def _lock_own_series(driver: User, series_id: UUID) -> OfferSeries:
-    return get_object_or_404(OfferSeries.objects.select_for_update(), driver=driver, id=series_id)
+    series = get_object_or_404(OfferSeries.objects.select_for_update(), driver=driver, id=series_id)
+    series.driver = driver
+    return series
 
 
 def _lock_occurrences(series: OfferSeries, **lookups: Any) -> list[RideOffer]:
-    offers = list(lock_offers(series.offers.filter(**lookups)))
+    offers = list(lock_offers(series.offers.filter(**lookups)).select_related(None))
+    for offer in offers:
+        offer.driver = series.driver
     prefetch_all_bookings(offers)
     return offers
 

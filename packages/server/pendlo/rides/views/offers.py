@@ -43,6 +43,8 @@ class OfferListView(OfferView):
         scope = RideScope(OfferListParameters.parse_request(request)["scope"] or RideScope.UPCOMING)
         self.order_pages("depart_at", scope)
         offers = self.paginate_queryset(list_own_offers(self.user, scope)) or []
+        for offer in offers:
+            offer.driver = self.user
         prefetch_bookings(self.user, offers)
         return self.get_paginated_response(
             self.build_payload(OfferDetailSerializer, offers, many=True)

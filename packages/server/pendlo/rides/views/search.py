@@ -17,8 +17,8 @@ from pendlo.rides.locations import NamedPoint
 from pendlo.rides.matching.criteria import list_public_stops
 from pendlo.rides.matching.plans import plan_ride
 from pendlo.rides.matching.search import list_matches
-from pendlo.rides.selectors.bookings import get_ride_summary
-from pendlo.rides.selectors.commutes import get_offer_defaults
+from pendlo.rides.selectors import bookings
+from pendlo.rides.selectors.commutes import get_next_commute, get_offer_defaults
 from pendlo.rides.selectors.offers import get_visible_offers
 from pendlo.rides.serializers.fields import NamedPointSerializer
 from pendlo.rides.serializers.search import (
@@ -104,7 +104,13 @@ class OfferDefaultsView(RideView):
 class RideSummaryView(RideView):
     @extend_schema(operation_id="getRideSummary", responses=RideSummarySerializer)
     def get(self, request: Request) -> Response:
-        return Response(self.build_payload(RideSummarySerializer, get_ride_summary(self.user)))
+        summary = {
+            "unread_count": bookings.count_unread_messages(self.user),
+            "open_request_count": bookings.count_open_requests(self.user),
+            "next_booking": bookings.find_next_booking(self.user),
+            "next_commute": get_next_commute(self.user),
+        }
+        return Response(self.build_payload(RideSummarySerializer, summary))
 
 
 def _require_inside(region: Region, values: dict[str, Any], *names: str) -> None:
