@@ -17,18 +17,20 @@ ZIP_ERRORS = (zipfile.BadZipFile, zlib.error, OSError, EOFError, RuntimeError, V
 
 
 class FeedError(RegionImportError):
-    """A fault in a feed. Rows count as in a spreadsheet: the header is row 1."""
+    """A fault in a feed that stops the import."""
 
     def __init__(
         self, archive_path: Path, cause: str, file_name: str | None = None, row: int | None = None
     ) -> None:
-        location = [archive_path.name, file_name, f"row {row}" if row else None]
-        super().__init__(f"{', '.join(filter(None, location))}: {cause}")
+        super().__init__(_format_message(archive_path, cause, file_name, row))
 
 
 class FeedArchive:
+    """The files of one feed, and the warnings that arise while they are read."""
+
     def __init__(self, path: Path) -> None:
         self.path = path
+        self.warnings: list[str] = []
         try:
             with zipfile.ZipFile(path) as zip_file:
                 self._members = self._find_members(zip_file.infolist())
@@ -36,10 +38,14 @@ class FeedArchive:
             raise FeedError(path, f"cannot be read as a zip archive ({error}).") from error
         self._check_sizes()
 
+    def add_warning(self, cause: str, file_name: str | None = None, row: int | None = None) -> None:
+        self.warnings.append(_format_message(self.path, cause, file_name, row))
+
     def read_bytes(self, file_name: str) -> bytes:
         """Returns the content of `file_name`, or no bytes if the archive lacks it."""
         member = self._members.get(file_name)
         if member is None:
+            self._warn_of_misnamed_file(file_name)
             return b""
         try:
             with zipfile.ZipFile(self.path) as zip_file, zip_file.open(member) as stream:
@@ -49,7 +55,7 @@ class FeedArchive:
             raise FeedError(self.path, f"cannot be extracted ({error}).", file_name) from error
 
     def _find_members(self, members: list[zipfile.ZipInfo]) -> dict[str, zipfile.ZipInfo]:
-        """Returns the text files of the one directory that holds stop_times.txt."""
+        """Returns the files of the one directory that holds stop_times.txt."""
         paths = {PurePosixPath(member.filename.replace("\\", "/")): member for member in members}
         directories = [path.parent for path in paths if path.name.lower() == "stop_times.txt"]
         if not directories:
@@ -60,19 +66,33 @@ class FeedArchive:
         return {
             path.name.lower(): member
             for path, member in paths.items()
-            if path.parent == directories[0] and path.suffix.lower() == ".txt"
+            if path.parent == directories[0]
         }
 
+    def _warn_of_misnamed_file(self, file_name: str) -> None:
+        """Spreadsheets save "shapes.csv", and Windows can add a second extension or " (1)"."""
+        stem = file_name.removesuffix(".txt")
+        for name in self._members:
+            if name.startswith((f"{stem}.", f"{stem} ")):
+                self.add_warning(f"the file is ignored; expected the name {file_name}.", name)
+
     def _check_sizes(self) -> None:
-        total_bytes = sum(member.file_size for member in self._members.values())
+        members = {name: member for name, member in self._members.items() if name.endswith(".txt")}
+        total_bytes = sum(member.file_size for member in members.values())
         if total_bytes > MAX_UNCOMPRESSED_BYTES:
             raise FeedError(
                 self.path,
                 f"extracts to {total_bytes // MEBIBYTE} MiB; "
                 f"the limit is {MAX_UNCOMPRESSED_BYTES // MEBIBYTE} MiB.",
             )
-        for file_name, member in self._members.items():
+        for file_name, member in members.items():
             max_bytes = max(MIN_RATIO_CHECKED_BYTES, member.compress_size * MAX_COMPRESSION_RATIO)
             if member.file_size > max_bytes:
                 cause = f"the compression ratio exceeds the limit of {MAX_COMPRESSION_RATIO}."
                 raise FeedError(self.path, cause, file_name)
+
+
+def _format_message(archive_path: Path, cause: str, file_name: str | None, row: int | None) -> str:
+    """Rows count as in a spreadsheet: the header is row 1."""
+    location = [archive_path.name, file_name, f"row {row}" if row else None]
+    return f"{', '.join(filter(None, location))}: {cause}"

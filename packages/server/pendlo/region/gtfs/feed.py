@@ -5,17 +5,19 @@ from dataclasses import dataclass
 from datetime import date
 from pathlib import Path
 
+import numpy as np
 import polars as pl
 
 from pendlo.region.gtfs import files
 from pendlo.region.gtfs.archive import FeedArchive
+from pendlo.region.gtfs.columns import ROW_INDEX
 from pendlo.region.gtfs.frequencies import expand_frequencies
 from pendlo.region.gtfs.routes import build_line_name, read_routes
 from pendlo.region.gtfs.services import Services, read_services
 from pendlo.region.gtfs.shapes import Shape, read_shapes
 from pendlo.region.gtfs.stop_times import read_stop_times
 from pendlo.region.gtfs.stops import read_stops
-from pendlo.region.gtfs.table import read_table
+from pendlo.region.gtfs.table import Table, read_table
 from pendlo.region.gtfs.transfers import read_transfers
 from pendlo.routing.service_days import TIME_ZONE
 
@@ -40,32 +42,21 @@ class GtfsFeed:
 def read_feed(path: Path, reference_date: date) -> GtfsFeed:
     """Raises FeedError if the feed is malformed or expired before `reference_date`."""
     archive = FeedArchive(path)
-    agencies = read_table(archive, files.AGENCY).rows
-    feed_info = read_table(archive, files.FEED_INFO).rows
-    services = read_services(archive, feed_info, reference_date)
+    agencies = _read_agencies(archive)
+    feed_info = _read_feed_info(archive)
+    trip_table = read_table(archive, files.TRIPS)
+    services = read_services(archive, feed_info, trip_table.rows["service_id"], reference_date)
     stops = read_stops(archive)
     routes = read_routes(archive, agencies)
-    trips = _read_trips(archive, routes, services)
+    trips = _resolve_trips(trip_table, routes, services)
     stop_times = read_stop_times(archive, trips, stops)
-    transfers, ignored_transfer_rows = read_transfers(archive, stops, routes, trips)
+    transfers = read_transfers(archive, stops, routes, trips)
     shapes = read_shapes(archive)
-
-    warnings = [
-        f"agency_timezone is {time_zone}, but its times are read as {TIME_ZONE.key}."
-        for time_zone in agencies["agency_timezone"].unique(maintain_order=True)
-        if time_zone != TIME_ZONE.key
-    ]
-    if services.start_date > reference_date:
-        warnings.append(f"is not valid before {services.start_date}.")
-    if ignored_transfer_rows:
-        warnings.append(
-            f"transfers.txt: ignored {len(ignored_transfer_rows):,} rows that name an undefined "
-            f"stop, route or trip, first row {ignored_transfer_rows[0]}."
-        )
-    warnings += _list_trip_warnings(trips, stop_times, shapes)
-
+    _warn_of_incomplete_trips(trip_table, stop_times, shapes)
     trips, stop_times = expand_frequencies(archive, trips, stop_times)
-    publisher_names = feed_info["feed_publisher_name"].drop_nulls().to_list()
+    publisher_names = (
+        feed_info["feed_publisher_name"].drop_nulls().unique(maintain_order=True).to_list()
+    )
     return GtfsFeed(
         path=path,
         publisher_name=", ".join(publisher_names or agencies["agency_name"]),
@@ -75,12 +66,28 @@ def read_feed(path: Path, reference_date: date) -> GtfsFeed:
         stop_times=stop_times,
         transfers=transfers,
         shapes=shapes,
-        warnings=[f"{path.name}: {warning}" for warning in warnings],
+        warnings=archive.warnings,
     )
 
 
-def _read_trips(archive: FeedArchive, routes: pl.DataFrame, services: Services) -> pl.DataFrame:
-    trips = read_table(archive, files.TRIPS)
+def _read_agencies(archive: FeedArchive) -> pl.DataFrame:
+    agencies = read_table(archive, files.AGENCY)
+    agencies.warn_where(
+        pl.col("agency_timezone") != TIME_ZONE.key,
+        f"agency_timezone is {{agency_timezone}}, but its times are read as {TIME_ZONE.key}.",
+    )
+    return agencies.rows
+
+
+def _read_feed_info(archive: FeedArchive) -> pl.DataFrame:
+    """GTFS defines one row. Merged feeds have one per publisher, and spreadsheets add footers."""
+    feed_info = read_table(archive, files.FEED_INFO)
+    is_footer = (ROW_INDEX > 0) & pl.col("feed_publisher_url").is_null()
+    feed_info.warn_where(is_footer, "the row is ignored: a further row needs feed_publisher_url.")
+    return feed_info.rows.filter(~is_footer)
+
+
+def _resolve_trips(trips: Table, routes: pl.DataFrame, services: Services) -> pl.DataFrame:
     trips.require_references("route_id", routes["route_id"], files.ROUTES.name)
     trips.require_references("service_id", services.ids, "calendar.txt or calendar_dates.txt")
     return (
@@ -96,16 +103,14 @@ def _read_trips(archive: FeedArchive, routes: pl.DataFrame, services: Services) 
     )
 
 
-def _list_trip_warnings(
-    trips: pl.DataFrame, stop_times: pl.DataFrame, shapes: dict[str, Shape]
-) -> list[str]:
-    warnings = []
-    usable_trip_count = int((stop_times["trip_key"].unique_counts() >= 2).sum())
-    if short_trip_count := trips.height - usable_trip_count:
-        warnings.append(f"ignored {short_trip_count:,} trips with fewer than two stop times.")
-    if missing_shape_ids := set(trips["shape_id"].drop_nulls().unique()) - shapes.keys():
-        warnings.append(
-            f"shapes.txt lacks {len(missing_shape_ids):,} shapes; "
-            "their trips are drawn from stop to stop."
-        )
-    return warnings
+def _warn_of_incomplete_trips(
+    trips: Table, stop_times: pl.DataFrame, shapes: dict[str, Shape]
+) -> None:
+    stop_counts = np.bincount(stop_times["trip_key"].to_numpy(), minlength=trips.rows.height)
+    trips.warn_where(
+        pl.Series(stop_counts < 2), "trip {trip_id!r} is ignored: it has fewer than two stop times."
+    )
+    trips.warn_where(
+        ~pl.col("shape_id").is_in(list(shapes)),
+        "shapes.txt has no line for shape_id {shape_id!r}, so the trip is drawn from stop to stop.",
+    )

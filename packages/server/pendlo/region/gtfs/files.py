@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 
 from pendlo.region.gtfs.value_types import (
+    ANY_TEXT,
     CATEGORY,
     DATE,
     DISTANCE,
@@ -42,7 +43,12 @@ AGENCY = FileSchema(
 FEED_INFO = FileSchema(
     "feed_info.txt",
     {},
-    {"feed_publisher_name": TEXT, "feed_start_date": DATE, "feed_end_date": DATE},
+    {
+        "feed_publisher_name": TEXT,
+        "feed_publisher_url": ANY_TEXT,
+        "feed_start_date": DATE,
+        "feed_end_date": DATE,
+    },
 )
 STOPS = FileSchema(
     "stops.txt",

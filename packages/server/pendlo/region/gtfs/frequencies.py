@@ -19,6 +19,7 @@ def expand_frequencies(
     frequencies.require_references("trip_id", trips["trip_id"], files.TRIPS.name)
     start, end, headway = pl.col("start_time"), pl.col("end_time"), pl.col("headway_secs")
     frequencies.reject_where(end < start, "end_time is before start_time.")
+    frequencies.warn_where(end == start, "the row is ignored: end_time equals start_time.")
 
     templates = stop_times.group_by("trip_key").agg(
         template_start=pl.col("departure").first(), stop_count=pl.len()

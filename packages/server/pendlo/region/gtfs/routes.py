@@ -5,7 +5,7 @@ import polars as pl
 from pendlo.common.choices import VehicleKind
 from pendlo.region.gtfs import files
 from pendlo.region.gtfs.archive import FeedArchive
-from pendlo.region.gtfs.table import read_table
+from pendlo.region.gtfs.table import Table, read_table
 
 # Basic and extended route types. Every other type, ferries included, is shown as a bus.
 TRAM_ROUTE_TYPES = [0, 5, *range(900, 1000)]
@@ -38,8 +38,8 @@ def read_routes(archive: FeedArchive, agencies: pl.DataFrame) -> pl.DataFrame:
         .when(route_type.is_in(RAIL_ROUTE_TYPES))
         .then(pl.lit(VehicleKind.RAIL.value))
         .otherwise(pl.lit(VehicleKind.BUS.value)),
-        color=_format_color(pl.col("route_color")),
-        text_color=_format_color(pl.col("route_text_color")),
+        color=_parse_color(routes, "route_color"),
+        text_color=_parse_color(routes, "route_text_color"),
     )
 
 
@@ -68,6 +68,11 @@ def build_line_name() -> pl.Expr:
     )
 
 
-def _format_color(text: pl.Expr) -> pl.Expr:
+def _parse_color(routes: Table, column: str) -> pl.Expr:
     """Returns "#RRGGBB", or "" for a missing or malformed value, which the app then colours."""
-    return ("#" + text.str.extract(r"^#?([0-9A-Fa-f]{6})$").str.to_uppercase()).fill_null("")
+    digits = pl.col(column).str.extract(r"^#?([0-9A-Fa-f]{6})$")
+    routes.warn_where(
+        pl.col(column).is_not_null() & digits.is_null(),
+        f"{column} {{{column}!r}} is ignored; expected six hexadecimal digits, such as 00A0E2.",
+    )
+    return ("#" + digits.str.to_uppercase()).fill_null("")

@@ -24,13 +24,22 @@ class Services:
     is_active: BoolColumn  # Indexed by service, then by days since start_date.
 
 
-def read_services(archive: FeedArchive, feed_info: pl.DataFrame, reference_date: date) -> Services:
+def read_services(
+    archive: FeedArchive, feed_info: pl.DataFrame, used_ids: pl.Series, reference_date: date
+) -> Services:
     calendar = read_table(archive, files.CALENDAR)
     calendar.reject_where(
         pl.col("end_date") < pl.col("start_date"),
         "end_date {end_date} is before start_date {start_date}.",
     )
-    weeks, exceptions = calendar.rows, read_table(archive, files.CALENDAR_DATES).rows
+    calendar_dates = read_table(archive, files.CALENDAR_DATES)
+    for table in (calendar, calendar_dates):
+        # With a mistyped id, a trip would run on a holiday, or never.
+        table.warn_where(
+            ~pl.col("service_id").is_in(used_ids.implode()),
+            "the row has no effect: no trip has service_id {service_id!r}.",
+        )
+    weeks, exceptions = calendar.rows, calendar_dates.rows
     start_date, end_date = _find_validity(archive, weeks, exceptions, feed_info)
     if end_date < reference_date:
         raise FeedError(
@@ -41,6 +50,8 @@ def read_services(archive: FeedArchive, feed_info: pl.DataFrame, reference_date:
             archive.path,
             f"starts on {start_date}, over five years after the reference date {reference_date}.",
         )
+    if start_date > reference_date:
+        archive.add_warning(f"is not valid before {start_date}.")
     start_date = reference_date - min(reference_date - start_date, MAX_DISTANCE_FROM_REFERENCE_DATE)
     end_date = reference_date + min(end_date - reference_date, MAX_DISTANCE_FROM_REFERENCE_DATE)
 

@@ -33,7 +33,8 @@ class TripPath(NamedTuple):
 
 def read_shapes(archive: FeedArchive) -> dict[str, Shape]:
     rows = read_table(archive, files.SHAPES).rows
-    rows = rows.sort(pl.col("shape_id").to_physical(), "shape_pt_sequence", maintain_order=True)
+    if not _is_ordered(rows):
+        rows = rows.sort(pl.col("shape_id").to_physical(), "shape_pt_sequence", maintain_order=True)
     points = rows.select("shape_pt_lat", "shape_pt_lon").to_numpy(order="c")
     distances = rows["shape_dist_traveled"].to_numpy()
     runs = rows["shape_id"].rle().struct.unnest()
@@ -44,6 +45,14 @@ def read_shapes(archive: FeedArchive) -> dict[str, Shape]:
         )
         if count >= 2
     }
+
+
+def _is_ordered(rows: pl.DataFrame) -> bool:
+    """Returns whether each shape's rows are adjacent and in sequence, as in nearly every feed."""
+    shape_id, sequence = pl.col("shape_id"), pl.col("shape_pt_sequence")
+    is_start = shape_id.ne_missing(shape_id.shift())
+    is_in_sequence = (is_start | (sequence.diff() >= 0)).all()
+    return bool(rows.select(is_in_sequence & shape_id.filter(is_start).is_unique().all()).item())
 
 
 def build_trip_path(stops: Shape, shape: Shape | None) -> TripPath:

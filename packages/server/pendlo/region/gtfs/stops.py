@@ -28,6 +28,12 @@ def read_stops(archive: FeedArchive) -> pl.DataFrame:
             f"{column} is empty; expected a value for a stop or station.",
         )
     stop_id, parent_id = pl.col("stop_id"), pl.col("parent_station")
+    stops.warn_where(
+        (location_type <= LocationType.STATION)
+        & (pl.col("stop_lat") == 0)
+        & (pl.col("stop_lon") == 0),
+        "stop_lat and stop_lon are 0, so stop {stop_id!r} cannot be reached on foot.",
+    )
     parent_name = parent_id.replace_strict(
         stops.rows["stop_id"], stops.rows["stop_name"], default=None
     )

@@ -1,7 +1,6 @@
 """Reads one GTFS file into typed columns, and reports faults by file, row and cause."""
 
-from dataclasses import dataclass
-from pathlib import Path
+from dataclasses import dataclass, replace
 
 import polars as pl
 
@@ -15,7 +14,7 @@ from pendlo.region.gtfs.value_types import CATEGORY, TEXT
 class Table:
     """`rows` has the schema's columns, null where empty, and the row number in `row`."""
 
-    archive_path: Path
+    archive: FeedArchive
     file_name: str
     rows: pl.DataFrame
 
@@ -24,11 +23,19 @@ class Table:
         if faulty_rows.height:
             values = faulty_rows.sort("row").row(0, named=True)
             raise FeedError(
-                self.archive_path, cause.format(**values), self.file_name, values["row"]
+                self.archive.path, cause.format(**values), self.file_name, values["row"]
             )
 
     def reject_where(self, is_faulty: pl.Expr, cause: str) -> None:
         self.reject_rows(self.rows.filter(is_faulty), cause)
+
+    def warn_where(self, is_faulty: pl.Expr | pl.Series, cause: str) -> None:
+        """Adds one warning that names the first faulty row; `cause` is as for `reject_rows`."""
+        faulty_rows = self.rows.filter(is_faulty)
+        if faulty_rows.height:
+            values = faulty_rows.row(0, named=True)
+            total = f" Affected rows: {faulty_rows.height:,}." if faulty_rows.height > 1 else ""
+            self.archive.add_warning(cause.format(**values) + total, self.file_name, values["row"])
 
     def require_references(self, column: str, known_ids: pl.Series, target: str) -> None:
         self.reject_where(
@@ -44,7 +51,7 @@ def read_table(archive: FeedArchive, schema: FileSchema) -> Table:
         raise FeedError(archive.path, error.cause, schema.name, error.row) from None
     if schema.is_required and rows.is_empty():
         raise FeedError(archive.path, "the file is missing or empty.", schema.name)
-    table = Table(archive.path, schema.name, rows)
+    table = Table(archive, schema.name, rows)
     return _remove_repeated_rows(table, schema) if schema.key_columns else table
 
 
@@ -115,7 +122,12 @@ def _scan_texts(
 def _clean_text(text: pl.Expr, *, is_free_text: bool) -> pl.Expr:
     if is_free_text:
         # After a space, the CSV reader takes the enclosing quotes for part of the value.
-        text = text.str.replace(r'^\s+"(.*)"\s*$', "$1").str.normalize("NFC")
+        unquoted = text.str.replace(r'^\s+"(.*)"\s*$', "$1")
+        normalized = unquoted.str.normalize("NFC").str.replace_all("\N{NO-BREAK SPACE}", " ")
+        # Skipping the plain values halves the time that reading a feed takes.
+        is_ascii = text.str.len_bytes() == text.str.len_chars()
+        is_plain = is_ascii & ~text.str.contains('"', literal=True)
+        text = pl.when(is_plain).then(text).otherwise(normalized)
     text = text.str.strip_chars()
     return pl.when(text != "").then(text)
 
@@ -141,4 +153,4 @@ def _remove_repeated_rows(table: Table, schema: FileSchema) -> Table:
     rows = table.rows.unique(list(schema.columns), keep="first", maintain_order=True)
     key = " and ".join(f"{name} '{{{name}}}'" for name in schema.key_columns)
     table.reject_rows(rows.filter(is_repeated), f"an earlier row has the same {key}.")
-    return Table(table.archive_path, table.file_name, rows)
+    return replace(table, rows=rows)

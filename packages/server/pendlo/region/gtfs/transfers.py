@@ -24,8 +24,8 @@ class TransferType(IntEnum):
 
 def read_transfers(
     archive: FeedArchive, stops: pl.DataFrame, routes: pl.DataFrame, trips: pl.DataFrame
-) -> tuple[pl.DataFrame, list[int]]:
-    """Returns the rows that change a transfer, and the numbers of those with an undefined id."""
+) -> pl.DataFrame:
+    """Returns the rows that change a transfer."""
     table = read_table(archive, files.TRANSFERS)
     transfer_type = pl.col("transfer_type")
     for end in ENDS:
@@ -42,13 +42,16 @@ def read_transfers(
         (transfer_type == TransferType.MINIMUM_TIME) & pl.col("min_transfer_time").is_null(),
         "transfer_type 2 needs min_transfer_time.",
     )
-    rows = table.rows.filter(transfer_type > TransferType.RECOMMENDED)
+    is_rule = transfer_type > TransferType.RECOMMENDED
     is_resolved = pl.all_horizontal(
         pl.col(f"{end}_{ids.name}").is_in(ids.implode()).fill_null(True)
         for end in ENDS
         for ids in (stops["stop_id"], routes["route_id"], trips["trip_id"])
     )
-    return rows.filter(is_resolved), rows.filter(~is_resolved)["row"].to_list()
+    table.warn_where(
+        is_rule & ~is_resolved, "the row is ignored: it names an undefined stop, route or trip."
+    )
+    return table.rows.filter(is_rule & is_resolved)
 
 
 def build_transfer_rules(

@@ -54,6 +54,8 @@ def _parse_date(text: pl.Expr) -> pl.Expr:
 
 
 TEXT = ValueType(f"at most {MAX_TEXT_LENGTH} characters and no NUL byte", _parse_text)
+# For values that are not stored.
+ANY_TEXT = ValueType("any text", lambda text: text)
 # For ids that repeat over millions of rows.
 CATEGORY = ValueType(TEXT.description, lambda text: _parse_text(text).cast(pl.Categorical))
 TIME = ValueType(f"a time as HH:MM:SS below {MAX_TIME_HOURS} hours", _parse_time)

@@ -121,6 +121,12 @@ def test_optional_file_may_be_empty(content, expected_timetable):
     assert convert_to_lists(merge_files(files).timetable) == expected_timetable
 
 
+def test_no_break_space_in_a_name_is_read_as_a_space():
+    timetable = merge_files(create_files("Linz\N{NO-BREAK SPACE}Hbf")).timetable
+
+    assert timetable.stations.name[0] == "Linz Hbf"
+
+
 @settings(max_examples=30)
 @given(st.text("aß ,;\"'\n{}\\|€", min_size=1).map(str.strip).filter(bool))
 def test_any_stop_name_is_read_as_written(stop_name):

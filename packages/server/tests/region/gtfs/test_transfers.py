@@ -73,7 +73,7 @@ def test_rule_with_an_undefined_id_is_ignored_with_a_warning():
     merged = merge_builders(create_feed().add_transfer("north", "south", 3, to_route_id="99"))
 
     assert map_rule_seconds(merged.timetable) == {}
-    assert "undefined stop, route or trip, first row 2" in merged.warnings[0]
+    assert "transfers.txt, row 2: the row is ignored: it names an undefined" in merged.warnings[0]
 
 
 @pytest.mark.parametrize(("transfer_type", "is_allowed"), [(4, True), (5, False)])
