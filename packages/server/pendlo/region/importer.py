@@ -1,11 +1,9 @@
 """Builds a dataset from GTFS archives, OpenStreetMap files and a boundary, and activates it."""
 
 from collections.abc import Callable, Sequence
-from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, replace
 from datetime import date
 from pathlib import Path
-from tempfile import TemporaryDirectory
 
 import shapely
 from django.utils import timezone
@@ -17,11 +15,11 @@ from pendlo.region.errors import RegionImportError
 from pendlo.region.footpaths import build_footpaths
 from pendlo.region.gtfs.merge import FeedSummary, merge_feeds
 from pendlo.region.models import Dataset
-from pendlo.region.osm.extract import OsmExtract, extract_osm
 from pendlo.region.osm.loading import load_search_rows
-from pendlo.region.region import STREETS_DIRECTORY_NAME
+from pendlo.region.osm.search_rows import build_search_rows
+from pendlo.region.street_build import run_street_build
 from pendlo.routing.geometry import Point
-from pendlo.routing.streets import OSRM_VERSION, StreetBuildError, StreetRouter, build_street_files
+from pendlo.routing.streets import OSRM_VERSION, StreetBuildError
 
 type ProgressReporter = Callable[[str], object]
 
@@ -96,10 +94,7 @@ def _build_dataset(
 ) -> ImportSummary:
     dataset.directory.mkdir(parents=True)
     report_progress("Reading timetables and streets")
-    with ThreadPoolExecutor(max_workers=1) as executor:
-        # The thread gets its own geometry: GEOS objects are not safe to share.
-        boundary_copy = shapely.from_wkb(shapely.to_wkb(boundary))
-        street_build = executor.submit(_build_streets, dataset, osm_paths, boundary_copy)
+    with run_street_build(osm_paths, boundary, dataset.directory) as street_build:
         try:
             merged = merge_feeds(gtfs_paths, boundary, reference_date)
         except RegionImportError as error:
@@ -107,41 +102,33 @@ def _build_dataset(
             report_progress(f"{error} Stopping after the street build")
             raise
         report_progress("Timetables merged; waiting for the street router")
-        extract = street_build.result()
+        features = street_build.extract.result().features
+        search_rows = build_search_rows(
+            features, merged.timetable, boundary, merged.park_and_ride_entrances
+        )
+        foot_router = street_build.foot_router.result()
 
-    report_progress("Measuring walks between platforms")
-    router = StreetRouter(dataset.directory / STREETS_DIRECTORY_NAME)
-    footpaths = build_footpaths(merged.timetable.platforms, router)
-    timetable = replace(merged.timetable, footpaths=footpaths)
+        report_progress("Measuring walks between platforms")
+        footpaths = build_footpaths(merged.timetable.platforms, foot_router)
+        timetable = replace(merged.timetable, footpaths=footpaths)
 
-    report_progress("Writing the timetable and its search index")
-    dataset_storage.write_dataset_files(dataset, timetable, boundary)
-    dataset_storage.flush_dataset_files(dataset)
+        report_progress("Writing the timetable and its search index")
+        dataset_storage.write_dataset_files(dataset, timetable, boundary)
 
     report_progress("Storing stations, addresses and parking")
+    dataset_storage.flush_dataset_files(dataset)
     dataset.credits = [*(dataset.credits or _derive_credits(merged.feeds)), *extra_credits]
     with dataset_storage.activate_dataset(dataset, merged.feeds):
-        search_row_counts = load_search_rows(
-            dataset, extract.features, timetable, boundary, merged.park_and_ride_entrances
-        )
+        load_search_rows(dataset, search_rows)
     row_counts = {
         "platforms": len(timetable.platforms.gtfs_id),
         "trips": len(timetable.trips.gtfs_id),
         "stop times": len(timetable.stop_times.arrival),
         "shape points": len(timetable.shape_points),
         "footpaths": len(footpaths.seconds),
+        **search_rows.count_by_label(),
     }
-    return ImportSummary(dataset, merged.feeds, row_counts | search_row_counts, merged.warnings)
-
-
-def _build_streets(
-    dataset: Dataset, osm_paths: Sequence[Path], boundary: BaseGeometry
-) -> OsmExtract:
-    # Inside the dataset's directory, the next import finds what a killed one leaves behind.
-    with TemporaryDirectory(dir=dataset.directory) as work_directory:
-        extract = extract_osm(osm_paths, boundary, Path(work_directory))
-        build_street_files(extract.streets_path, dataset.directory / STREETS_DIRECTORY_NAME)
-    return extract
+    return ImportSummary(dataset, merged.feeds, row_counts, merged.warnings)
 
 
 def _choose_center(boundary: BaseGeometry, center: Point | None) -> Point:

@@ -6,6 +6,7 @@ from datetime import timedelta
 from pendlo.accounts.models import Company
 from pendlo.accounts.sessions import create_session_token
 from pendlo.region.osm.loading import load_search_rows
+from pendlo.region.osm.search_rows import build_search_rows
 from pendlo.rides.services.trips import record_location
 from tests.factories import PlaceFactory, UserFactory, create_api_client
 from tests.helpers.api import format_point
@@ -41,9 +42,8 @@ def create_scenarios(activate_region, map_features, clock, identity_provider_url
         feed.add_stop(station.name, station.point)
     feed.add_trip("B 12:10, Mill 12:15, Market 12:20, G 12:30")
     region = activate_region(feed)
-    load_search_rows(
-        region.dataset, map_features, region.timetable, BOUNDARY, PARK_AND_RIDE_ENTRANCES
-    )
+    rows = build_search_rows(map_features, region.timetable, BOUNDARY, PARK_AND_RIDE_ENTRANCES)
+    load_search_rows(region.dataset, rows)
     driver, passenger = _create_commuter(), _create_commuter()
     started_offer = helpers.create_offer(driver, depart_at=NOW + timedelta(minutes=10))
     started_booking = helpers.create_confirmed_booking(started_offer, passenger)

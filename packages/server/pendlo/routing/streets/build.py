@@ -2,6 +2,7 @@
 
 import subprocess
 import sys
+from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
 from importlib.metadata import version
 from importlib.resources import files
@@ -24,23 +25,19 @@ class StreetBuildError(Exception):
     """One of OSRM's import tools failed."""
 
 
-def build_street_files(osm_path: Path, output_directory: Path) -> None:
-    """Writes the files that `StreetRouter(output_directory)` reads, for all profiles."""
+def build_street_files(
+    osm_path: Path, output_directory: Path, profiles: Iterable[Profile] = Profile
+) -> None:
+    """Writes the files that `StreetRouter(output_directory, profiles)` reads."""
     output_directory.mkdir(parents=True, exist_ok=True)
     island_size = _choose_island_size(osm_path)
     with ThreadPoolExecutor() as executor:
         builds = [
             executor.submit(_build_profile, osm_path, output_directory, profile, island_size)
-            for profile in Profile
+            for profile in profiles
         ]
     for build in builds:
         build.result()
-    for path in output_directory.iterdir():
-        if path.suffix in INTERMEDIATE_SUFFIXES:
-            path.unlink()
-        else:
-            # OSRM makes its spatial index readable by the importing user only.
-            path.chmod(0o644)
 
 
 def _choose_island_size(osm_path: Path) -> int:
@@ -67,10 +64,19 @@ def _build_profile(
     )
     _run_tool(profile, "partition", str(base_path))
     _run_tool(profile, "customize", str(base_path))
+    for path in output_directory.glob(f"{base_path.name}*"):
+        if path.suffix in INTERMEDIATE_SUFFIXES:
+            path.unlink()
+        else:
+            # OSRM makes its spatial index readable by the importing user only.
+            path.chmod(0o644)
 
 
 def _run_tool(profile: Profile, tool: str, *arguments: str) -> None:
     command = [sys.executable, "-m", "osrm", tool, "--verbosity=ERROR", *arguments]
+    if profile is not Profile.FOOT:
+        # The import measures its footpaths while the other profiles finish.
+        command = ["nice", "-n", "5", *command]
     process = subprocess.run(command, capture_output=True, text=True, check=False)
     if process.returncode != 0:
         raise StreetBuildError(

@@ -1,5 +1,6 @@
 """Door-to-door street routes and travel time tables."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -35,8 +36,8 @@ class StreetRoute:
 class StreetRouter:
     """Reads the memory-mapped files of `build_street_files`. Safe to share between threads."""
 
-    def __init__(self, directory: Path) -> None:
-        self._engines = {profile: Engine(get_base_path(directory, profile)) for profile in Profile}
+    def __init__(self, directory: Path, profiles: Iterable[Profile] = Profile) -> None:
+        self._engines = {profile: Engine(get_base_path(directory, profile)) for profile in profiles}
 
     def snap_to_street(self, profile: Profile, point: Point) -> Point | None:
         """Returns the nearest position on a street, or None outside the street data."""

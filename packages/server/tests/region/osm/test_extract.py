@@ -101,6 +101,16 @@ def test_barrier_reaches_the_router(run_extraction):
     assert meters == pytest.approx(600, rel=0.01)
 
 
+def test_street_name_with_separators_is_kept(run_extraction):
+    name = 'Xaver-"Süd", Nn1x2y3\t100%=@\nWeg'
+    builder = OsmBuilder()
+    builder.add_way([GRID_CENTER, get_grid_point(100, 0)], STREET_TAGS | {"name": name})
+
+    ways = osmium.FileProcessor(run_extraction(builder).streets_path, osmium.osm.WAY)
+
+    assert [way.tags["name"] for way in ways] == [name]
+
+
 def test_turn_restriction_is_kept(run_extraction):
     builder = OsmBuilder()
     via_id = builder.add_way_node(GRID_CENTER, {})

@@ -6,6 +6,7 @@ import shapely
 from pendlo.region.geocoding.search import search_places
 from pendlo.region.osm.extract import extract_osm
 from pendlo.region.osm.loading import load_search_rows
+from pendlo.region.osm.search_rows import build_search_rows
 from pendlo.routing.geometry import Point
 from pendlo.routing.streets import Profile, StreetRouter, build_street_files
 
@@ -36,7 +37,8 @@ def test_search_finds_real_names(
 ):
     region = activate_region()
     extract = extract_osm([real_data_directory / file_name], BOUNDARY, tmp_path)
-    load_search_rows(region.dataset, extract.features, region.timetable, BOUNDARY)
+    rows = build_search_rows(extract.features, region.timetable, BOUNDARY)
+    load_search_rows(region.dataset, rows)
 
     names = {query: search_places(region, query)[0].name for query in expected_names}
 

@@ -16,6 +16,8 @@ from pendlo.routing.geometry import Point
 
 class Command(BaseCommand):
     help = "Builds a dataset from GTFS and OpenStreetMap files and switches the server over to it."
+    # The URL checks would import every view.
+    requires_system_checks = []
 
     def add_arguments(self, parser: ArgumentParser) -> None:
         add_argument = parser.add_argument
