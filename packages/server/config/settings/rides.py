@@ -3,6 +3,7 @@
 RIDES_TASK_INTERVAL_SECONDS = {
     "notify_subscribers": 5,
     "apply_due_deadlines": 15,
+    "index_upcoming_offers": 30,
     "send_evening_reminders": 60,
     "extend_all_series": 3600,
     "delete_expired_subscriptions": 3600,

@@ -78,13 +78,13 @@ def _build_egress_legs(context: PlanningContext, end: ConnectionEnd, last_leg: L
 
 def build_walk_to_vehicle(context: PlanningContext, origin: Location, leg: Leg) -> list[Leg]:
     streets = context.region.streets
-    start = leg.start - measure_connecting_walk(streets, origin, leg.origin)
+    start = leg.start - measure_connecting_walk(streets, origin.point, leg.origin.point)
     return build_connecting_walk(streets, origin, leg.origin, start, leg.start)
 
 
 def build_walk_from_vehicle(context: PlanningContext, leg: Leg, destination: Location) -> list[Leg]:
     streets = context.region.streets
-    end = leg.end + measure_connecting_walk(streets, leg.destination, destination)
+    end = leg.end + measure_connecting_walk(streets, leg.destination.point, destination.point)
     return build_connecting_walk(streets, leg.destination, destination, leg.end, end)
 
 
@@ -92,7 +92,8 @@ def _build_transfer_walk(context: PlanningContext, previous: Leg, following: Leg
     if not following.is_boarded:
         return []
     streets = context.region.streets
-    end = previous.end + measure_connecting_walk(streets, previous.destination, following.origin)
+    points = (previous.destination.point, following.origin.point)
+    end = previous.end + measure_connecting_walk(streets, *points)
     # A transfer rule or rounding can leave less time than the walk's whole minutes.
     if following.start >= previous.end:
         end = min(end, following.start)

@@ -17,6 +17,7 @@ from pendlo.planner.query import PlanningContext, RouteQuery
 from pendlo.planner.refresh_tokens import create_refresh_token
 from pendlo.planner.ride_combinations import find_ride_combinations
 from pendlo.planner.ride_routes import find_ride_routes
+from pendlo.planner.ride_search import create_ride_finder
 from pendlo.planner.routes import Route, count_clock_minutes
 from pendlo.planner.transit_search import TransitResult, find_transit_results
 from pendlo.planner.vehicle_combinations import find_vehicle_combinations
@@ -37,7 +38,8 @@ class RoutePlan:
 
 def plan_routes(context: PlanningContext, query: RouteQuery) -> RoutePlan:
     direct_routes = find_direct_routes(context, query)
-    ride_routes = find_ride_routes(context, query) if Mode.RIDE in query.modes else []
+    ride_finder = create_ride_finder(context, query) if Mode.RIDE in query.modes else None
+    ride_routes = find_ride_routes(context, query, ride_finder) if ride_finder else []
     walk_seconds = direct_routes[Mode.WALK].duration_min * 60
     results = find_transit_results(context, query, walk_seconds)
 
@@ -48,10 +50,13 @@ def plan_routes(context: PlanningContext, query: RouteQuery) -> RoutePlan:
         context = refresh_live_data(context, _list_live_platforms(context, query, connections))
         if context.live_data.predictions is not searched_predictions:
             results = find_transit_results(context, query, walk_seconds)
-        routes += [
-            build_route(context, query, connection)
-            for connection in _add_combinations(context, query, results, direct_routes, ride_routes)
-        ]
+        connections = _add_vehicle_combinations(context, query, results, direct_routes)
+        if ride_finder:
+            journeys = [result.journey for result in results]
+            connections += find_ride_combinations(
+                context, query, ride_finder, journeys, ride_routes
+            )
+        routes += [build_route(context, query, connection) for connection in connections]
     selected = {mode: route for mode, route in direct_routes.items() if mode in query.modes}
     routes += [route for mode, route in selected.items() if not is_last_resort(mode, route)]
 
@@ -67,22 +72,19 @@ def build_route(context: PlanningContext, query: RouteQuery, connection: Connect
     return Route(build_connection_legs(context, connection), token)
 
 
-def _add_combinations(
+def _add_vehicle_combinations(
     context: PlanningContext,
     query: RouteQuery,
     results: list[TransitResult],
     direct_routes: dict[Mode, Route],
-    ride_routes: list[Route],
 ) -> list[Connection]:
-    """Returns the plain transit connections and those combined with another selected mode."""
+    """Returns the plain transit connections and those combined with a selected bike or car."""
     journeys = [result.journey for result in results]
     connections = [result.connection for result in results]
     for mode in (Mode.BIKE, Mode.CAR):
         if mode in query.modes:
             direct_route = direct_routes.get(mode)
             connections += find_vehicle_combinations(context, query, mode, journeys, direct_route)
-    if Mode.RIDE in query.modes:
-        connections += find_ride_combinations(context, query, journeys, ride_routes)
     return connections
 
 

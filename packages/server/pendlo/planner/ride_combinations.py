@@ -3,10 +3,9 @@
 import math
 from collections import defaultdict
 from dataclasses import replace
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import NamedTuple
 
-from pendlo.common.choices import TimeKind
 from pendlo.planner.connections import Connection
 from pendlo.planner.feeder_search import (
     MAX_COMBINATION_COUNT,
@@ -17,13 +16,17 @@ from pendlo.planner.feeder_search import (
 )
 from pendlo.planner.query import PlanningContext, RouteQuery
 from pendlo.planner.ride_routes import build_ride_leg, get_ride_times
+from pendlo.planner.ride_search import (
+    create_ride_finder,
+    get_feeder_window,
+    is_ride_at_requested_time,
+)
 from pendlo.planner.routes import Leg, Route, count_clock_minutes
 from pendlo.planner.sites import list_station_groups, select_sites
 from pendlo.planner.street_legs import measure_connecting_walk
 from pendlo.rides.locations import NamedPoint
-from pendlo.rides.matching.criteria import TimeWindow
 from pendlo.rides.matching.matcher import RideMatch
-from pendlo.rides.matching.search import find_rides_from_stations, find_rides_to_stations
+from pendlo.rides.matching.search import RideFinder
 from pendlo.routing.geometry import Location, compute_distance
 from pendlo.routing.service_days import HOUR_SECONDS
 from pendlo.routing.transit.search import Journey
@@ -34,8 +37,6 @@ MIN_TRANSIT_METERS = 1_000
 # Time between the car and the platform, beyond the walk: neither waits for the other.
 CHANGE_BUFFER_SECONDS = 4 * 60
 MAX_CHANGE_WAIT_SECONDS = 30 * 60
-# How far from the requested time the ride may lie when transit comes between the two.
-RIDE_WINDOW_SECONDS = 2 * HOUR_SECONDS
 # Per direction; each offer costs one transit search.
 MAX_OFFER_COUNT = 4
 
@@ -48,6 +49,7 @@ class _Combination(NamedTuple):
 def find_ride_combinations(
     context: PlanningContext,
     query: RouteQuery,
+    finder: RideFinder,
     plain_journeys: list[Journey],
     direct_rides: list[Route],
 ) -> list[Connection]:
@@ -59,7 +61,7 @@ def find_ride_combinations(
     for is_access in (True, False):
         sites = _list_stations(context, query, is_access)
         matches_by_offer: dict[str, list[RideMatch]] = defaultdict(list)
-        for match in sorted(_match_rides(context, query, sites, is_access), key=_rank_match):
+        for match in sorted(_match_rides(finder, query, sites, is_access), key=_rank_match):
             if str(match.offer.id) not in direct_offer_ids:
                 matches_by_offer[str(match.offer.id)].append(match)
         for matches in list(matches_by_offer.values())[:MAX_OFFER_COUNT]:
@@ -72,7 +74,7 @@ def find_ride_feeder(
     context: PlanningContext, query: RouteQuery, site: Location, offer_id: str, is_access: bool
 ) -> Leg | None:
     """Returns the offer's current leg to or from `site`, or None if the user cannot take it."""
-    for match in _match_rides(context, query, [site], is_access):
+    for match in _match_rides(create_ride_finder(context, query), query, [site], is_access):
         if str(match.offer.id) == offer_id:
             return build_ride_leg(context, match)
     return None
@@ -99,28 +101,11 @@ def _list_stations(context: PlanningContext, query: RouteQuery, is_access: bool)
 
 
 def _match_rides(
-    context: PlanningContext, query: RouteQuery, sites: list[Location], is_access: bool
+    finder: RideFinder, query: RouteQuery, sites: list[Location], is_access: bool
 ) -> list[RideMatch]:
-    region, user, window = context.region, context.user, _get_ride_window(query, is_access)
+    find_rides = finder.find_rides_to_stations if is_access else finder.find_rides_from_stations
     stations = [NamedPoint(*site.point, site.name) for site in sites]
-    if is_access:
-        return find_rides_to_stations(region, user, query.origin.point, stations, window)
-    return find_rides_from_stations(region, user, stations, query.destination.point, window)
-
-
-def _is_ride_at_requested_time(query: RouteQuery, is_access: bool) -> bool:
-    return is_access != query.is_arrive_by
-
-
-def _get_ride_window(query: RouteQuery, is_access: bool) -> TimeWindow:
-    if _is_ride_at_requested_time(query, is_access):
-        return TimeWindow.from_time(query.local_time, query.time_kind)
-    start = query.time - RIDE_WINDOW_SECONDS if query.is_arrive_by else query.time
-    return TimeWindow(
-        datetime.fromtimestamp(start, UTC),
-        datetime.fromtimestamp(start + RIDE_WINDOW_SECONDS, UTC),
-        TimeKind.ARRIVE if is_access else TimeKind.DEPART,
-    )
+    return find_rides(stations, get_feeder_window(query, is_access))
 
 
 def _rank_match(match: RideMatch) -> tuple[bool, int, datetime]:
@@ -145,22 +130,31 @@ def _connect_offer(
     if not results:
         return []
     result = min(results, key=lambda item: ride_query.rank_journey(item.journey))
-    leg = build_ride_leg(context, match_by_option[result.option])
-    if leg is None:
-        return []
-
-    streets = context.region.streets
-    departure, arrival = result.journey.departure, result.journey.arrival
-    if is_access:
-        departure = leg.start - measure_connecting_walk(streets, query.origin, leg.origin)
-    else:
-        arrival = leg.end + measure_connecting_walk(streets, leg.destination, query.destination)
-    is_in_time = _is_ride_at_requested_time(query, is_access) or (
+    match = match_by_option[result.option]
+    departure, arrival = _measure_trip_times(context, query, match, result.journey, is_access)
+    is_in_time = is_ride_at_requested_time(query, is_access) or (
         0 <= query.get_time_distance(departure, arrival) <= HOUR_SECONDS
     )
-    if is_in_time and saves_time(departure, arrival, plain_journeys):
-        return [_Combination(arrival - departure, result.build_connection(query, leg, is_access))]
-    return []
+    if not is_in_time or not saves_time(departure, arrival, plain_journeys):
+        return []
+    leg = build_ride_leg(context, match)
+    if leg is None:
+        return []
+    return [_Combination(arrival - departure, result.build_connection(query, leg, is_access))]
+
+
+def _measure_trip_times(
+    context: PlanningContext, query: RouteQuery, match: RideMatch, journey: Journey, is_access: bool
+) -> tuple[int, int]:
+    """Returns the departure and the arrival, with the walk between the trip's end and the car."""
+    streets, (pickup_time, dropoff_time) = context.region.streets, get_ride_times(match)
+    if is_access:
+        walk_seconds = measure_connecting_walk(streets, query.origin.point, match.plan.pickup.point)
+        return pickup_time - walk_seconds, journey.arrival
+    walk_seconds = measure_connecting_walk(
+        streets, match.plan.dropoff.point, query.destination.point
+    )
+    return journey.departure, dropoff_time + walk_seconds
 
 
 def _build_option(match: RideMatch, anchor: int, is_access: bool) -> FeederOption:

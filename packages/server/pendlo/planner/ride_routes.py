@@ -5,23 +5,19 @@ import math
 from pendlo.common.choices import Mode
 from pendlo.planner.connections import build_walk_from_vehicle, build_walk_to_vehicle
 from pendlo.planner.query import PlanningContext, RouteQuery
+from pendlo.planner.ride_search import get_direct_window
 from pendlo.planner.routes import Leg, RideDetails, Route
 from pendlo.planner.street_legs import find_street_path
 from pendlo.rides.choices import Availability
 from pendlo.rides.matching.matcher import RideMatch
-from pendlo.rides.matching.search import find_usable_rides
+from pendlo.rides.matching.search import RideFinder
 from pendlo.routing.geometry import Location
 
 
-def find_ride_routes(context: PlanningContext, query: RouteQuery) -> list[Route]:
-    matches = find_usable_rides(
-        context.region,
-        context.user,
-        query.origin.point,
-        query.destination.point,
-        query.local_time,
-        query.time_kind,
-    )
+def find_ride_routes(
+    context: PlanningContext, query: RouteQuery, finder: RideFinder
+) -> list[Route]:
+    matches = finder.find_direct_rides(get_direct_window(query))
     legs = (build_ride_leg(context, match) for match in matches)
     return [
         Route(
@@ -59,8 +55,8 @@ def build_ride_leg(context: PlanningContext, match: RideMatch) -> Leg | None:
         polyline=path.polyline,
         ride_offer_id=str(offer.id),
         ride=RideDetails(
-            driver_name=offer.driver.display_name,
-            company_name=offer.driver.company.name if offer.driver.company else None,
+            driver_name=match.driver_name,
+            company_name=match.company_name,
             is_colleague=match.is_colleague,
             is_detour=match.plan.is_detour,
             is_confirmed=match.availability == Availability.CONFIRMED,

@@ -85,10 +85,10 @@ def build_connecting_walk(
     return [_create_leg(Mode.WALK, origin, destination, start, end, path)]
 
 
-def measure_connecting_walk(streets: StreetRouter, origin: Location, destination: Location) -> int:
-    if origin.point == destination.point:
+def measure_connecting_walk(streets: StreetRouter, start: Point, end: Point) -> int:
+    if start == end:
         return 0
-    path = find_walk_path(streets, origin.point, destination.point)
+    path = find_walk_path(streets, start, end)
     return compute_connecting_walk_seconds(path.distance_meters)
 
 

@@ -16,7 +16,7 @@ MAX_POI_COUNT = 200
 MAX_MEETING_POINT_METERS = 10_000
 
 
-class ParkAndRideSites(NamedTuple):
+class NamedPoints(NamedTuple):
     names: list[str]
     points: NDArray[np.float64]  # Rows of (lat, lon).
 
@@ -31,18 +31,19 @@ def list_pois(region: Region, bounding_box: BoundingBox, kind: str | None = None
 
 
 @cache_per_region
-def list_park_and_ride_sites(region: Region) -> ParkAndRideSites:
+def list_park_and_ride_sites(region: Region) -> NamedPoints:
     sites = Poi.objects.filter(dataset_id=region.version, is_park_and_ride=True).order_by("lat")
     points = np.array([(site.lat, site.lon) for site in sites]).reshape(-1, 2)
-    return ParkAndRideSites([site.name for site in sites], points)
+    return NamedPoints([site.name for site in sites], points)
 
 
 def find_meeting_points(
     region: Region, point: Point, limit: int, max_meters: float = MAX_MEETING_POINT_METERS
 ) -> list[Location]:
     """Returns the stations and car parks nearest to `point`, nearest first."""
-    meeting_points, index = _get_meeting_point_index(region)
-    return [meeting_points[row] for row in index.list_nearest(point, limit, max_meters)]
+    names, points = list_meeting_points(region)
+    rows = _get_meeting_point_index(region).list_nearest(point, limit, max_meters)
+    return [Location(names[row], Point(*points[row].tolist())) for row in rows]
 
 
 def find_meeting_point(region: Region, point: Point) -> Location | None:
@@ -51,12 +52,17 @@ def find_meeting_point(region: Region, point: Point) -> Location | None:
 
 
 @cache_per_region
-def _get_meeting_point_index(region: Region) -> tuple[list[Location], PointIndex]:
+def list_meeting_points(region: Region) -> NamedPoints:
+    """Returns all stations and car parks."""
     stations = region.timetable.stations
     car_parks = Poi.objects.filter(dataset_id=region.version, kind=PoiKind.PARKING)
     rows = [
         *zip(stations.name.tolist(), stations.lat.tolist(), stations.lon.tolist(), strict=True),
         *car_parks.values_list("name", "lat", "lon"),
     ]
-    meeting_points = [Location(name, Point(lat, lon)) for name, lat, lon in rows]
-    return meeting_points, PointIndex([candidate.point for candidate in meeting_points])
+    return NamedPoints([name for name, *_ in rows], np.array([point for _, *point in rows]))
+
+
+@cache_per_region
+def _get_meeting_point_index(region: Region) -> PointIndex:
+    return PointIndex(list_meeting_points(region).points)

@@ -3,8 +3,12 @@
 from celery import shared_task
 
 from pendlo.region.active import get_active_region
+from pendlo.rides.matching import drive_index
 from pendlo.rides.models import OfferSeries, SubscriptionCheck
 from pendlo.rides.services import deadlines, series, subscriptions
+
+# Keeps one run shorter than the task's interval.
+MAX_INDEXED_OFFER_COUNT = 100
 
 
 @shared_task
@@ -27,6 +31,13 @@ def extend_all_series() -> None:
 def notify_subscribers() -> None:
     if SubscriptionCheck.objects.exists():
         subscriptions.notify_subscribers(get_active_region())
+
+
+@shared_task
+def index_upcoming_offers() -> None:
+    offers = drive_index.get_upcoming_offers()
+    if offers.exists():
+        drive_index.index_offers(get_active_region(), offers, MAX_INDEXED_OFFER_COUNT)
 
 
 @shared_task

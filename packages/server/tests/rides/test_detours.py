@@ -6,7 +6,7 @@ import pytest
 
 from pendlo.common.choices import TimeKind
 from pendlo.rides.matching.criteria import TimeWindow
-from pendlo.rides.matching.search import find_rides_from_stations, find_rides_to_stations
+from pendlo.rides.matching.search import RideFinder
 from tests.factories import create_api_client
 from tests.helpers.api import format_point, get_error
 from tests.helpers.street_grid import get_grid_point
@@ -185,10 +185,14 @@ def test_new_departure_moves_the_pickup_time_and_keeps_the_stop(driver_client, o
     assert (booking.pickup, booking.pickup_at) == (HILL, expected_pickup_at)
 
 
+def create_finder(region, user):
+    return RideFinder(region, user, ORIGIN.point, DESTINATION.point, [WINDOW])
+
+
 def test_rides_to_stations_reach_those_within_the_limit(region, passenger, offer):
     stations = [RIDGE, HILL, MARKET]
 
-    matches = find_rides_to_stations(region, passenger, ORIGIN.point, stations, WINDOW)
+    matches = create_finder(region, passenger).find_rides_to_stations(stations, WINDOW)
 
     assert {(match.end_index, match.plan.dropoff) for match in matches} == {(1, HILL), (2, MARKET)}
 
@@ -196,7 +200,7 @@ def test_rides_to_stations_reach_those_within_the_limit(region, passenger, offer
 def test_ride_from_a_station_must_pass_it_within_the_window(region, passenger, offer):
     window = TimeWindow(DEPART_AT + timedelta(minutes=10), WINDOW.latest, TimeKind.DEPART)
 
-    matches = find_rides_from_stations(region, passenger, [MILL, MARKET], DESTINATION.point, window)
+    matches = create_finder(region, passenger).find_rides_from_stations([MILL, MARKET], window)
 
     assert [match.plan.pickup for match in matches] == [MARKET]
 
@@ -204,6 +208,6 @@ def test_ride_from_a_station_must_pass_it_within_the_window(region, passenger, o
 def test_offer_that_ends_at_a_station_needs_no_detour(region, passenger):
     create_offer(destination=build_stop(3250, 0, "Car park"), max_detour_min=0)
 
-    [match] = find_rides_to_stations(region, passenger, ORIGIN.point, [MARKET], WINDOW)
+    [match] = create_finder(region, passenger).find_rides_to_stations([MARKET], WINDOW)
 
     assert (match.plan.dropoff.name, match.plan.is_detour) == ("Car park", False)

@@ -5,7 +5,8 @@ from datetime import timedelta
 import pytest
 
 from pendlo.common.choices import TimeKind
-from pendlo.rides.matching.search import find_usable_rides
+from pendlo.rides.matching.criteria import TimeWindow
+from pendlo.rides.matching.search import RideFinder
 from pendlo.rides.services.offers import cancel_offer
 from tests.factories import UserFactory
 from tests.helpers.api import format_point, get_error
@@ -25,9 +26,9 @@ def list_offer_ids(matches):
 
 
 def find_rides(region, user):
-    return find_usable_rides(
-        region, user, ORIGIN.point, DESTINATION.point, DEPART_AT, TimeKind.DEPART
-    )
+    window = TimeWindow.from_time(DEPART_AT, TimeKind.DEPART)
+    finder = RideFinder(region, user, ORIGIN.point, DESTINATION.point, [window])
+    return finder.find_direct_rides(window)
 
 
 @pytest.mark.parametrize(

@@ -10,7 +10,8 @@ from rest_framework.test import APIClient
 
 from pendlo.common.choices import TimeKind
 from pendlo.rides.locations import PassengerTrip
-from pendlo.rides.matching.search import find_usable_rides
+from pendlo.rides.matching.criteria import TimeWindow
+from pendlo.rides.matching.search import RideFinder
 from pendlo.rides.services import bookings, chat, offers, series, subscriptions, trips
 from pendlo.rides.urls import urlpatterns
 from tests.factories import UserFactory, create_api_client
@@ -153,11 +154,12 @@ def test_company_only_offer_exists_for_colleagues_only(driver, method, path):
 def test_company_only_series_is_matched_for_colleagues_only(region, driver, passenger, start):
     details = build_details(company_only=True)
     series.create_series(region, driver, **details, weekdays=[2], depart_time=time(12))
-    trip = (start.point, DESTINATION.point, DEPART_AT, TimeKind.DEPART)
+    window = TimeWindow.from_time(DEPART_AT, TimeKind.DEPART)
+    finder = RideFinder(region, passenger, start.point, DESTINATION.point, [window])
 
     assert len(list_matches(create_api_client(UserFactory(company=driver.company)), start)) == 1
     assert list_matches(create_api_client(passenger), start) == []
-    assert find_usable_rides(region, passenger, *trip) == []
+    assert finder.find_direct_rides(window) == []
 
 
 def test_old_booking_does_not_reveal_an_offer_that_became_company_only(

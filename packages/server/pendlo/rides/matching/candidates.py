@@ -2,39 +2,84 @@
 
 import math
 from collections.abc import Sequence
-from datetime import UTC, timedelta
+from dataclasses import dataclass
+from datetime import datetime
+from typing import TypedDict
 from uuid import UUID
 
 from django.db.models import F, Q, QuerySet
 from django.db.models.functions import Abs
 from django.db.models.lookups import LessThanOrEqual
+from django_stubs_ext import WithAnnotations
 
 from pendlo.accounts.models import User
 from pendlo.rides import limits
 from pendlo.rides.choices import ACTIVE_BOOKING_STATES
-from pendlo.rides.matching.criteria import Criteria, TimeWindow
+from pendlo.rides.matching.criteria import TimeWindow
 from pendlo.rides.models import Booking, RideOffer
 from pendlo.routing.geometry import METERS_PER_DEGREE, Point
 
 # What matching, ride legs and notifications read. Any other field costs a query per offer.
 MATCHED_FIELDS = (
     *("origin_lat", "origin_lon", "meeting_point_name", "dest_lat", "dest_lon", "destination_name"),
-    *("depart_at", "direct_arrive_at", "flex_min", "distance_meters", "state"),
+    *("depart_at", "direct_arrive_at", "flex_min", "distance_meters", "state", "driver"),
     *("seats_total", "confirmed_count", "max_detour_min", "confirmed_detour_min"),
-    *("driver__display_name", "driver__company__name"),
 )
 
 
-def list_candidates(offers: QuerySet[RideOffer], criteria: Criteria) -> list[RideOffer]:
-    ends = min(criteria.starts, criteria.ends, key=len)
-    offers = offers.filter(
-        _build_time_filter(criteria.window), _build_reach_filter([end.point for end in ends])
+class DriverFields(TypedDict):
+    """Annotations, because a driver and a company object per offer would triple the loading."""
+
+    driver_name: str
+    company_id: UUID | None
+    company_name: str | None
+
+
+type CandidateOffer = WithAnnotations[RideOffer, DriverFields]
+
+
+@dataclass(frozen=True)
+class Candidates:
+    user: User
+    offers: list[CandidateOffer]
+    # The user's active bookings, by offer id.
+    bookings: dict[UUID, Booking]
+
+    def select_offers(self, window: TimeWindow) -> list[CandidateOffer]:
+        """Returns the offers that are on the road at some time of `window`."""
+        min_arrival, max_departure = window.compute_offer_bounds()
+        return [
+            offer
+            for offer in self.offers
+            if offer.direct_arrive_at >= min_arrival and offer.depart_at <= max_departure
+        ]
+
+
+def load_candidates(
+    user: User,
+    queryset: QuerySet[RideOffer],
+    points: Sequence[Point],
+    windows: Sequence[TimeWindow],
+) -> Candidates:
+    """Covers every search that starts or ends at one of `points`, within one of `windows`."""
+    min_arrivals, max_departures = zip(*(w.compute_offer_bounds() for w in windows), strict=True)
+    offers = list(
+        queryset.filter(
+            _build_time_filter(min(min_arrivals), max(max_departures)), _build_reach_filter(points)
+        )
+        .select_related(None)
+        .only(*MATCHED_FIELDS)
+        .annotate(
+            driver_name=F("driver__display_name"),
+            company_id=F("driver__company"),
+            company_name=F("driver__company__name"),
+        )
+        .order_by("id")
     )
-    return list(offers.only(*MATCHED_FIELDS).order_by("id"))
+    return Candidates(user, offers, _find_active_bookings(user, offers) if offers else {})
 
 
-def find_active_bookings(user: User, offers: Sequence[RideOffer]) -> dict[UUID, Booking]:
-    """Returns the user's bookings by offer id."""
+def _find_active_bookings(user: User, offers: Sequence[RideOffer]) -> dict[UUID, Booking]:
     offers_by_id = {offer.id: offer for offer in offers}
     bookings = {}
     for booking in Booking.objects.filter(passenger=user, state__in=ACTIVE_BOOKING_STATES):
@@ -45,13 +90,11 @@ def find_active_bookings(user: User, offers: Sequence[RideOffer]) -> dict[UUID, 
     return bookings
 
 
-def _build_time_filter(window: TimeWindow) -> Q:
-    """Selects the offers that are on the road at some time of `window`, by the departure index."""
-    flex = timedelta(minutes=limits.MAX_FLEX_MIN if window.adds_flex else 0)
-    earliest, latest = window.earliest.astimezone(UTC) - flex, window.latest.astimezone(UTC) + flex
+def _build_time_filter(min_arrival: datetime, max_departure: datetime) -> Q:
+    """The lower bound of the departure lets the query use the departure index."""
     return Q(
-        depart_at__range=(earliest - limits.COMPLETION_DELAY, latest),
-        direct_arrive_at__gte=earliest - timedelta(minutes=limits.MAX_DETOUR_MIN),
+        depart_at__range=(min_arrival - limits.COMPLETION_DELAY, max_departure),
+        direct_arrive_at__gte=min_arrival,
     )
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Self
 
 import numpy as np
@@ -55,6 +55,12 @@ class TimeWindow:
         time = time.astimezone(UTC)
         window = limits.MATCH_TIME_WINDOW
         return cls(time - window, time + window, time_kind, adds_flex=True)
+
+    def compute_offer_bounds(self) -> tuple[datetime, datetime]:
+        """Returns the earliest direct arrival and the latest departure of a matching offer."""
+        flex = timedelta(minutes=limits.MAX_FLEX_MIN if self.adds_flex else 0)
+        detour = timedelta(minutes=limits.MAX_DETOUR_MIN)
+        return self.earliest.astimezone(UTC) - flex - detour, self.latest.astimezone(UTC) + flex
 
     def contains_plan(self, offer: RideOffer, plan: RidePlan) -> bool:
         times = (plan.pickup_at.timestamp(), plan.dropoff_at.timestamp())

@@ -12,16 +12,17 @@ from pendlo.accounts.models import User
 from pendlo.region.active import Region
 from pendlo.rides import limits
 from pendlo.rides.choices import Availability
-from pendlo.rides.matching.candidates import find_active_bookings, list_candidates
+from pendlo.rides.matching.candidates import CandidateOffer, Candidates, load_candidates
 from pendlo.rides.matching.criteria import Criteria, TripEnd
+from pendlo.rides.matching.drive_index import look_up_stop_drives
 from pendlo.rides.matching.plans import DetourTable, RidePlan, get_peak_factor
 from pendlo.rides.matching.stop_options import StopOptions
 from pendlo.rides.models import Booking, RideOffer
-from pendlo.rides.selectors.offers import are_colleagues, derive_availability
+from pendlo.rides.selectors.offers import derive_availability
 from pendlo.routing.geometry import Point, compute_distance
 from pendlo.routing.streets.profiles import WALK_METERS_PER_SECOND
 
-# Bounds the two router tables of one search.
+# Bounds the router tables of a search whose offers are not indexed yet.
 MAX_DETOUR_CANDIDATE_COUNT = 50
 # When choosing among stops, a minute of the driver's time weighs as much as a minute's walk.
 WALK_METERS_PER_MINUTE = 60 * WALK_METERS_PER_SECOND
@@ -32,6 +33,8 @@ class RideMatch:
     offer: RideOffer
     plan: RidePlan
     availability: Availability
+    driver_name: str
+    company_name: str | None
     is_colleague: bool
     # Positions in `Criteria.starts` and `Criteria.ends`.
     start_index: int
@@ -58,11 +61,18 @@ type MatchKey = tuple[UUID, int, int]
 def match_offers(
     region: Region, user: User, queryset: QuerySet[RideOffer], criteria: Criteria
 ) -> list[RideMatch]:
+    points = [end.point for end in min(criteria.starts, criteria.ends, key=len)]
+    return match_candidates(
+        region, load_candidates(user, queryset, points, [criteria.window]), criteria
+    )
+
+
+def match_candidates(region: Region, candidates: Candidates, criteria: Criteria) -> list[RideMatch]:
     """Returns at most one match per offer, start and end. Its offer has `MATCHED_FIELDS` only."""
-    offers = list_candidates(queryset, criteria)
-    if not offers:
+    offers = candidates.select_offers(criteria.window)
+    if not offers or not criteria.starts or not criteria.ends:
         return []
-    bookings = find_active_bookings(user, offers)
+    user, bookings = candidates.user, candidates.bookings
     options = StopOptions.from_offers(offers, criteria)
     plans = dict(_match_own_ends(offers, options, criteria, bookings))
     plans.update(_match_bookings(bookings, criteria))
@@ -70,11 +80,11 @@ def match_offers(
     is_door_to_door = len(criteria.starts) == len(criteria.ends) == 1
     settled_ids = {*bookings, *(key[0] for key in plans if is_door_to_door)}
     if indexes := _choose_detour_candidates(offers, options, settled_ids):
-        candidates = [offers[index] for index in indexes]
-        detours = _match_detours(region, candidates, options.select_offers(indexes), criteria)
+        chosen = [offers[index] for index in indexes]
+        detours = _match_detours(region, chosen, options.select_offers(indexes), criteria)
         plans = dict(detours) | plans
 
-    offers_by_id = {offer.id: offer for offer in offers}
+    offers_by_id = {offer.id: offer for offer in candidates.offers}
     return [
         _build_match(user, offers_by_id[offer_id], bookings.get(offer_id), plan, *end_indexes)
         for (offer_id, *end_indexes), plan in plans.items()
@@ -134,7 +144,8 @@ def _match_detours(
     """Keeps, per offer, start and end, the stops with the least walking and detour."""
     pickups = [stop for start in criteria.starts for stop in start.stops]
     dropoffs = [stop for end in criteria.ends for stop in end.stops]
-    table = DetourTable(region, offers, pickups, dropoffs)
+    drives = look_up_stop_drives(region, offers, [stop.point for stop in pickups + dropoffs])
+    table = DetourTable(region, offers, pickups, dropoffs, drives)
     flex_min, minutes_left = np.array([(o.flex_min, o.detour_min_left) for o in offers]).T
     is_feasible = table.detour_min <= minutes_left[:, None, None]
     is_feasible &= criteria.window.contains_times(
@@ -165,12 +176,19 @@ def _find_ends_in_radius(ends: Sequence[TripEnd], point: Point) -> list[int]:
 
 def _build_match(
     user: User,
-    offer: RideOffer,
+    offer: CandidateOffer,
     booking: Booking | None,
     plan: RidePlan,
     start_index: int,
     end_index: int,
 ) -> RideMatch:
-    availability = derive_availability(offer, booking)
-    is_colleague = are_colleagues(user, offer.driver)
-    return RideMatch(offer, plan, availability, is_colleague, start_index, end_index)
+    return RideMatch(
+        offer=offer,
+        plan=plan,
+        availability=derive_availability(offer, booking),
+        driver_name=offer.driver_name,
+        company_name=offer.company_name,
+        is_colleague=user.company_id is not None and user.company_id == offer.company_id,
+        start_index=start_index,
+        end_index=end_index,
+    )

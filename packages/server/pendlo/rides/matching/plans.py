@@ -14,7 +14,11 @@ from pendlo.region.active import Region
 from pendlo.region.travel_times import apply_peak_factor
 from pendlo.rides import limits
 from pendlo.rides.locations import NamedPoint
-from pendlo.rides.matching.driving_times import get_driving_times
+from pendlo.rides.matching.driving_times import (
+    StopDrives,
+    measure_drives_between,
+    measure_stop_drives,
+)
 from pendlo.rides.models import Booking, RideOffer
 from pendlo.routing.geometry import Point, compute_distance
 
@@ -59,10 +63,10 @@ class RidePlan:
 
 
 class DetourTable:
-    """The driving times of `offers` through each pickup and drop-off, from two router tables.
+    """The driving times of `offers` through each pickup and drop-off.
 
     Pickup index 0 is the offer's origin and drop-off index 0 its destination; the given stops
-    follow from index 1.
+    follow from index 1. `drives` has a column for each pickup, then for each drop-off.
     """
 
     def __init__(
@@ -71,18 +75,16 @@ class DetourTable:
         offers: Sequence[RideOffer],
         pickups: Sequence[NamedPoint],
         dropoffs: Sequence[NamedPoint],
+        drives: StopDrives,
     ) -> None:
         self._offers, self._pickups, self._dropoffs = offers, pickups, dropoffs
         offer_count, pickup_count = len(offers), len(pickups)
-        times = get_driving_times(region)
-        stops = [times.snap_stop(stop.point) for stop in (*pickups, *dropoffs)]
-        origins = [offer.origin.point for offer in offers]
-        destinations = [offer.destination.point for offer in offers]
-        to_stops = times.measure_seconds(origins + stops[:pickup_count], stops)
-        to_destinations = times.measure_seconds(stops, destinations).T
+        between_stops = measure_drives_between(
+            region, [stop.point for stop in pickups], [stop.point for stop in dropoffs]
+        )
 
         factors = np.array([[get_peak_factor(offer)] for offer in offers])
-        from_origins, to_destinations = to_stops[:offer_count] * factors, to_destinations * factors
+        from_origins, to_destinations = (seconds * factors for seconds in drives)
         direct = np.array([(o.direct_arrive_at - o.depart_at).total_seconds() for o in offers])
 
         # Axes: offer, pickup, drop-off. All values are seconds.
@@ -90,7 +92,7 @@ class DetourTable:
         ride[:, 0, 0] = direct
         ride[:, 0, 1:] = from_origins[:, pickup_count:]
         ride[:, 1:, 0] = to_destinations[:, :pickup_count]
-        ride[:, 1:, 1:] = to_stops[offer_count:, pickup_count:] * factors[:, :, None]
+        ride[:, 1:, 1:] = between_stops * factors[:, :, None]
         before = _prepend_zero_column(from_origins[:, :pickup_count])[:, :, None]
         after = _prepend_zero_column(to_destinations[:, pickup_count:])[:, None, :]
         extra = before + ride + after - direct[:, None, None]
@@ -132,7 +134,8 @@ def compute_plan(
     dropoffs = _list_own_stop(dropoff, offer.destination)
     if not pickups and not dropoffs:
         return RidePlan.from_offer(offer)
-    table = DetourTable(region, [offer], pickups, dropoffs)
+    drives = measure_stop_drives(region, [offer], [stop.point for stop in pickups + dropoffs])
+    table = DetourTable(region, [offer], pickups, dropoffs, drives)
     index = (0, len(pickups), len(dropoffs))
     return table.build_plan(*index) if math.isfinite(table.detour_min[index]) else None
 

@@ -13,8 +13,9 @@ from pendlo.region.active import Region
 from pendlo.rides import limits
 from pendlo.rides.choices import Availability, OfferState
 from pendlo.rides.locations import NamedPoint
+from pendlo.rides.matching.candidates import load_candidates
 from pendlo.rides.matching.criteria import Criteria, TimeWindow, TripEnd
-from pendlo.rides.matching.matcher import RideMatch, match_offers
+from pendlo.rides.matching.matcher import RideMatch, match_candidates, match_offers
 from pendlo.rides.models import RideOffer
 from pendlo.rides.selectors.offers import (
     build_booked_filter,
@@ -57,30 +58,39 @@ def list_matches(
     return [ListedMatch(*values) for values in zip(matches, walks_to, walks_from, strict=True)]
 
 
-def find_usable_rides(
-    region: Region, user: User, start: Point, end: Point, time: datetime, time_kind: TimeKind
-) -> list[RideMatch]:
-    """Returns the matches that the user can still book or is confirmed on."""
-    criteria = build_trip_criteria(region, start, end, time, time_kind)
-    return _match_usable_offers(region, user, criteria)
+class RideFinder:
+    """Finds the rides of one trip that `user` can still book or is confirmed on.
 
+    It loads the offers once, so every later `window` must be one of `windows`.
+    """
 
-def find_rides_to_stations(
-    region: Region, user: User, start: Point, stations: Sequence[NamedPoint], window: TimeWindow
-) -> list[RideMatch]:
-    """Returns usable rides from `start`; `end_index` is the index in `stations`."""
-    ends = [TripEnd.from_station(station) for station in stations]
-    criteria = Criteria([TripEnd.from_address(region, start)], ends, window)
-    return _match_usable_offers(region, user, criteria) if stations else []
+    def __init__(
+        self, region: Region, user: User, start: Point, end: Point, windows: Sequence[TimeWindow]
+    ) -> None:
+        self._region = region
+        self._start, self._end = (TripEnd.from_address(region, point) for point in (start, end))
+        self._candidates = load_candidates(user, _get_usable_offers(user), [start, end], windows)
 
+    def find_direct_rides(self, window: TimeWindow) -> list[RideMatch]:
+        return self._find_rides(Criteria([self._start], [self._end], window))
 
-def find_rides_from_stations(
-    region: Region, user: User, stations: Sequence[NamedPoint], end: Point, window: TimeWindow
-) -> list[RideMatch]:
-    """Returns usable rides to `end`; `start_index` is the index in `stations`."""
-    starts = [TripEnd.from_station(station) for station in stations]
-    criteria = Criteria(starts, [TripEnd.from_address(region, end)], window)
-    return _match_usable_offers(region, user, criteria) if stations else []
+    def find_rides_to_stations(
+        self, stations: Sequence[NamedPoint], window: TimeWindow
+    ) -> list[RideMatch]:
+        """A match's `end_index` is the index in `stations`."""
+        ends = [TripEnd.from_station(station) for station in stations]
+        return self._find_rides(Criteria([self._start], ends, window))
+
+    def find_rides_from_stations(
+        self, stations: Sequence[NamedPoint], window: TimeWindow
+    ) -> list[RideMatch]:
+        """A match's `start_index` is the index in `stations`."""
+        starts = [TripEnd.from_station(station) for station in stations]
+        return self._find_rides(Criteria(starts, [self._end], window))
+
+    def _find_rides(self, criteria: Criteria) -> list[RideMatch]:
+        matches = match_candidates(self._region, self._candidates, criteria)
+        return [match for match in matches if match.is_usable]
 
 
 def build_trip_criteria(
@@ -91,11 +101,6 @@ def build_trip_criteria(
         ends=[TripEnd.from_address(region, end)],
         window=TimeWindow.from_time(time, time_kind),
     )
-
-
-def _match_usable_offers(region: Region, user: User, criteria: Criteria) -> list[RideMatch]:
-    matches = match_offers(region, user, _get_usable_offers(user), criteria)
-    return [match for match in matches if match.is_usable]
 
 
 def _get_usable_offers(user: User) -> QuerySet[RideOffer]:
