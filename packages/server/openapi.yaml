@@ -2964,6 +2964,18 @@ components:
     OfferDefaults:
       type: object
       properties:
+        seatsTotal:
+          type: integer
+        flexMin:
+          type: integer
+        maxDetourMin:
+          type: integer
+        carText:
+          type: string
+        note:
+          type: string
+        companyOnly:
+          type: boolean
         origin:
           allOf:
           - $ref: '#/components/schemas/NamedPoint'
@@ -2977,18 +2989,6 @@ components:
         departAt:
           type: string
           format: date-time
-        seatsTotal:
-          type: integer
-        flexMin:
-          type: integer
-        maxDetourMin:
-          type: integer
-        carText:
-          type: string
-        note:
-          type: string
-        companyOnly:
-          type: boolean
       required:
       - carText
       - companyOnly
@@ -3002,6 +3002,18 @@ components:
     OfferDetail:
       type: object
       properties:
+        seatsTotal:
+          type: integer
+        flexMin:
+          type: integer
+        maxDetourMin:
+          type: integer
+        carText:
+          type: string
+        note:
+          type: string
+        companyOnly:
+          type: boolean
         id:
           type: string
           format: uuid
@@ -3021,18 +3033,6 @@ components:
           type: string
         destinationName:
           type: string
-        seatsTotal:
-          type: integer
-        flexMin:
-          type: integer
-        maxDetourMin:
-          type: integer
-        carText:
-          type: string
-        note:
-          type: string
-        companyOnly:
-          type: boolean
         driverId:
           type: string
           format: uuid
@@ -3115,6 +3115,18 @@ components:
     OfferSeries:
       type: object
       properties:
+        seatsTotal:
+          type: integer
+        flexMin:
+          type: integer
+        maxDetourMin:
+          type: integer
+        carText:
+          type: string
+        note:
+          type: string
+        companyOnly:
+          type: boolean
         id:
           type: string
           format: uuid
@@ -3134,18 +3146,6 @@ components:
           type: string
         destinationName:
           type: string
-        seatsTotal:
-          type: integer
-        flexMin:
-          type: integer
-        maxDetourMin:
-          type: integer
-        carText:
-          type: string
-        note:
-          type: string
-        companyOnly:
-          type: boolean
         weekdays:
           type: array
           items:
@@ -3724,6 +3724,18 @@ components:
     RideOffer:
       type: object
       properties:
+        seatsTotal:
+          type: integer
+        flexMin:
+          type: integer
+        maxDetourMin:
+          type: integer
+        carText:
+          type: string
+        note:
+          type: string
+        companyOnly:
+          type: boolean
         id:
           type: string
           format: uuid
@@ -3743,18 +3755,6 @@ components:
           type: string
         destinationName:
           type: string
-        seatsTotal:
-          type: integer
-        flexMin:
-          type: integer
-        maxDetourMin:
-          type: integer
-        carText:
-          type: string
-        note:
-          type: string
-        companyOnly:
-          type: boolean
         driverId:
           type: string
           format: uuid

@@ -19,6 +19,7 @@ from dev.rides.commuters import (
     SIMULATED_COMMUTERS,
     SimulatedCommuter,
 )
+from dev.rides.offer_ends import build_end_values
 from dev.test_logins import CHEMICAL_PARK, STEELWORKS
 from dev.users import get_or_create_dev_user
 from pendlo.accounts.models import User
@@ -187,12 +188,7 @@ def build_details(
     driver: SimulatedCommuter, origin: NamedPoint, destination: NamedPoint
 ) -> dict[str, Any]:
     return {
-        "origin_lat": origin.lat,
-        "origin_lon": origin.lon,
-        "meeting_point_name": origin.name,
-        "dest_lat": destination.lat,
-        "dest_lon": destination.lon,
-        "destination_name": destination.name,
+        **build_end_values(origin, destination),
         "seats_total": 3,
         "flex_min": 5,
         "car_text": driver.car_text,

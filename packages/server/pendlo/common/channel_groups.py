@@ -86,7 +86,7 @@ async def _watch_connection(loss_event: asyncio.Event) -> None:
     except RedisError:
         logger.warning("Redis is unreachable: closing all sockets.")
     loss_event.set()
-    # Forgets this process's subscriptions, which would otherwise fail to end one by one.
+    # Discards this process's subscriptions, which would otherwise fail to end one by one.
     await _get_layer().flush()
 
 

@@ -2,7 +2,7 @@
 
 from django.urls import path
 
-from pendlo.rides.views import bookings, chat, offers, search, series, subscriptions
+from pendlo.rides.views import bookings, chat, commutes, offers, search, series, subscriptions
 
 OFFER = "offers/<uuid:offer_id>"
 BOOKING = "bookings/<uuid:booking_id>"
@@ -10,7 +10,7 @@ BOOKING = "bookings/<uuid:booking_id>"
 urlpatterns = [
     path("offers", offers.OfferListView.as_view()),
     path("offers/matches", search.MatchListView.as_view()),
-    path("offers/defaults", search.OfferDefaultsView.as_view()),
+    path("offers/defaults", commutes.OfferDefaultsView.as_view()),
     path(OFFER, offers.OfferDetailView.as_view()),
     path(f"{OFFER}/cancel", offers.OfferCancelView.as_view()),
     path(f"{OFFER}/start", offers.OfferStartView.as_view()),
@@ -33,5 +33,5 @@ urlpatterns = [
         "offer-subscriptions/<uuid:subscription_id>", subscriptions.SubscriptionDetailView.as_view()
     ),
     path("meeting-points", search.MeetingPointListView.as_view()),
-    path("rides/summary", search.RideSummaryView.as_view()),
+    path("rides/summary", commutes.RideSummaryView.as_view()),
 ]

@@ -8,6 +8,7 @@ from django.core.files import File
 from django.core.files.base import ContentFile
 from django.db import IntegrityError, transaction
 from django.template.loader import render_to_string
+from rest_framework.exceptions import AuthenticationFailed
 
 from pendlo.accounts.models import Language, User
 from pendlo.common.errors import ConflictError, ServiceUnavailableError
@@ -41,7 +42,11 @@ def create_ticket(
             _queue_ticket_email(ticket, user)
     except IntegrityError:
         ticket.screenshot.delete(save=False)
-        return user.support_tickets.get(idempotency_key=idempotency_key)
+        # Either the key is taken, or the user's row was deleted during the upload.
+        existing = user.support_tickets.filter(idempotency_key=idempotency_key).first()
+        if existing is None:
+            raise AuthenticationFailed("The account has been deleted.") from None
+        return existing
     return ticket
 
 

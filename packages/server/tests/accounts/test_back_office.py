@@ -25,26 +25,34 @@ def test_issuer_without_a_discovery_document_is_refused(operator_client, refusin
     assert list(response.context["adminform"].form.errors) == ["oidc_issuer"]
 
 
-def test_client_secret_is_kept_and_never_shown(operator_client):
+def test_empty_client_secret_keeps_the_stored_one(operator_client):
     company = UserFactory().company
     url = f"/admin/accounts/company/{company.id}/change/"
 
     operator_client.post(url, build_company_form(company, name="Renamed", oidc_client_secret=""))
 
     assert Company.objects.get(name="Renamed").oidc_client_secret == company.oidc_client_secret
-    assert company.oidc_client_secret not in operator_client.get(url).text
+
+
+def test_client_secret_is_never_shown(operator_client):
+    company = UserFactory().company
+
+    page = operator_client.get(f"/admin/accounts/company/{company.id}/change/").text
+
+    assert company.oidc_client_id in page
+    assert company.oidc_client_secret not in page
 
 
 def test_deactivating_a_company_ends_its_sessions(operator_client):
-    user, outsider = UserFactory.create_batch(2)
+    user, other_user = UserFactory.create_batch(2)
     create_api_client(user)
-    create_api_client(outsider)
+    create_api_client(other_user)
 
     operator_client.post(
         f"/admin/accounts/company/{user.company_id}/change/", build_company_form(user.company)
     )
 
-    assert Session.objects.get().user == outsider
+    assert Session.objects.get().user == other_user
 
 
 def test_deactivating_a_user_ends_their_sessions(operator_client):

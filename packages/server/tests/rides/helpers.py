@@ -2,6 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 
+from dev.rides.offer_ends import build_end_values
 from pendlo.mail.models import OutgoingEmail
 from pendlo.region.active import get_active_region
 from pendlo.rides.locations import NamedPoint
@@ -31,16 +32,7 @@ STATIONS = (MILL, HILL, MARKET, RIDGE)
 
 
 def build_details(origin=ORIGIN, destination=DESTINATION, **values):
-    return {
-        "origin_lat": origin.lat,
-        "origin_lon": origin.lon,
-        "meeting_point_name": origin.name,
-        "dest_lat": destination.lat,
-        "dest_lon": destination.lon,
-        "destination_name": destination.name,
-        "seats_total": 3,
-        **values,
-    }
+    return {**build_end_values(origin, destination), "seats_total": 3, **values}
 
 
 def build_offer_body(**values):

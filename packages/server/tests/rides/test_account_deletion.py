@@ -56,15 +56,28 @@ def test_passengers_of_a_deleted_driver_are_notified(
     assert "is cancelled" in list_emails(passenger)[0].subject
 
 
-def test_deleted_passenger_frees_the_seat_and_leaves_no_message(
-    driver, passenger, passenger_client
-):
+def test_deleted_passenger_frees_the_seat(driver, passenger, passenger_client):
     offer = create_offer(driver, seats_total=1)
-    send_message(driver, create_confirmed_booking(offer, passenger).id, "Hi Peter")
-    delete_emails()
+    create_confirmed_booking(offer, passenger)
 
     passenger_client.delete("/me")
 
     offer.refresh_from_db()
-    assert (offer.state, offer.seats_left, count_rows()["ChatMessage"]) == ("open", 1, 0)
+    assert (offer.state, offer.seats_left) == ("open", 1)
+
+
+def test_deleted_passenger_leaves_no_message(driver, passenger, passenger_client, offer):
+    send_message(driver, create_confirmed_booking(offer, passenger).id, "Hi Peter")
+
+    passenger_client.delete("/me")
+
+    assert count_rows()["ChatMessage"] == 0
+
+
+def test_driver_gets_an_email_about_a_deleted_passenger(driver, passenger, passenger_client, offer):
+    create_confirmed_booking(offer, passenger)
+    delete_emails()
+
+    passenger_client.delete("/me")
+
     assert len(list_emails(driver)) == 1

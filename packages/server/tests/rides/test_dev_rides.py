@@ -22,10 +22,13 @@ def anna(region):
     return get_or_create_dev_user("anna@stahl.example")
 
 
-def test_main_login_has_bookings_in_several_states_and_no_emails(anna):
+def test_main_login_has_bookings_in_several_states(anna):
     states = Booking.objects.filter(passenger=anna).values_list("state", flat=True)
 
     assert set(states) == {"requested", "confirmed", "declined", "completed"}
+
+
+def test_seeding_queues_no_email(anna):
     assert not OutgoingEmail.objects.exists()
 
 
@@ -61,14 +64,22 @@ def test_simulated_car_drives_the_whole_trip(clock, region, anna):
     assert list(dict.fromkeys(phases)) == ["approaching", "atPickup", "onBoard", None]
 
 
-def test_simulated_driver_accepts_and_answers_only_for_the_sample(clock, region, anna, offer):
+def test_simulation_accepts_only_requests_for_sample_offers(clock, region, anna, offer):
     sample_offer = RideOffer.objects.filter(series__isnull=False).latest("depart_at")
     sample_booking, other_booking = create_request(sample_offer, anna), create_request(offer)
-    send_message(anna, sample_booking.id, "Running 5 min late")
     clock.shift(timedelta(seconds=5))
 
     run_simulation_step(region)
 
     states = [Booking.objects.get(id=b.id).state for b in (sample_booking, other_booking)]
     assert states == ["confirmed", "requested"]
-    assert sample_booking.messages.get(created_at=timezone.now()).text == "No problem, I'll wait."
+
+
+def test_simulated_driver_answers_a_message(clock, region, anna):
+    booking = find_next_booking(anna)
+    send_message(anna, booking.id, "Running 5 min late")
+    clock.shift(timedelta(seconds=5))
+
+    run_simulation_step(region)
+
+    assert booking.messages.get(created_at=timezone.now()).text == "No problem, I'll wait."

@@ -177,15 +177,23 @@ def test_conflict_on_one_day_changes_no_day(post_series, patch_series):
     assert {offer.seats_total for offer in list_offers()} == {3}
 
 
-def test_removed_weekday_cancels_its_bookings_and_can_be_added_again(post_series, patch_series):
+def test_removed_weekday_cancels_its_bookings(post_series, patch_series):
     post_series()
     booking = create_confirmed_booking(list_offers()[0])
 
     patch_series(weekdays=[SUNDAY])
-    patch_series(weekdays=[WEDNESDAY])
 
     booking.refresh_from_db()
     assert booking.state == "cancelled"
+
+
+def test_removed_weekday_with_a_booking_can_be_added_again(post_series, patch_series):
+    post_series()
+    create_confirmed_booking(list_offers()[0])
+    patch_series(weekdays=[SUNDAY])
+
+    patch_series(weekdays=[WEDNESDAY])
+
     assert list_departures() == ["10-14 07:30", "10-21 07:30"]
 
 

@@ -28,10 +28,13 @@ def ticket_url(api_client):
     return f"/admin/support/supportticket/{ticket['id']}"
 
 
-def test_agent_reads_the_escaped_text_and_the_screenshot(agent_client, ticket_url):
+def test_ticket_text_is_escaped(agent_client, ticket_url):
+    assert "&lt;platform&gt;" in agent_client.get(f"{ticket_url}/change/").text
+
+
+def test_agent_sees_the_screenshot(agent_client, ticket_url):
     page = agent_client.get(f"{ticket_url}/change/").text
 
-    assert "&lt;platform&gt;" in page
     assert f'<img src="{ticket_url}/screenshot"' in page
     assert agent_client.get(f"{ticket_url}/screenshot")["Content-Type"] == "image/jpeg"
 
@@ -55,8 +58,8 @@ def test_agent_finds_a_ticket_by_its_reference(agent_client, api_client, ticket_
 
 
 @pytest.mark.parametrize(("language", "expected_text"), [("en", "Your"), ("de", "Deine")])
-def test_reply_is_mailed_and_marks_the_ticket_answered(
-    agent_client, api_client, user, ticket_url, language, expected_text
+def test_reply_is_mailed_in_the_users_language(
+    agent_client, user, ticket_url, language, expected_text
 ):
     User.objects.filter(id=user.id).update(language=language)
 
@@ -65,6 +68,11 @@ def test_reply_is_mailed_and_marks_the_ticket_answered(
     email = OutgoingEmail.objects.get(recipient=user.email)
     assert email.body.startswith("It's fixed.")
     assert expected_text in email.subject
+
+
+def test_reply_marks_the_ticket_answered(agent_client, api_client, ticket_url):
+    agent_client.post(f"{ticket_url}/change/", {"reply": "It's fixed."})
+
     assert api_client.get("/support").json()["results"][0]["state"] == "answered"
 
 

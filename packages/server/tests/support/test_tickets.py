@@ -4,10 +4,14 @@ from datetime import datetime
 
 import pytest
 import time_machine
+from rest_framework.exceptions import AuthenticationFailed
 
+from pendlo.accounts.models import User
+from pendlo.accounts.services import delete_account
 from pendlo.mail.models import OutgoingEmail
 from pendlo.mail.tasks import send_due_emails
 from pendlo.support.models import SupportTicket
+from pendlo.support.services import create_ticket
 from tests.factories import UserFactory, create_api_client
 from tests.support.ticket_requests import TEXT, encode_image, submit_ticket
 
@@ -138,3 +142,11 @@ def test_null_screenshot_means_no_attachment(api_client):
     body = {"category": "question", "text": TEXT, "screenshot": None}
 
     assert api_client.post("/support", body, format="json").json()["attachmentUri"] is None
+
+
+@pytest.mark.django_db(transaction=True)
+def test_ticket_of_an_account_deleted_during_the_upload_is_refused(user):
+    delete_account(User.objects.get(id=user.id))
+
+    with pytest.raises(AuthenticationFailed):
+        create_ticket(user, category="problem", text=TEXT)

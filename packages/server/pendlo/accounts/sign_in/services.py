@@ -27,7 +27,7 @@ class IdentityClaimsSerializer(serializers.Serializer[Any]):
 
 
 def create_sign_in_request(email: str, redirect_uri: str) -> tuple[SignInRequest, str]:
-    """Returns the request and its verifier, which only the requesting app learns."""
+    """Returns the request and its verifier, which only the requesting app receives."""
     domain = _get_domain(email)
     company = Company.objects.filter(email_domain=domain).first()
     if company is None:

@@ -1,4 +1,4 @@
-"""Saved searches, and the offers that their owners were told about."""
+"""Saved searches, and the offers that their owners were notified of."""
 
 import uuid
 
@@ -54,7 +54,7 @@ class OfferSubscription(models.Model):
 
 
 class OfferNotice(models.Model):
-    """Records that a user was told about an offer, so that they are told once."""
+    """Records that a user was notified of an offer, which prevents a second notification."""
 
     user = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="+")
     offer = models.ForeignKey(RideOffer, on_delete=models.CASCADE, related_name="+")

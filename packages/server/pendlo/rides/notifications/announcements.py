@@ -1,4 +1,4 @@
-"""Decides who hears about each change, by socket event and by e-mail."""
+"""Chooses the recipients of each change's socket events and e-mails."""
 
 from collections.abc import Sequence
 

@@ -69,7 +69,16 @@ class NewSeriesSerializer(SeriesUpdateSerializer):
     request_id = serializers.UUIDField(required=False, help_text="Idempotency key.")
 
 
-class OfferDetailsSerializer(AttributeSerializer):
+class OfferTermsSerializer(AttributeSerializer):
+    seats_total = serializers.IntegerField()
+    flex_min = serializers.IntegerField()
+    max_detour_min = serializers.IntegerField()
+    car_text = serializers.CharField()
+    note = serializers.CharField()
+    company_only = serializers.BooleanField()
+
+
+class OfferDetailsSerializer(OfferTermsSerializer):
     id = serializers.UUIDField()
     origin_lat = serializers.FloatField()
     origin_lon = serializers.FloatField()
@@ -77,12 +86,6 @@ class OfferDetailsSerializer(AttributeSerializer):
     dest_lon = serializers.FloatField()
     meeting_point_name = serializers.CharField()
     destination_name = serializers.CharField()
-    seats_total = serializers.IntegerField()
-    flex_min = serializers.IntegerField()
-    max_detour_min = serializers.IntegerField()
-    car_text = serializers.CharField()
-    note = serializers.CharField()
-    company_only = serializers.BooleanField()
 
 
 class RideOfferSerializer(OfferDetailsSerializer):

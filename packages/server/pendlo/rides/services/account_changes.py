@@ -1,4 +1,4 @@
-"""Ends the rides of a deleted or deactivated account, and tells the other side."""
+"""Ends the rides of a deleted or deactivated account, and notifies the other side."""
 
 from collections.abc import Collection
 from typing import Any

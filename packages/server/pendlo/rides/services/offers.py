@@ -77,7 +77,8 @@ def edit_locked_offer(
     if "depart_at" in changes:
         offer_rules.validate_departure(offer.depart_at)
     offer_rules.validate_details(region, offer)
-    _require_room_for_passengers(offer, bookings)
+    _require_enough_seats(offer)
+    _require_visible_to_passengers(offer, bookings)
     if ROUTE_FIELDS.intersection(changes):
         offer_rules.update_route(offer, find_route)
     if PLAN_FIELDS.intersection(changes):
@@ -96,13 +97,16 @@ def cancel_offer(driver: User, offer_id: UUID) -> RideOffer:
     return offer
 
 
-def _require_room_for_passengers(offer: RideOffer, bookings: list[Booking]) -> None:
+def _require_enough_seats(offer: RideOffer) -> None:
     if offer.seats_total < offer.confirmed_count:
         raise ConflictError(
             "seats_below_confirmed",
             f"seatsTotal {offer.seats_total} is below {offer.confirmed_count} confirmed bookings.",
             field="seatsTotal",
         )
+
+
+def _require_visible_to_passengers(offer: RideOffer, bookings: list[Booking]) -> None:
     are_all_colleagues = all(are_colleagues(offer.driver, b.passenger) for b in bookings)
     if offer.company_only and not are_all_colleagues:
         raise ConflictError(

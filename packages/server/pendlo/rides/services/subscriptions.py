@@ -1,4 +1,4 @@
-"""Saves searches, and tells their owners once about each offer that starts to match."""
+"""Saves searches, and notifies their owners once about each offer that starts to match."""
 
 from datetime import datetime, timedelta
 from functools import reduce
@@ -94,7 +94,7 @@ def _notify_subscriber(
     user, start, end = subscription.user, subscription.start.point, subscription.end.point
     time_kind = TimeKind(subscription.time_kind)
     criteria = build_trip_criteria(region, start, end, subscription.time, time_kind)
-    # A passenger who has ever requested an offer already knows it.
+    # An offer that the subscriber has ever requested needs no notification.
     offers = get_offers_of_others(user).filter(id__in=offer_ids).exclude(bookings__passenger=user)
     for match in match_offers(region, user, offers, criteria):
         if match.availability == Availability.BOOKABLE:

@@ -17,8 +17,7 @@ from pendlo.rides.models.offer import EDITABLE_DETAIL_FIELDS
 from pendlo.rides.notifications.announcements import announce_booking_change, announce_offer_states
 from pendlo.rides.selectors.offer_bookings import list_active_bookings, list_all_bookings
 
-# The state that each reason leads to, and who causes it.
-ENDINGS = {
+STATE_AND_ACTOR_BY_END_REASON = {
     BookingEndReason.DECLINED_BY_DRIVER: (BookingState.DECLINED, RideRole.DRIVER),
     BookingEndReason.UNANSWERED: (BookingState.DECLINED, None),
     BookingEndReason.CANCELLED_BY_PASSENGER: (BookingState.CANCELLED, RideRole.PASSENGER),
@@ -48,7 +47,7 @@ def apply_plan(booking: Booking, plan: RidePlan) -> None:
 
 def end_booking(booking: Booking, reason: BookingEndReason) -> None:
     """Does not free a seat: call `save_offers` after ending a confirmed booking."""
-    state, actor = ENDINGS[reason]
+    state, actor = STATE_AND_ACTOR_BY_END_REASON[reason]
     booking.state, booking.end_reason = state, reason
     booking.save(update_fields=["state", "end_reason"])
     announce_booking_change(booking, BookingChange(state), actor)

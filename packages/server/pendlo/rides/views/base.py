@@ -9,6 +9,7 @@ from pendlo.accounts.authentication import get_request_user
 from pendlo.accounts.models import User
 from pendlo.common.pagination import NewestFirstPagination
 from pendlo.common.serializers import validate_input
+from pendlo.region.active import Region
 from pendlo.rides.choices import RideScope
 from pendlo.rides.serializers.viewer import serialize_for_viewer
 
@@ -38,3 +39,10 @@ class RideView(GenericAPIView[Any]):
         assert isinstance(self.paginator, NewestFirstPagination)
         prefix = "" if scope == RideScope.UPCOMING else "-"
         self.paginator.ordering = (f"{prefix}{field_name}", "id")
+
+
+def require_points_inside(region: Region, values: dict[str, Any], *names: str) -> None:
+    """Checks each of the query parameters `names` that has a value."""
+    for name in names:
+        if values[name] is not None:
+            region.require_inside(values[name], name)

@@ -1,6 +1,5 @@
-"""Matching, and the endpoints that fill the ride screens without typing."""
+"""The endpoints that find a ride and its stops."""
 
-from typing import Any
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
@@ -11,23 +10,19 @@ from rest_framework.response import Response
 
 from pendlo.common.choices import TimeKind
 from pendlo.common.query_parameters import TripParameters
-from pendlo.region.active import Region, get_active_region
+from pendlo.region.active import get_active_region
 from pendlo.rides import parameters
 from pendlo.rides.locations import NamedPoint
 from pendlo.rides.matching.criteria import list_public_stops
 from pendlo.rides.matching.plans import plan_ride
 from pendlo.rides.matching.search import list_matches
-from pendlo.rides.selectors import bookings
-from pendlo.rides.selectors.commutes import get_next_commute, get_offer_defaults
 from pendlo.rides.selectors.offers import get_visible_offers
 from pendlo.rides.serializers.fields import NamedPointSerializer
 from pendlo.rides.serializers.search import (
-    OfferDefaultsSerializer,
     RideMatchListSerializer,
-    RideSummarySerializer,
     RideTimesSerializer,
 )
-from pendlo.rides.views.base import RideView
+from pendlo.rides.views.base import RideView, require_points_inside
 
 LISTED_MEETING_POINT_COUNT = 8
 
@@ -43,7 +38,7 @@ class MatchListView(RideView):
     def get(self, request: Request) -> Response:
         values = TripParameters.parse_request(request)
         region = get_active_region()
-        _require_inside(region, values, "from", "to")
+        require_points_inside(region, values, "from", "to")
         time = values["time"] or timezone.now()
         time_kind = TimeKind(values["timeKind"] or TimeKind.DEPART)
         matches = list_matches(region, self.user, values["from"], values["to"], time, time_kind)
@@ -80,40 +75,6 @@ class MeetingPointListView(RideView):
     def get(self, request: Request) -> Response:
         values = parameters.MeetingPointParameters.parse_request(request)
         region = get_active_region()
-        _require_inside(region, values, "point")
+        require_points_inside(region, values, "point")
         stops = list_public_stops(region, values["point"], LISTED_MEETING_POINT_COUNT)
         return Response(self.build_payload(NamedPointSerializer, stops, many=True))
-
-
-class OfferDefaultsView(RideView):
-    @extend_schema(
-        operation_id="getOfferDefaults",
-        parameters=parameters.OfferDefaultsParameters.describe_parameters(),
-        responses=OfferDefaultsSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        values = parameters.OfferDefaultsParameters.parse_request(request)
-        region = get_active_region()
-        _require_inside(region, values, "from", "to")
-        defaults = get_offer_defaults(
-            region, self.user, values["direction"] or None, values["from"], values["to"]
-        )
-        return Response(self.build_payload(OfferDefaultsSerializer, defaults))
-
-
-class RideSummaryView(RideView):
-    @extend_schema(operation_id="getRideSummary", responses=RideSummarySerializer)
-    def get(self, request: Request) -> Response:
-        summary = {
-            "unread_count": bookings.count_unread_messages(self.user),
-            "open_request_count": bookings.count_open_requests(self.user),
-            "next_booking": bookings.find_next_booking(self.user),
-            "next_commute": get_next_commute(self.user),
-        }
-        return Response(self.build_payload(RideSummarySerializer, summary))
-
-
-def _require_inside(region: Region, values: dict[str, Any], *names: str) -> None:
-    for name in names:
-        if values[name] is not None:
-            region.require_inside(values[name], name)

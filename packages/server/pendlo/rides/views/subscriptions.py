@@ -10,7 +10,10 @@ from rest_framework.response import Response
 
 from pendlo.region.active import get_active_region
 from pendlo.rides.models import OfferSubscription
-from pendlo.rides.serializers.search import NewSubscriptionSerializer, OfferSubscriptionSerializer
+from pendlo.rides.serializers.subscriptions import (
+    NewSubscriptionSerializer,
+    OfferSubscriptionSerializer,
+)
 from pendlo.rides.services.subscriptions import create_subscription, list_subscriptions
 from pendlo.rides.views.base import RideView
 
