@@ -1,6 +1,7 @@
 """Sends the outbox by SMTP, with exponential back-off."""
 
 import logging
+from contextlib import closing
 from datetime import timedelta
 from email.utils import parseaddr
 from pathlib import PurePath
@@ -8,7 +9,8 @@ from pathlib import PurePath
 from celery import shared_task
 from django.conf import settings
 from django.core.files.storage import default_storage
-from django.core.mail import EmailMessage
+from django.core.mail import EmailMessage, get_connection
+from django.core.mail.backends.base import BaseEmailBackend
 from django.db import transaction
 from django.utils import timezone
 
@@ -22,12 +24,15 @@ MAX_RETRY_DELAY_SECONDS = 3600
 
 @shared_task
 def send_due_emails() -> None:
-    while _send_next_email():
-        pass
+    while True:
+        # SMTP's QUIT follows the commit: a worker that dies before the commit sends a duplicate.
+        with closing(get_connection()) as smtp_connection:
+            if not _send_next_email(smtp_connection):
+                return
 
 
 @transaction.atomic
-def _send_next_email() -> bool:
+def _send_next_email(smtp_connection: BaseEmailBackend) -> bool:
     """Returns whether an e-mail was due. The row lock keeps other workers from sending it too."""
     email = (
         OutgoingEmail.objects.select_for_update(skip_locked=True)
@@ -38,7 +43,9 @@ def _send_next_email() -> bool:
     if email is None:
         return False
     try:
-        _build_message(email).send()
+        message = _build_message(email)
+        smtp_connection.open()
+        smtp_connection.send_messages([message])
     except Exception as error:  # One undeliverable e-mail must not block the rest of the outbox.
         logger.warning("Sending e-mail %s failed with %s.", email.id, type(error).__name__)
         _schedule_retry(email)

@@ -1,5 +1,6 @@
 """The outbox sends each e-mail once and keeps it while SMTP is down."""
 
+import smtplib
 from datetime import timedelta
 
 import pytest
@@ -40,6 +41,21 @@ def test_email_is_sent_after_an_smtp_outage(smtp_server):
         send_due_emails()
 
     assert len(smtp_server.messages) == 1
+
+
+def test_worker_that_exits_during_quit_has_recorded_the_delivery(smtp_server, monkeypatch):
+    def exit_worker(smtp_client):
+        smtp_client.close()
+        raise SystemExit
+
+    monkeypatch.setattr(smtplib.SMTP, "quit", exit_worker)
+    queue_greeting()
+
+    with pytest.raises(SystemExit):
+        send_due_emails()
+
+    assert len(smtp_server.messages) == 1
+    assert not OutgoingEmail.objects.exists()
 
 
 def test_retry_delay_is_capped_at_one_hour(smtp_server):
