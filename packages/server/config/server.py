@@ -3,6 +3,7 @@
 import asyncio
 import faulthandler
 import gc
+import subprocess
 import sys
 from importlib import import_module
 
@@ -51,8 +52,11 @@ class PendloServer(Server):  # type: ignore[misc]
 
 
 def _warm_up() -> None:
-    import_module(settings.ROOT_URLCONF)
+    # A child fills Numba's disk cache, because the compiler never releases its 70 MB.
+    command = "from pendlo.routing.transit.warm_up import compile_search; compile_search()"
+    subprocess.run([sys.executable, "-c", command], check=True)
     compile_search()
+    import_module(settings.ROOT_URLCONF)
     # A full collection would otherwise pause the process to traverse every imported module.
     gc.collect()
     gc.freeze()

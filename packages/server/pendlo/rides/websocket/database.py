@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from typing import Any
 from uuid import UUID
 
@@ -11,10 +12,14 @@ from django.db import connection
 from pendlo.accounts.sessions import get_active_sessions
 
 BATCH_DELAY_SECONDS = 1.0
+# Leaves most of the database pool to HTTP requests, however many cores the host has.
+THREAD_COUNT = 4
+
+_executor = ThreadPoolExecutor(THREAD_COUNT, thread_name_prefix="websocket")
 
 
 async def run_database_call[Result](function: Callable[..., Result], *args: Any) -> Result:
-    """Uses the thread pool: by default, all connections would queue for a single thread."""
+    """Uses a thread pool: by default, all connections would queue for a single thread."""
 
     def call_and_release() -> Result:
         try:
@@ -22,7 +27,7 @@ async def run_database_call[Result](function: Callable[..., Result], *args: Any)
         finally:
             connection.close()
 
-    return await sync_to_async(call_and_release, thread_sensitive=False)()
+    return await sync_to_async(call_and_release, thread_sensitive=False, executor=_executor)()
 
 
 class SessionCheck:
