@@ -13,8 +13,8 @@ import { useFormMessage } from '../../hooks/common/useFormMessage';
 import {
   MAX_SEAT_COUNT,
   MIN_SEAT_COUNT,
-  type OfferFormState,
-} from '../../hooks/rides/useOfferForm';
+} from '../../hooks/rides/offerFormSchema';
+import type { OfferFormState } from '../../hooks/rides/useOfferForm';
 import { Chip, Column, IconButton, Row, SwitchRow, Text } from '../common';
 
 export interface ControlProps {

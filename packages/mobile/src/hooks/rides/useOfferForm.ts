@@ -3,7 +3,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { useDeviceAdapters, type LatLon } from '../../adapters';
 import { isApiError } from '../../helpers/apiError';
 import { formatPoint } from '../../helpers/geo';
@@ -14,19 +13,17 @@ import {
   convertDefaults,
   convertOffer,
   convertSeries,
-  isDepartureAllowed,
   type OfferFormValues,
   type ValidOfferFormValues,
 } from '../../helpers/offerForm';
 import { formatIsoDate } from '../../helpers/time';
-import type { CommuteDirection, NamedPoint } from '../../services/generated';
-import { zNewOfferRequest } from '../../services/generated/zod.gen';
+import type { CommuteDirection } from '../../services/generated';
 import { offersApi } from '../../services/offersApi';
 import { getServerTime } from '../../services/serverClock';
-import { createTextSchema } from '../common/formSchemas';
 import { getErrorKey } from '../common/useErrorMessage';
 import { encodeFormMessage, useFormMessage } from '../common/useFormMessage';
 import { useRequestId } from '../common/useRequestId';
+import { createOfferSchema } from './offerFormSchema';
 
 export interface OfferFormSource {
   /** Edits one offer. */
@@ -36,12 +33,6 @@ export interface OfferFormSource {
   direction?: CommuteDirection;
   prefill?: { origin: LatLon; destination: LatLon; departAt: string };
 }
-
-const { shape } = zNewOfferRequest;
-export const MIN_SEAT_COUNT = shape.seatsTotal.minValue!;
-export const MAX_SEAT_COUNT = shape.seatsTotal.maxValue!;
-export const MAX_NOTE_LENGTH = shape.note.unwrap().maxLength!;
-const MAX_CAR_TEXT_LENGTH = shape.carText.unwrap().maxLength!;
 
 /** The form field at which a rejected request field is shown. */
 const FORM_FIELDS: Partial<Record<string, keyof OfferFormValues>> = {
@@ -53,48 +44,6 @@ const FORM_FIELDS: Partial<Record<string, keyof OfferFormValues>> = {
   carText: 'carText',
   note: 'note',
 };
-
-function createSchema(savedDepartAt: string | undefined) {
-  const createPlaceSchema = (field: 'origin' | 'destination') =>
-    z
-      .custom<NamedPoint | null>()
-      .refine(
-        place => place !== null,
-        encodeFormMessage(`offerForm.required.${field}`)
-      );
-
-  return z
-    .object({
-      origin: createPlaceSchema('origin'),
-      destination: createPlaceSchema('destination'),
-      departAt: z.string(),
-      seatsTotal: shape.seatsTotal,
-      flexMin: shape.flexMin.unwrap(),
-      maxDetourMin: shape.maxDetourMin.unwrap(),
-      carText: createTextSchema(MAX_CAR_TEXT_LENGTH),
-      note: createTextSchema(MAX_NOTE_LENGTH),
-      companyOnly: z.boolean(),
-      isWeekly: z.boolean(),
-      weekdays: z.array(z.number()),
-      hasReturn: z.boolean(),
-      returnAt: z.string(),
-      skipsHolidays: z.boolean(),
-    })
-    .refine(
-      ({ isWeekly, departAt }) =>
-        isWeekly ||
-        departAt === savedDepartAt ||
-        isDepartureAllowed(departAt, getServerTime()),
-      {
-        path: ['departAt'],
-        error: encodeFormMessage('rides.errors.departure_too_soon'),
-      }
-    )
-    .refine(({ isWeekly, weekdays }) => !isWeekly || weekdays.length > 0, {
-      path: ['weekdays'],
-      error: encodeFormMessage('offerForm.required.weekdays'),
-    });
-}
 
 /** Loads the values with which the form opens. */
 export function useInitialOfferValues(source: OfferFormSource) {
@@ -160,7 +109,7 @@ export function useOfferForm(
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm<OfferFormValues, unknown, ValidOfferFormValues>({
     resolver: zodResolver(
-      createSchema(source.offerId && initialValues.departAt)
+      createOfferSchema(source.offerId && initialValues.departAt)
     ),
     defaultValues: initialValues,
   });

@@ -26,8 +26,8 @@ import { RideOfflineBanner } from '../../components/rides/RideOfflineBanner';
 import type { OfferFormValues } from '../../helpers/offerForm';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useIsOffline } from '../../hooks/common/useConnection';
+import { MAX_NOTE_LENGTH } from '../../hooks/rides/offerFormSchema';
 import {
-  MAX_NOTE_LENGTH,
   useInitialOfferValues,
   useOfferForm,
   type OfferFormSource,
