@@ -27,7 +27,6 @@ export function PreviewDateTimePicker({
   timeZone,
   locale,
   minimumDate,
-  maximumDate,
   colorScheme,
   colors,
   labels,
@@ -67,7 +66,6 @@ export function PreviewDateTimePicker({
             aria-label={labels.date}
             value={date}
             min={minimumDate && formatLocalFields(minimumDate, timeZone)[0]}
-            max={maximumDate && formatLocalFields(maximumDate, timeZone)[0]}
             onClick={({ currentTarget }) => currentTarget.showPicker()}
             onChange={({ target }) => changeFields(target.value, time)}
           />

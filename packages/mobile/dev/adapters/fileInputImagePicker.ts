@@ -5,7 +5,6 @@ function describeFile(file: File): PickedImage {
   return {
     uri: URL.createObjectURL(file),
     fileName: file.name,
-    mimeType: file.type,
     sizeBytes: file.size,
     formDataPart: file,
   };

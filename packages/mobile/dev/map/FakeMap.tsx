@@ -53,7 +53,6 @@ function FakeMap({
   edgePadding,
   markers = [],
   lines = [],
-  isInteractive = true,
   onPress,
   onLongPress,
   onRegionChange,
@@ -154,8 +153,8 @@ function FakeMap({
           `${region.center.lat.toFixed(5)},${region.center.lon.toFixed(5)}`
         }
         data-zoom={region?.zoom}
-        style={{ ...FILL_STYLE, touchAction: isInteractive ? 'none' : 'auto' }}
-        {...(isInteractive && gestureHandlers)}
+        style={{ ...FILL_STYLE, touchAction: 'none' }}
+        {...gestureHandlers}
       />
       {viewport && (
         <div

@@ -63,8 +63,6 @@ export interface MapProps {
   markers?: MapMarker[];
   /** Later lines are drawn above earlier ones. */
   lines?: MapLine[];
-  /** False disables panning and zooming, for a map inside a scroll view. */
-  isInteractive?: boolean;
   onPress?: (point: LatLon) => void;
   onLongPress?: (point: LatLon) => void;
   /** Called when the map is ready and whenever the camera comes to rest. */

@@ -27,7 +27,6 @@ export interface PickedImage {
   /** A source for <Image>. */
   uri: string;
   fileName: string;
-  mimeType: string;
   sizeBytes: number;
   /** The value to pass to `FormData.append`, unchanged, to upload the image. */
   formDataPart: Blob | { uri: string; name: string; type: string };
@@ -53,7 +52,6 @@ export interface DateTimePickerProps {
   /** A BCP 47 tag. */
   locale: string;
   minimumDate?: Date;
-  maximumDate?: Date;
   colorScheme: 'light' | 'dark';
   colors: { accent: string; text: string; fieldBackground: string };
   /** Accessibility labels of the date field and the time field. */

@@ -20,7 +20,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 type AdapterOptions = Parameters<typeof createTestAdapters>[0];
 
 export const API_URL = 'http://api.test';
-export const SESSION_TOKEN = 'test-session-token';
+const SESSION_TOKEN = 'test-session-token';
 /** Tuesday morning. Timers are fake: `findBy` and `waitFor` advance them. */
 export const NOW = '2026-10-13T07:00:00+02:00';
 

@@ -11,7 +11,7 @@ export const TAUBENMARKT = {
   lon: 14.2884,
   kind: 'tram',
 };
-export const NEARBY_TAUBENMARKT = {
+const NEARBY_TAUBENMARKT = {
   ...TAUBENMARKT,
   walkMeters: 430,
   walkMin: 5,

@@ -35,7 +35,6 @@ export function GoogleMapView({
   edgePadding,
   markers = [],
   lines = [],
-  isInteractive = true,
   onPress,
   onLongPress,
   onRegionChange,
@@ -114,8 +113,6 @@ export function GoogleMapView({
       }}
       mapPadding={padding}
       paddingAdjustmentBehavior="never"
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -19,7 +19,6 @@ function AndroidField({
   timeZone,
   locale,
   minimumDate,
-  maximumDate,
   colors,
   labels,
 }: DateTimePickerProps & { field: 'date' | 'time' }): ReactElement {
@@ -33,7 +32,6 @@ function AndroidField({
       mode: field,
       value,
       minimumDate,
-      maximumDate,
       timeZoneName: timeZone,
       is24Hour: true,
       onValueChange: (_event, date) => onChange(date),
@@ -72,7 +70,6 @@ export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
       display="spinner"
       value={props.value}
       minimumDate={props.minimumDate}
-      maximumDate={props.maximumDate}
       timeZoneName={props.timeZone}
       // The wheel takes its clock format from the locale, and both of these use 24 hours.
       locale={props.locale.startsWith('de') ? 'de-AT' : 'en-GB'}

@@ -27,7 +27,6 @@ export const imagePicker: ImagePickerAdapter = {
     return {
       uri,
       fileName,
-      mimeType: type,
       sizeBytes: fileSize,
       formDataPart: { uri, name: fileName, type },
     };

@@ -6,7 +6,7 @@ import { useTheme } from '../../theme';
 
 type DateTimeInputProps = Pick<
   DateTimePickerProps,
-  'mode' | 'value' | 'onChange' | 'minimumDate' | 'maximumDate'
+  'mode' | 'value' | 'onChange' | 'minimumDate'
 >;
 
 export function DateTimeInput(props: DateTimeInputProps) {
