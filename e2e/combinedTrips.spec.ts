@@ -2,6 +2,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support/index.ts';
+import { searchCommute } from './support/plan.ts';
 
 const home = { address: 'Lichtenegg, 4600 Wels', lat: 48.158, lon: 14.0 };
 const work = { address: 'Hauptplatz, 4020 Linz', lat: 48.3059, lon: 14.2864 };
@@ -24,7 +25,7 @@ test('a bike ride to the station is offered with transit', async ({
     { location }
   );
 
-  await page.getByRole('button', { name: 'All routes' }).click();
+  await searchCommute(page);
 
   await expect(findCombinedCard(page, 'bike')).toBeVisible();
 });
@@ -37,7 +38,7 @@ test('park-and-ride shows the time to park', async ({
     await createUser({ home, work, defaultModes: ['car', 'transit'] }),
     { location }
   );
-  await page.getByRole('button', { name: 'All routes' }).click();
+  await searchCommute(page);
 
   await findCombinedCard(page, 'car').click();
 

@@ -1,5 +1,6 @@
 // The departure board against the real server and the feed stub.
-import { API_URL, expect, setFeedScenario, test } from './support/index.ts';
+import { expect, setFeedScenario, test } from './support/index.ts';
+import { pressButton, restartWithoutApi } from './support/steps.ts';
 
 async function openBoard(page, query, stationName) {
   await page.getByRole('tab', { name: 'Departures' }).click();
@@ -10,7 +11,7 @@ async function openBoard(page, query, stationName) {
   return page.getByTestId('departure');
 }
 
-test('a cancellation in the feed shows the cancelled badge on its row only', async ({
+test('a cancellation in the feed shows the cancelled badge on its row only @acceptance', async ({
   createUser,
   openApp,
 }) => {
@@ -57,12 +58,12 @@ test('a favourite keeps its filter on another device', async ({
   const firstPage = await openApp(user);
   await openBoard(firstPage, 'linz hbf', 'Hauptbahnhof');
   await firstPage.getByRole('checkbox', { name: 'Train' }).click();
-  await firstPage.getByRole('button', { name: 'Add to favourites' }).click();
+  await pressButton(firstPage, 'Add to favourites');
   await expect.poll(() => user.api.get('/favorite-stops')).toHaveLength(1);
 
   const page = await openApp(user);
   await page.getByRole('tab', { name: 'Departures' }).click();
-  await page.getByRole('button', { name: 'Hauptbahnhof, Linz, Train' }).click();
+  await pressButton(page, 'Hauptbahnhof, Linz, Train');
 
   const rows = page.getByTestId('departure');
   await expect(rows.first()).toContainText('Track');
@@ -76,12 +77,8 @@ test('the board survives a restart while the API is unreachable, and recovers', 
   const page = await openApp(await createUser());
   const rows = await openBoard(page, 'taubenm', 'Taubenmarkt');
   await expect(rows.first()).toContainText('on time');
-  await page.waitForFunction(() =>
-    localStorage.getItem('cache:persist:pendlo').includes('generatedAt')
-  );
 
-  await page.route(`${API_URL}/**`, route => route.abort());
-  await page.reload();
+  await restartWithoutApi(page, 'generatedAt');
   await page.getByRole('tab', { name: 'Departures' }).click();
   const banner = page
     .getByRole('status')

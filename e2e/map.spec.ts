@@ -1,5 +1,6 @@
 // The Map tab against the real server.
 import { expect, test } from './support/index.ts';
+import { captureResponse, getButton, pressButton } from './support/steps.ts';
 
 const HAUPTPLATZ = '48.30590,14.28640';
 
@@ -9,7 +10,7 @@ async function openMap(page) {
   return page.getByTestId('station-map');
 }
 
-test('without location permission the map centres on the city centre', async ({
+test('without location permission the map centres on the city centre @acceptance', async ({
   createUser,
   openApp,
 }) => {
@@ -22,26 +23,22 @@ test('without location permission the map centres on the city centre', async ({
   await expect(page.getByText('Location is off')).toBeVisible();
 });
 
-test('a long-pressed point becomes the destination in Plan', async ({
+test('a long-pressed point becomes the destination in Plan @acceptance', async ({
   createUser,
   openApp,
 }) => {
   const page = await openApp(await createUser());
   const map = await openMap(page);
 
-  const addressResponse = page.waitForResponse(
-    response =>
-      response.url().includes('/geocode/reverse') &&
-      response.request().method() === 'GET'
+  const {
+    results: [{ name }],
+  } = await captureResponse(page, 'GET', '/geocode/reverse', () =>
+    map.click({ position: { x: 340, y: 130 }, delay: 800 })
   );
-  await map.click({ position: { x: 340, y: 130 }, delay: 800 });
-  const [{ name }] = (await (await addressResponse).json()).results;
   await expect(page.getByRole('heading', { name })).toBeVisible();
-  await page.getByRole('button', { name: 'Set as destination' }).click();
+  await pressButton(page, 'Set as destination');
 
-  await expect(
-    page.getByRole('button', { name: `Destination: ${name}` })
-  ).toBeVisible();
+  await expect(getButton(page, `Destination: ${name}`)).toBeVisible();
   await expect(page.getByTestId('route-card').first()).toBeVisible();
 });
 
@@ -52,9 +49,7 @@ test('a station marker opens that station’s departures', async ({
   const page = await openApp(await createUser());
   await openMap(page);
 
-  await page
-    .getByRole('button', { name: /^Mozartkreuzung, \d+ min walk$/ })
-    .click();
+  await pressButton(page, /^Mozartkreuzung, \d+ min walk$/);
 
   await expect(
     page.getByRole('heading', { name: 'Mozartkreuzung' })

@@ -1,5 +1,7 @@
 // The last route results without a connection, against the real server.
-import { API_URL, expect, test } from './support/index.ts';
+import { expect, test } from './support/index.ts';
+import { searchCommute } from './support/plan.ts';
+import { restartWithoutApi } from './support/steps.ts';
 
 const OFFLINE_BANNER_PATTERN = /^Offline, updated .*10:0\d$/;
 // Trams have live data; regional buses do not.
@@ -11,7 +13,7 @@ const TRAM_COMMUTER = {
 
 /** Plans the commute, and returns the first result once it is live. */
 async function planCommute(page) {
-  await page.getByRole('button', { name: 'All routes' }).click();
+  await searchCommute(page);
   const firstCard = page.getByTestId('route-card').first();
   await expect(firstCard).toContainText('on time');
   return firstCard;
@@ -39,12 +41,8 @@ test('results survive a restart while the API is unreachable, and recover', asyn
 }) => {
   const page = await openApp(await createUser(TRAM_COMMUTER));
   const firstCard = await planCommute(page);
-  await page.waitForFunction(() =>
-    localStorage.getItem('cache:persist:pendlo').includes('durationMin')
-  );
 
-  await page.route(`${API_URL}/**`, route => route.abort());
-  await page.reload();
+  await restartWithoutApi(page, 'durationMin');
   await expect(page.getByText(OFFLINE_BANNER_PATTERN)).toBeVisible();
   await expect(firstCard).toContainText('no live data');
 

@@ -2,11 +2,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/index.ts';
+import { searchCommute } from './support/plan.ts';
+import { getButton, pressButton } from './support/steps.ts';
 
 const ALL_MODES = ['walk', 'transit', 'bike', 'car', 'ride'];
 
 async function planHomeToWork(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'All routes' }).click();
+  await searchCommute(page);
   await expect(page.getByTestId('route-card').first()).toBeVisible();
 }
 
@@ -15,7 +17,7 @@ async function listTransferCounts(page: Page): Promise<number[]> {
   return cardTexts.map(text => Number(/(\d+) transfer/.exec(text)?.[1] ?? 0));
 }
 
-test('with only bike selected, every result has only bike and walk legs', async ({
+test('with only bike selected, every result has only bike and walk legs @acceptance', async ({
   createUser,
   openApp,
 }) => {
@@ -36,7 +38,7 @@ test('with only bike selected, every result has only bike and walk legs', async 
   await expect(cards.getByTestId(/^leg-(?!bike|walk)/)).toHaveCount(0);
 });
 
-test('sorting by transfers orders the results by ascending transfers', async ({
+test('sorting by transfers orders the results by ascending transfers @acceptance', async ({
   createUser,
   openApp,
 }) => {
@@ -48,7 +50,7 @@ test('sorting by transfers orders the results by ascending transfers', async ({
   );
   expect(countsByDuration).not.toEqual(expectedCounts);
 
-  await page.getByRole('button', { name: 'Sort by: Duration' }).click();
+  await pressButton(page, 'Sort by: Duration');
   await page.getByRole('radio', { name: 'Transfers' }).click();
 
   await expect.poll(() => listTransferCounts(page)).toEqual(expectedCounts);
@@ -60,7 +62,7 @@ test('a typed destination leads to a route timeline from the current location', 
 }) => {
   const page = await openApp(await createUser({ defaultModes: ['transit'] }));
 
-  await page.getByRole('button', { name: 'Where to?' }).click();
+  await pressButton(page, 'Where to?');
   await page.getByRole('textbox').fill('jku');
   await page
     .getByRole('dialog')
@@ -80,9 +82,9 @@ test('without location permission the trip starts at home', async ({
 }) => {
   const page = await openApp(await createUser(), { location: 'denied' });
 
-  await page.getByRole('button', { name: /^Work voestalpine/ }).click();
+  await pressButton(page, /^Work voestalpine/);
 
-  await expect(page.getByRole('button', { name: 'Start: Home' })).toBeVisible();
+  await expect(getButton(page, 'Start: Home')).toBeVisible();
   await expect(page.getByTestId('route-card').first()).toBeVisible();
 });
 
@@ -94,12 +96,10 @@ test('a position in Vienna is outside the service area', async ({
     location: '48.2082,16.3738',
   });
 
-  await page.getByRole('button', { name: /^Work voestalpine/ }).click();
+  await pressButton(page, /^Work voestalpine/);
 
   await expect(page.getByText('Outside service area')).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: 'Change start' })
-  ).toBeVisible();
+  await expect(getButton(page, 'Change start')).toBeVisible();
 });
 
 test('Later and Earlier add connections to the list', async ({
@@ -109,15 +109,13 @@ test('Later and Earlier add connections to the list', async ({
   const page = await openApp(await createUser({ defaultModes: ['transit'] }));
   await planHomeToWork(page);
   const cards = page.getByTestId('route-card');
-  await page.getByRole('button', { name: 'Expand panel' }).click();
-  await expect(
-    page.getByRole('button', { name: 'Collapse panel' })
-  ).toBeVisible();
+  await pressButton(page, 'Expand panel');
+  await expect(getButton(page, 'Collapse panel')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Later' }).click();
+  await pressButton(page, 'Later');
   await expect(
     cards.filter({ hasText: /^11:[3-5]\d –/ }).first()
   ).toBeAttached();
-  await page.getByRole('button', { name: 'Earlier' }).click();
+  await pressButton(page, 'Earlier');
   await expect(cards.filter({ hasText: /^09:\d\d –/ }).first()).toBeAttached();
 });

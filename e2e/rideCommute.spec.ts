@@ -1,16 +1,22 @@
 // The daily commute: detours, rides to a station, weekly series, follow-ups and subscriptions.
 import { expect, getServerTime, HOME, test, WORK } from './support/index.ts';
+import { searchCommute } from './support/plan.ts';
 import {
-  bookSeat,
+  createBookedRide,
   DRIVER,
   findRideToWork,
-  getVisibleText,
   MEETING_POINT,
   openFirstBooking,
   openFirstOffer,
   openRides,
   publishOffer,
 } from './support/rides.ts';
+import {
+  fillTime,
+  getButton,
+  getVisibleText,
+  pressButton,
+} from './support/steps.ts';
 
 /** More than 2 km west of the test users' home, which lies on the way to their workplace. */
 const FROM_RUFLING = {
@@ -32,11 +38,9 @@ test('a passenger moves their pickup on a ride along the way, and the driver see
   await expect(card).toContainText('Along your way');
   await card.click();
 
-  await passengerPage.getByRole('button', { name: 'Change pickup' }).click();
-  await passengerPage
-    .getByRole('button', { name: /^Leonding Bahnhof/ })
-    .click();
-  await passengerPage.getByRole('button', { name: 'Book seat' }).click();
+  await pressButton(passengerPage, 'Change pickup');
+  await pressButton(passengerPage, /^Leonding Bahnhof/);
+  await pressButton(passengerPage, 'Book seat');
 
   const driverPage = await openApp(driver);
   await openRides(driverPage, 'My offers');
@@ -73,19 +77,16 @@ test('a ride to a station is booked from Route detail with that station as drop-
       work: { address: 'Bahnhofweg 1, 4470 Enns', lat: 48.2228, lon: 14.4665 },
     })
   );
-  await page.getByRole('button', { name: 'All routes' }).click();
-  await page.getByRole('button', { name: 'Leave now' }).click();
-  await page.getByLabel('Time', { exact: true }).fill('11:45');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await searchCommute(page, '11:45');
 
   await page
     .getByTestId('route-card')
     .filter({ has: page.getByTestId('leg-ride') })
     .first()
     .click();
-  await page.getByRole('button', { name: 'Book seat' }).click();
+  await pressButton(page, 'Book seat');
   await expect(page.getByTestId('booking-hint')).toBeVisible();
-  await page.getByRole('button', { name: 'Book seat' }).click();
+  await pressButton(page, 'Book seat');
 
   await expect(getVisibleText(page, 'Requested')).toBeVisible();
   await expect(page.getByTestId('ride-stop').last()).toContainText(
@@ -100,8 +101,8 @@ test('a weekly series is published with its way back, and one day of it is cance
 }) => {
   const page = await openApp(await createUser());
   await openRides(page, 'My offers');
-  await page.getByRole('button', { name: 'Offer a ride' }).click();
-  await page.getByLabel('Time', { exact: true }).fill('13:00');
+  await pressButton(page, 'Offer a ride');
+  await fillTime(page, '13:00');
   await page.getByRole('switch', { name: 'Repeat every week' }).click();
   for (const name of ['Monday', 'Tuesday', 'Friday']) {
     await page.getByRole('checkbox', { name }).click();
@@ -109,7 +110,7 @@ test('a weekly series is published with its way back, and one day of it is cance
   await page.getByRole('switch', { name: 'Skip public holidays' }).click();
   await page.getByRole('switch', { name: 'Also offer the way back' }).click();
   await page.getByTestId('returnAt').getByLabel('Time').fill('21:30');
-  await page.getByRole('button', { name: 'Publish offer' }).click();
+  await pressButton(page, 'Publish offer');
   const cards = page.getByTestId('offer-card');
   await expect(
     getVisibleText(page, 'Wed, Thu, 13:00 · back 21:30')
@@ -117,8 +118,8 @@ test('a weekly series is published with its way back, and one day of it is cance
   await expect(cards).toHaveCount(8);
 
   await cards.first().click();
-  await page.getByRole('button', { name: 'Cancel ride' }).click();
-  await page.getByRole('button', { name: 'Cancel only this ride' }).click();
+  await pressButton(page, 'Cancel ride');
+  await pressButton(page, 'Cancel only this ride');
 
   await expect(cards.first()).toContainText('Cancelled');
   await expect(cards.filter({ hasText: 'Open' })).toHaveCount(7);
@@ -142,14 +143,14 @@ test('a whole series is changed, and then cancelled', async ({
   const page = await openApp(driver);
   await openFirstOffer(page);
 
-  await page.getByRole('button', { name: 'Edit ride' }).click();
-  await page.getByRole('button', { name: /^Every week/ }).click();
-  await page.getByLabel('Time', { exact: true }).fill('07:15');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Edit ride');
+  await pressButton(page, /^Every week/);
+  await fillTime(page, '07:15');
+  await pressButton(page, 'Save');
   await expect(page.getByTestId('offer-card')).toHaveText([/07:15/, /07:15/]);
 
-  await page.getByRole('button', { name: /^Thu, 07:15/ }).click();
-  await page.getByRole('button', { name: 'Cancel all weekly rides' }).click();
+  await pressButton(page, /^Thu, 07:15/);
+  await pressButton(page, 'Cancel all weekly rides');
   await page.getByTestId('confirm-button').click();
   await expect(getVisibleText(page, 'No offers yet')).toBeVisible();
 });
@@ -158,8 +159,7 @@ test('the return trip and the same ride next time are each requested in one tap'
   createUser,
   openApp,
 }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  await bookSeat(passenger, driver, await publishOffer(driver));
+  const { driver, passenger } = await createBookedRide(createUser);
   await publishOffer(driver, { departAt: await getServerTime(26 * 60) });
   await publishOffer(driver, {
     originLat: WORK.lat,
@@ -184,12 +184,8 @@ test('"Tell me when a ride appears" notifies about a new offer, and can be remov
 }) => {
   const page = await openApp(await createUser());
   await findRideToWork(page);
-  await page
-    .getByRole('button', { name: 'Tell me when a ride appears' })
-    .click();
-  const removeButton = page.getByRole('button', {
-    name: 'Remove alert for Today, 12:00',
-  });
+  await pressButton(page, 'Tell me when a ride appears');
+  const removeButton = getButton(page, 'Remove alert for Today, 12:00');
   await expect(removeButton).toBeVisible();
 
   await publishOffer(await createUser(DRIVER), FROM_RUFLING);
@@ -199,7 +195,7 @@ test('"Tell me when a ride appears" notifies about a new offer, and can be remov
     .click({ timeout: 90_000 });
 
   await expect(getVisibleText(page, 'Your pickup')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await removeButton.click();
   await expect(removeButton).toHaveCount(0);
 });

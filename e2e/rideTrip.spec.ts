@@ -1,41 +1,41 @@
 // The trip: the driver shares their position, and the passenger follows the car.
 import { advanceClock, expect, test } from './support/index.ts';
 import {
-  bookSeat,
-  DRIVER,
-  getVisibleText,
+  createBookedRide,
   openFirstBooking,
   openFirstOffer,
-  publishOffer,
 } from './support/rides.ts';
+import { getButton, getVisibleText, pressButton } from './support/steps.ts';
 
 const START_LOCATION = '48.275,14.22';
 // One update interval, and the time that a slow machine needs to relay and draw it.
 const UPDATE_TIMEOUT_MS = 10_000 + 3000;
 
-async function createBookedRide(createUser) {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  await bookSeat(passenger, driver, await publishOffer(driver));
-  return { driver, passenger };
+/** Opens the booked ride for its passenger, 10 min before departure. */
+async function openTrip(openApp, passenger) {
+  await advanceClock(110);
+  const page = await openApp(passenger);
+  await openFirstBooking(page);
+  return page;
 }
 
-test('the car appears within 10 s after the driver starts sharing, and moves', async ({
+async function startSharing(openApp, driver) {
+  const page = await openApp(driver, { location: START_LOCATION });
+  await openFirstOffer(page);
+  await pressButton(page, 'Start sharing location');
+  return page;
+}
+
+test('the car appears within 10 s after the driver starts sharing, and moves @acceptance', async ({
   createUser,
   openApp,
 }) => {
   const { driver, passenger } = await createBookedRide(createUser);
-  await advanceClock(110);
-  const passengerPage = await openApp(passenger);
-  await openFirstBooking(passengerPage);
+  const passengerPage = await openTrip(openApp, passenger);
   await expect(passengerPage.getByTestId('arrival')).toContainText(
     'Markus isn’t sharing their location yet.'
   );
-  const driverPage = await openApp(driver, { location: START_LOCATION });
-  await openFirstOffer(driverPage);
-
-  await driverPage
-    .getByRole('button', { name: 'Start sharing location' })
-    .click();
+  const driverPage = await startSharing(openApp, driver);
 
   const car = passengerPage.getByTestId('map-marker-car');
   await expect(car).toHaveAttribute('data-position', START_LOCATION, {
@@ -45,7 +45,7 @@ test('the car appears within 10 s after the driver starts sharing, and moves', a
     /Arriving in \d+ min/
   );
 
-  await driverPage.getByRole('button', { name: 'Back' }).click();
+  await pressButton(driverPage, 'Back');
   await driverPage.evaluate(
     'pendloPreview.setPosition({ lat: 48.278, lon: 14.24, heading: 80 })'
   );
@@ -60,17 +60,11 @@ test('"End trip" removes the car from the passenger’s map', async ({
   openApp,
 }) => {
   const { driver, passenger } = await createBookedRide(createUser);
-  await advanceClock(110);
-  const passengerPage = await openApp(passenger);
-  await openFirstBooking(passengerPage);
-  const driverPage = await openApp(driver, { location: START_LOCATION });
-  await openFirstOffer(driverPage);
-  await driverPage
-    .getByRole('button', { name: 'Start sharing location' })
-    .click();
+  const passengerPage = await openTrip(openApp, passenger);
+  const driverPage = await startSharing(openApp, driver);
   await expect(passengerPage.getByTestId('map-marker-car')).toBeVisible();
 
-  await driverPage.getByRole('button', { name: 'End trip' }).first().click();
+  await getButton(driverPage, 'End trip').first().click();
   await driverPage.getByTestId('confirm-button').click();
 
   await expect(getVisibleText(passengerPage, 'Completed')).toBeVisible();

@@ -1,17 +1,24 @@
 // Offering and booking a ride, with driver and passenger in browser contexts of their own.
 import { advanceClock, expect, getServerTime, test } from './support/index.ts';
+import { searchCommute } from './support/plan.ts';
 import {
-  bookSeat,
+  createBookedRide,
   DRIVER,
   findRideToWork,
-  getVisibleText,
   openFirstBooking,
   openFirstOffer,
   openRides,
   publishOffer,
 } from './support/rides.ts';
+import {
+  fillTime,
+  getButton,
+  getVisibleText,
+  pressButton,
+  restartWithoutApi,
+} from './support/steps.ts';
 
-test('a new account has no offers and an "Offer a ride" button', async ({
+test('a new account has no offers and an "Offer a ride" button @acceptance', async ({
   createUser,
   openApp,
 }) => {
@@ -19,33 +26,31 @@ test('a new account has no offers and an "Offer a ride" button', async ({
 
   await openRides(page, 'My offers');
 
-  await expect(
-    page.getByRole('button', { name: 'Offer a ride' })
-  ).toBeEnabled();
+  await expect(getButton(page, 'Offer a ride')).toBeEnabled();
   await expect(page.getByTestId('offer-card')).toHaveCount(0);
 });
 
-test('an offer in 2 h with 3 seats is listed as open with 3 seats left', async ({
+test('an offer in 2 h with 3 seats is listed as open with 3 seats left @acceptance', async ({
   createUser,
   openApp,
 }) => {
   const page = await openApp(await createUser());
   await openRides(page, 'My offers');
 
-  await page.getByRole('button', { name: 'Offer a ride' }).click();
+  await pressButton(page, 'Offer a ride');
   await page
     .getByLabel('Date', { exact: true })
     .fill((await getServerTime()).slice(0, 10));
-  await page.getByLabel('Time', { exact: true }).fill('12:00');
+  await fillTime(page, '12:00');
   await expect(page.getByTestId('seat-count')).toHaveText('3');
-  await page.getByRole('button', { name: 'Publish offer' }).click();
+  await pressButton(page, 'Publish offer');
 
   await expect(page.getByTestId('offer-card')).toHaveText(
     /Today.*Open.*12:00.*3 seats left/
   );
 });
 
-test('59 min before departure, "Book seat" is disabled with "Booking closed"', async ({
+test('59 min before departure, "Book seat" is disabled with "Booking closed" @acceptance', async ({
   createUser,
   openApp,
 }) => {
@@ -56,11 +61,11 @@ test('59 min before departure, "Book seat" is disabled with "Booking closed"', a
   await findRideToWork(page);
   await page.getByTestId('match-card').click();
 
-  await expect(page.getByRole('button', { name: 'Book seat' })).toBeDisabled();
+  await expect(getButton(page, 'Book seat')).toBeDisabled();
   await expect(page.getByTestId('booking-hint')).toHaveText('Booking closed');
 });
 
-test('once the only seat is confirmed, another passenger sees the ride as full', async ({
+test('once the only seat is confirmed, another passenger sees the ride as full @acceptance', async ({
   createUser,
   openApp,
 }) => {
@@ -72,8 +77,8 @@ test('once the only seat is confirmed, another passenger sees the ride as full',
   await findRideToWork(passengerPage);
   await passengerPage.getByTestId('match-card').click();
 
-  await passengerPage.getByRole('button', { name: 'Book seat' }).click();
-  await driverPage.getByRole('button', { name: 'Accept' }).click();
+  await pressButton(passengerPage, 'Book seat');
+  await pressButton(driverPage, 'Accept');
 
   await expect(getVisibleText(passengerPage, 'Confirmed')).toBeVisible();
   const otherPage = await openApp(
@@ -82,22 +87,19 @@ test('once the only seat is confirmed, another passenger sees the ride as full',
   await findRideToWork(otherPage);
   await otherPage.getByTestId('match-card').click();
   await expect(getVisibleText(otherPage, 'Full')).toBeVisible();
-  await expect(
-    otherPage.getByRole('button', { name: 'Book seat' })
-  ).toBeDisabled();
+  await expect(getButton(otherPage, 'Book seat')).toBeDisabled();
 });
 
 test('when the driver cancels, the notification leads to public transport that arrives in time', async ({
   createUser,
   openApp,
 }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  await bookSeat(passenger, driver, await publishOffer(driver));
+  const { driver, passenger } = await createBookedRide(createUser);
   const passengerPage = await openApp(passenger);
   const driverPage = await openApp(driver);
   await openFirstOffer(driverPage);
 
-  await driverPage.getByRole('button', { name: 'Cancel ride' }).click();
+  await pressButton(driverPage, 'Cancel ride');
   await driverPage.getByTestId('confirm-button').click();
   await passengerPage.getByTestId('notification').click();
 
@@ -109,31 +111,44 @@ test('when the driver cancels, the notification leads to public transport that a
   );
 });
 
-test('in airplane mode, Plan keeps its results and "Book seat" is disabled', async ({
+test('in airplane mode, Plan keeps its results and "Book seat" is disabled @acceptance', async ({
   createUser,
   openApp,
 }) => {
   await publishOffer(await createUser(DRIVER));
   const page = await openApp(await createUser({ defaultModes: ['ride'] }));
-  await page.getByRole('button', { name: 'All routes' }).click();
-  await page.getByRole('button', { name: 'Leave now' }).click();
-  await page.getByLabel('Time', { exact: true }).fill('11:45');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await searchCommute(page, '11:45');
   await expect(page.getByTestId('leg-ride').first()).toBeVisible();
 
   await page.context().setOffline(true);
 
   await expect(getVisibleText(page, /^Offline, updated 10:0\d$/)).toBeVisible();
   await page.getByTestId('route-card').first().click();
-  await expect(page.getByRole('button', { name: 'Book seat' })).toBeDisabled();
+  await expect(getButton(page, 'Book seat')).toBeDisabled();
+});
+
+test('a booked ride is readable after a restart while the API is unreachable', async ({
+  createUser,
+  openApp,
+}) => {
+  const { passenger } = await createBookedRide(createUser);
+  const page = await openApp(passenger);
+
+  await restartWithoutApi(page, 'chatThread');
+  await openFirstBooking(page);
+
+  await expect(page.getByTestId('ride-stop').last()).toContainText(
+    'voestalpine'
+  );
+  await expect(getVisibleText(page, 'Blue Škoda Octavia').last()).toBeVisible();
+  await expect(getButton(page, 'Cancel booking')).toBeDisabled();
 });
 
 test('driver and passenger chat, and an unread message is counted', async ({
   createUser,
   openApp,
 }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  await bookSeat(passenger, driver, await publishOffer(driver));
+  const { driver, passenger } = await createBookedRide(createUser);
   const driverPage = await openApp(driver);
   await openFirstOffer(driverPage);
   const passengerPage = await openApp(passenger);
@@ -148,10 +163,8 @@ test('driver and passenger chat, and an unread message is counted', async ({
   await passengerPage
     .getByRole('button', { name: 'Send', exact: true })
     .click();
-  await driverPage
-    .getByRole('button', { name: 'Message Clara, 1 new message' })
-    .click();
-  await driverPage.getByRole('button', { name: 'Running 5 min late' }).click();
+  await pressButton(driverPage, 'Message Clara, 1 new message');
+  await pressButton(driverPage, 'Running 5 min late');
 
   await expect(
     driverPage.getByRole('article', {
@@ -169,16 +182,11 @@ test('chat is disabled offline, and shows the missed message after reconnecting'
   createUser,
   openApp,
 }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  const bookingId = await bookSeat(
-    passenger,
-    driver,
-    await publishOffer(driver)
-  );
+  const { driver, passenger, bookingId } = await createBookedRide(createUser);
   const page = await openApp(passenger);
   await openFirstBooking(page);
   await page.getByRole('button', { name: 'Message', exact: true }).click();
-  const phrase = page.getByRole('button', { name: "I'm at the meeting point" });
+  const phrase = getButton(page, "I'm at the meeting point");
   await expect(phrase).toBeEnabled();
 
   await page.context().setOffline(true);

@@ -2,10 +2,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/index.ts';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
+import { pressButton } from './support/steps.ts';
 
 async function openCompanyLogin(page: Page, email: string): Promise<void> {
   const emailField = page.getByLabel('Work e-mail');

@@ -2,25 +2,26 @@
 import type { Page } from '@playwright/test';
 
 import { expect, setClock, test } from './support/index.ts';
+import { pressButton } from './support/steps.ts';
 
 const NEXT_BUSINESS_DAY_NOTICE = 'Reply by e-mail by next business day';
 
 async function fillSupportForm(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Support' }).click();
+  await pressButton(page, 'Profile');
+  await pressButton(page, 'Support');
   await page.getByLabel('Your message').fill('The platform is wrong.');
 }
 
 async function attachFile(page: Page, buffer: Buffer): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add a screenshot' }).click();
+  await pressButton(page, 'Add a screenshot');
   await (
     await fileChooser
   ).setFiles({ name: 'screenshot.png', mimeType: 'image/png', buffer });
   await expect(page.getByText('screenshot.png')).toBeVisible();
 }
 
-test('a ticket submitted on a Saturday is open and shows the next-business-day notice', async ({
+test('a ticket submitted on a Saturday is open and shows the next-business-day notice @acceptance', async ({
   createUser,
   openApp,
 }) => {
@@ -28,7 +29,7 @@ test('a ticket submitted on a Saturday is open and shows the next-business-day n
   const page = await openApp(await createUser());
   await fillSupportForm(page);
 
-  await page.getByRole('button', { name: 'Send message' }).click();
+  await pressButton(page, 'Send message');
 
   const ticket = page.getByTestId('ticket');
   await expect(ticket.getByText('Open', { exact: true })).toBeVisible();
@@ -50,8 +51,8 @@ test('a retry after a lost response creates no second ticket', async ({
     { times: 1 }
   );
 
-  await page.getByRole('button', { name: 'Send message' }).click();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Send message');
+  await pressButton(page, 'Retry');
 
   await expect(page.getByTestId('ticket')).toHaveCount(1);
 });
@@ -64,7 +65,7 @@ test('a screenshot is uploaded with the ticket', async ({
   await fillSupportForm(page);
   await attachFile(page, await page.screenshot());
 
-  await page.getByRole('button', { name: 'Send message' }).click();
+  await pressButton(page, 'Send message');
 
   await expect(page.getByTestId('ticket')).toContainText('With screenshot');
 });
@@ -77,7 +78,7 @@ test('a file that is no image is refused with the reason', async ({
   await fillSupportForm(page);
   await attachFile(page, Buffer.from('plain text'));
 
-  await page.getByRole('button', { name: 'Send message' }).click();
+  await pressButton(page, 'Send message');
 
   await expect(page.getByRole('alert')).toContainText('isn’t an image');
 });

@@ -2,7 +2,8 @@
 import type { Page } from '@playwright/test';
 
 import { getServerTime } from './clock.ts';
-import { WORK, type TestUser } from './users.ts';
+import { fillTime, pressButton } from './steps.ts';
+import { WORK, type TestUser, type UserOptions } from './users.ts';
 
 export interface TestOffer {
   id: string;
@@ -46,6 +47,20 @@ export async function bookSeat(
   return id;
 }
 
+/** Creates a driver and a passenger with a confirmed seat on the driver's offer. */
+export async function createBookedRide(
+  createUser: (options?: UserOptions) => Promise<TestUser>
+): Promise<{ driver: TestUser; passenger: TestUser; bookingId: string }> {
+  const driver = await createUser(DRIVER);
+  const passenger = await createUser();
+  const bookingId = await bookSeat(
+    passenger,
+    driver,
+    await publishOffer(driver)
+  );
+  return { driver, passenger, bookingId };
+}
+
 export async function openRides(
   page: Page,
   section: 'Find a ride' | 'My bookings' | 'My offers'
@@ -65,8 +80,8 @@ export async function findRideToWork(
   await page
     .getByLabel('Date', { exact: true })
     .fill((await getServerTime()).slice(0, 10));
-  await page.getByLabel('Time', { exact: true }).fill(clockTime);
-  await page.getByRole('button', { name: 'Done' }).click();
+  await fillTime(page, clockTime);
+  await pressButton(page, 'Done');
 }
 
 export async function openFirstBooking(page: Page): Promise<void> {
@@ -77,9 +92,4 @@ export async function openFirstBooking(page: Page): Promise<void> {
 export async function openFirstOffer(page: Page): Promise<void> {
   await openRides(page, 'My offers');
   await page.getByTestId('offer-card').first().click();
-}
-
-/** Screens below the open one stay in the page, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
