@@ -1,12 +1,11 @@
 """Describes a trip segment as a leg, with its live times."""
 
-from functools import lru_cache
-
 import numpy as np
 
 from pendlo.common.choices import Mode
 from pendlo.planner.query import PlanningContext
 from pendlo.planner.routes import IntermediateStop, Leg, TransitDetails
+from pendlo.routing.caching import cache_per_owner
 from pendlo.routing.geometry import Location, Point, compute_path_length, encode_polyline
 from pendlo.routing.service_days import get_service_day_start
 from pendlo.routing.timetable import NO_INDEX, BoardingType, Timetable
@@ -110,7 +109,7 @@ def _get_geometry(timetable: Timetable, first: int, last: int) -> tuple[int, str
     return _encode_path(np.column_stack([platforms.lat[indexes], platforms.lon[indexes]]))
 
 
-@lru_cache(maxsize=4096)
+@cache_per_owner(4096)
 def _encode_shape(timetable: Timetable, first_point: int, last_point: int) -> tuple[int, str]:
     return _encode_path(timetable.shape_points[first_point : last_point + 1].astype(np.float64))
 

@@ -1,17 +1,14 @@
 """Free-flow driving times between offers' ends and stops, measured by the street router."""
 
-from collections.abc import Callable, Sequence
-from functools import lru_cache, partial
+from collections.abc import Sequence
 from typing import NamedTuple
 
 from pendlo.region.active import Region
-from pendlo.region.caching import cache_per_region
 from pendlo.rides.models import RideOffer
+from pendlo.routing.caching import cache_per_owner
 from pendlo.routing.geometry import Point
 from pendlo.routing.streets import Profile
 from pendlo.routing.streets.engine import FloatArray
-
-MAX_CACHED_STOP_COUNT = 10_000
 
 
 class StopDrives(NamedTuple):
@@ -43,11 +40,10 @@ def measure_drives_between(
 
 
 def _snap_stops(region: Region, stops: Sequence[Point]) -> list[Point]:
+    return [_snap_stop(region, stop) for stop in stops]
+
+
+@cache_per_owner(10_000)
+def _snap_stop(region: Region, stop: Point) -> Point:
     """The passenger's walk to the street is not the driver's detour."""
-    snap_point = _get_snap_function(region)
-    return [snap_point(stop) or stop for stop in stops]
-
-
-@cache_per_region
-def _get_snap_function(region: Region) -> Callable[[Point], Point | None]:
-    return lru_cache(MAX_CACHED_STOP_COUNT)(partial(region.streets.snap_to_street, Profile.CAR))
+    return region.streets.snap_to_street(Profile.CAR, stop) or stop
