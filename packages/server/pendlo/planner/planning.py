@@ -7,7 +7,11 @@ from pendlo.common.choices import Mode
 from pendlo.planner.access import DEFAULT_WALK_SECONDS, find_platform_walks
 from pendlo.planner.choices import RouteSort
 from pendlo.planner.connections import Connection, build_connection_legs
-from pendlo.planner.direct_routes import find_direct_routes, is_last_resort
+from pendlo.planner.direct_routes import (
+    find_direct_routes,
+    is_last_resort,
+    measure_unselected_minutes,
+)
 from pendlo.planner.live_updates import (
     is_live_data_relevant,
     list_boarding_platforms,
@@ -38,9 +42,11 @@ class RoutePlan:
 
 def plan_routes(context: PlanningContext, query: RouteQuery) -> RoutePlan:
     direct_routes = find_direct_routes(context, query)
+    direct_minutes = measure_unselected_minutes(context, query)
+    direct_minutes |= {mode: route.duration_min for mode, route in direct_routes.items()}
     ride_finder = create_ride_finder(context, query) if Mode.RIDE in query.modes else None
     ride_routes = find_ride_routes(context, query, ride_finder) if ride_finder else []
-    walk_seconds = direct_routes[Mode.WALK].duration_min * 60
+    walk_seconds = direct_minutes[Mode.WALK] * 60
     results = find_transit_results(context, query, walk_seconds)
 
     routes = list(ride_routes)
@@ -57,12 +63,11 @@ def plan_routes(context: PlanningContext, query: RouteQuery) -> RoutePlan:
                 context, query, ride_finder, journeys, ride_routes
             )
         routes += [build_route(context, query, connection) for connection in connections]
-    selected = {mode: route for mode, route in direct_routes.items() if mode in query.modes}
-    routes += [route for mode, route in selected.items() if not is_last_resort(mode, route)]
+    routes += [route for mode, route in direct_routes.items() if not is_last_resort(mode, route)]
 
     return RoutePlan(
-        routes=_sort_routes(routes or list(selected.values()), query),
-        best_durations=_get_best_durations(results, direct_routes, ride_routes),
+        routes=_sort_routes(routes or list(direct_routes.values()), query),
+        best_durations=_get_best_durations(results, direct_minutes, ride_routes),
         notices=_list_notices(context, query),
     )
 
@@ -89,9 +94,9 @@ def _add_vehicle_combinations(
 
 
 def _get_best_durations(
-    results: list[TransitResult], direct_routes: dict[Mode, Route], ride_routes: list[Route]
+    results: list[TransitResult], direct_minutes: dict[Mode, int], ride_routes: list[Route]
 ) -> dict[str, int | None]:
-    minutes = {mode: [route.duration_min] for mode, route in direct_routes.items()}
+    minutes = {mode: [value] for mode, value in direct_minutes.items()}
     minutes[Mode.RIDE] = [route.duration_min for route in ride_routes]
     minutes[Mode.TRANSIT] = [
         count_clock_minutes(result.journey.departure, result.journey.arrival) for result in results

@@ -3,12 +3,12 @@
 import math
 from dataclasses import replace
 from datetime import datetime
-from functools import lru_cache
 from typing import NamedTuple
 
 from pendlo.common.choices import Mode
 from pendlo.planner.routes import Leg
 from pendlo.region.travel_times import apply_peak_factor
+from pendlo.routing.caching import cache_per_owner
 from pendlo.routing.geometry import Location, Point, encode_polyline
 from pendlo.routing.streets import Profile, StreetRoute, StreetRouter, compute_walk_seconds
 
@@ -34,22 +34,37 @@ def compute_travel_seconds(mode: Mode, free_flow_seconds: float, at: datetime) -
     return round_up_to_minute(max(seconds, 1))
 
 
-@lru_cache(maxsize=4096)
-def find_walk_path(streets: StreetRouter, start: Point, end: Point) -> StreetPath:
-    return encode_street_route(streets.find_walk(start, end))
-
-
+@cache_per_owner(1024)
 def find_street_path(
     streets: StreetRouter, mode: Mode, start: Point, end: Point
 ) -> StreetPath | None:
     """Returns None only for a bike or car where the street data holds no route."""
+    route = _find_street_route(streets, mode, start, end, with_path=True)
+    return None if route is None else _encode_street_route(route)
+
+
+@cache_per_owner(4096)
+def find_walk_path(streets: StreetRouter, start: Point, end: Point) -> StreetPath:
+    return _encode_street_route(streets.find_walk(start, end))
+
+
+def measure_street_seconds(
+    streets: StreetRouter, mode: Mode, start: Point, end: Point, at: datetime
+) -> int | None:
+    """Returns the duration of `build_street_leg`'s leg, without the cost of its geometry."""
+    route = _find_street_route(streets, mode, start, end, with_path=False)
+    return None if route is None else compute_travel_seconds(mode, route.duration_seconds, at)
+
+
+def _find_street_route(
+    streets: StreetRouter, mode: Mode, start: Point, end: Point, with_path: bool
+) -> StreetRoute | None:
     if mode == Mode.WALK:
-        return find_walk_path(streets, start, end)
-    route = streets.find_route(PROFILES[mode], start, end)
-    return None if route is None else encode_street_route(route)
+        return streets.find_walk(start, end, with_path)
+    return streets.find_route(PROFILES[mode], start, end, with_path)
 
 
-def encode_street_route(route: StreetRoute) -> StreetPath:
+def _encode_street_route(route: StreetRoute) -> StreetPath:
     return StreetPath(
         round(route.distance_meters),
         route.duration_seconds,

@@ -65,6 +65,13 @@ class PointIndex:
         )
         return [int(index) for index in np.ravel(indexes)[np.isfinite(np.ravel(meters))]]
 
+    def list_within(self, point: Point, max_meters: float) -> NDArray[np.intp]:
+        """Returns the indexes of all rows within `max_meters`, in ascending order."""
+        position = _to_cartesian(point)[0]
+        return np.array(
+            self._tree.query_ball_point(position, max_meters, return_sorted=True), np.intp
+        )
+
 
 def _to_cartesian(points: ArrayLike, groups: ArrayLike = 0) -> NDArray[np.float64]:
     """Returns coordinates in metres, with a fourth axis that keeps the groups far apart."""

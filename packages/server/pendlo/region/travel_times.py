@@ -1,6 +1,7 @@
 """Adjusts the street router's free-flow car durations to the time of day."""
 
 from datetime import datetime, time
+from functools import lru_cache
 
 from django.conf import settings
 
@@ -16,6 +17,7 @@ def apply_peak_factor(free_flow_seconds: float, at: datetime) -> int:
     return round(free_flow_seconds * factor)
 
 
+@lru_cache(maxsize=4096)
 def is_peak_time(at: datetime) -> bool:
     local_time = at.astimezone(TIME_ZONE)
     is_in_period = any(start <= local_time.time() < end for start, end in PEAK_PERIODS)

@@ -16,10 +16,8 @@ type IndexArray = NDArray[np.intp]
 type Annotation = Literal["distance", "duration"]
 
 NO_ROUTE_ERROR_PREFIXES = ("NoRoute", "NoSegment", "NoTable")
-# OSRM's many-to-many search is slower than this many of its one-to-many searches.
-MAX_ONE_TO_MANY_COUNT = 3
 # A one-to-many search slows down with each target, so several small searches beat one large one.
-MAX_SECTOR_SIZE = 24
+MAX_SECTOR_SIZE = 32
 
 
 class SnappedPoint(NamedTuple):
@@ -61,18 +59,19 @@ class Engine:
         lon, lat = waypoint["location"]
         return SnappedPoint(Point(lat, lon), waypoint["distance"], waypoint["name"])
 
-    def find_route(self, start: Point, end: Point) -> EngineRoute | None:
+    def find_route(self, start: Point, end: Point, with_path: bool) -> EngineRoute | None:
         parameters = osrm.RouteParameters(
             coordinates=[(start.lon, start.lat), (end.lon, end.lat)],
             geometries="polyline6",
-            overview="full",
+            overview="full" if with_path else "false",
             generate_hints=False,
         )
         response = _call_service(self._osrm.Route, parameters)
         if response is None:
             return None
         route, waypoints = response["routes"][0], response["waypoints"]
-        path = np.array(decode_polyline(route["geometry"], 6))[:, ::-1]
+        positions = decode_polyline(route["geometry"], 6) if with_path else []
+        path = np.array(positions).reshape(-1, 2)[:, ::-1]
         snap_meters = (waypoints[0]["distance"], waypoints[1]["distance"])
         return EngineRoute(route["distance"], route["duration"], path, snap_meters)
 
@@ -85,7 +84,7 @@ class Engine:
             response = self._request_table(sources[rows], targets[columns], annotation)
             if response is None:
                 continue
-            cells = np.ix_(rows, columns)
+            cells = (rows[:, None], columns)
             table.values[cells] = [
                 [value if isinstance(value, float) else np.inf for value in row]
                 for row in response[f"{annotation}s"]
@@ -112,7 +111,7 @@ class Engine:
 
 def _split_table(sources: FloatArray, targets: FloatArray) -> list[tuple[IndexArray, IndexArray]]:
     """Returns the row and column indexes of the requests that compute a table fastest."""
-    if min(len(sources), len(targets)) > MAX_ONE_TO_MANY_COUNT:
+    if min(len(sources), len(targets)) > 1:
         return [(np.arange(len(sources)), np.arange(len(targets)))]
     if len(sources) > len(targets):
         return [(rows, columns) for columns, rows in _split_table(targets, sources)]

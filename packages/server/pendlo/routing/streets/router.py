@@ -52,9 +52,14 @@ class StreetRouter:
                 return snapped.street_name
         return None
 
-    def find_route(self, profile: Profile, start: Point, end: Point) -> StreetRoute | None:
-        """Returns the route along streets, or None if the street data holds none."""
-        route = self._engines[profile].find_route(start, end)
+    def find_route(
+        self, profile: Profile, start: Point, end: Point, with_path: bool = True
+    ) -> StreetRoute | None:
+        """Returns the route along streets, or None if the street data holds none.
+
+        Without `with_path`, its path is only the two ends, which halves the time for a long route.
+        """
+        route = self._engines[profile].find_route(start, end, with_path)
         if route is None or max(route.snap_meters) > MAX_SNAP_METERS[profile]:
             return None
         snap_meters = sum(route.snap_meters)
@@ -65,10 +70,10 @@ class StreetRouter:
             seconds = round(route.seconds + snap_meters / WALK_METERS_PER_SECOND)
         return StreetRoute(meters, seconds, np.vstack([start, route.path, end]))
 
-    def find_walk(self, start: Point, end: Point) -> StreetRoute:
+    def find_walk(self, start: Point, end: Point, with_path: bool = True) -> StreetRoute:
         """Returns the walk along streets, or an estimate where the street data does not reach."""
         straight_meters = compute_distance(start, end)
-        route = self._engines[Profile.FOOT].find_route(start, end)
+        route = self._engines[Profile.FOOT].find_route(start, end, with_path)
         if route is not None and _follows_streets(straight_meters, *route.snap_meters):
             meters = route.meters + sum(route.snap_meters)
             path = np.vstack([start, route.path, end])

@@ -51,6 +51,13 @@ class TestModes:
     def test_best_durations_cover_unselected_modes(self, planner):
         assert planner.get_plan("A", "E", modes="bike")["bestDurations"]["transit"] == 6
 
+    @pytest.mark.parametrize("mode", ["walk", "bike", "car"])
+    def test_unselected_street_mode_has_the_duration_of_its_route(self, planner, mode):
+        [route] = planner.list_routes("A", "E", modes=mode)
+
+        best_durations = planner.get_plan("A", "E", modes="transit")["bestDurations"]
+        assert best_durations[mode] == route["durationMin"]
+
 
 @pytest.mark.usefixtures("network")
 class TestTransitLeg:
