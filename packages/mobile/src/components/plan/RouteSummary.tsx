@@ -1,5 +1,7 @@
 // A route in three levels: times and duration, legs, then transfers, CO₂ and live status.
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getRouteStatus } from '../../helpers/routeLegs';
@@ -25,6 +27,11 @@ interface RouteSummaryProps {
   searchTime?: SearchTime | null;
 }
 
+interface SummaryContentProps extends Omit<RouteSummaryProps, 'receivedAt'> {
+  isLive: boolean;
+  timeRange: string;
+}
+
 const TAG_TONES = { fastest: 'primary', greenest: 'success' } as const;
 
 function WarningLine({ text }: { text: string }) {
@@ -43,19 +50,16 @@ function WarningLine({ text }: { text: string }) {
   );
 }
 
-export function RouteSummary({
+function SummaryContent({
   route,
-  receivedAt,
+  isLive,
+  timeRange,
   tags = [],
   searchTime,
-}: RouteSummaryProps) {
+}: SummaryContentProps) {
   const { t } = useTranslation();
-  const { formatTime, formatDuration, formatMass } = useFormatters();
-  const status = getRouteStatus(route, useIsLive(receivedAt));
-  const isSameDay = getDayOffset(route.arriveAt, route.departAt) === 0;
-  const arrival = isSameDay
-    ? formatClockTime(route.arriveAt)
-    : formatTime(route.arriveAt);
+  const { formatDuration, formatMass } = useFormatters();
+  const status = getRouteStatus(route, isLive);
   const transfers =
     route.transfers === 0
       ? t('plan.direct')
@@ -73,7 +77,7 @@ export function RouteSummary({
           struckThrough={status?.state === 'cancelled'}
           style={styles.shrinking}
         >
-          {formatTime(route.departAt)} – {arrival}
+          {timeRange}
         </Text>
         <Text variant="title" tabular>
           {formatDuration(route.durationMin)}
@@ -110,6 +114,34 @@ export function RouteSummary({
       )}
       {alert && <WarningLine text={alert.title || alert.text} />}
     </Column>
+  );
+}
+
+// Compares deeply: a refresh returns new objects when the list's order shifts.
+const MemoizedContent = memo(
+  SummaryContent,
+  (previous, next) => copyWithStructuralSharing(previous, next) === previous
+);
+
+export function RouteSummary({
+  route,
+  receivedAt,
+  ...props
+}: RouteSummaryProps) {
+  const { formatTime } = useFormatters();
+  const isLive = useIsLive(receivedAt);
+  const isSameDay = getDayOffset(route.arriveAt, route.departAt) === 0;
+  const arrival = isSameDay
+    ? formatClockTime(route.arriveAt)
+    : formatTime(route.arriveAt);
+  return (
+    <MemoizedContent
+      {...props}
+      // The token changes with every refresh.
+      route={{ ...route, refreshToken: null }}
+      isLive={isLive}
+      timeRange={`${formatTime(route.departAt)} – ${arrival}`}
+    />
   );
 }
 
