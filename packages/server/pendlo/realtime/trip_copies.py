@@ -7,6 +7,7 @@ import numpy as np
 
 from pendlo.realtime.snapshots import TripObservation, TripState
 from pendlo.realtime.timetable_lookup import get_stop_time_range
+from pendlo.routing.columns import pack_keys
 from pendlo.routing.service_days import TripRun, get_active_services
 from pendlo.routing.timetable import Timetable
 
@@ -19,7 +20,7 @@ class TripCopyIndex:
         stop_times, first_rows = timetable.stop_times, timetable.trips.offsets[:-1]
         first_stations = timetable.platforms.station_index[stop_times.platform_index[first_rows]]
         # One integer per trip for its first station and departure, which copies share.
-        self._start_keys = first_stations.astype(np.int64) << 32 | stop_times.departure[first_rows]
+        self._start_keys = pack_keys(first_stations, stop_times.departure[first_rows])
         self._order = np.argsort(self._start_keys, kind="stable")
         self._sorted_start_keys = self._start_keys[self._order]
         self.list_copies = lru_cache(TRIP_RUN_CACHE_SIZE)(self._find_copies)

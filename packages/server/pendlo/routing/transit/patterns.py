@@ -4,50 +4,34 @@ from typing import NamedTuple
 
 import numpy as np
 
-from pendlo.routing.timetable import IntColumn
-from pendlo.routing.transit.compilation import compile_function, compile_inner_loop
+from pendlo.routing.columns import compute_offsets
+from pendlo.routing.timetable import NO_INDEX, IntColumn
+from pendlo.routing.transit.compilation import compile_function
 from pendlo.routing.transit.runs import Runs
 
 
 class Patterns(NamedTuple):
-    # Pattern i owns the slots `offsets[i]:offsets[i + 1]`, one per run, in time order.
+    """Pattern i has the runs `run[offsets[i]:offsets[i + 1]]`, in time order."""
+
     offsets: IntColumn
-    slot_run: IntColumn
-    slot_first_call: IntColumn
-    # Pattern i has the stops `stop_offsets[i]:stop_offsets[i + 1]`, numbered across all patterns.
-    stop_offsets: IntColumn
-    # Node i can be boarded at `boarding_offsets[i]:boarding_offsets[i + 1]`.
-    boarding_offsets: IntColumn
-    boarding_pattern: IntColumn
-    boarding_position: IntColumn
+    run: IntColumn
 
 
-def build_patterns(runs: Runs, node_count: int) -> Patterns:
+def build_patterns(runs: Runs) -> Patterns:
     first_departure = runs.departure[runs.offsets[:-1]]
     run_pattern = _assign_patterns(runs, np.lexsort((first_departure, runs.stop_sequence_index)))
-    slot_run = np.lexsort((first_departure, run_pattern))
-    offsets = np.concatenate([[0], np.cumsum(np.bincount(run_pattern))])
-
-    first_run = slot_run[offsets[:-1]]
-    first_call = runs.offsets[first_run]
-    call_counts = runs.offsets[first_run + 1] - first_call
-    pattern = np.repeat(np.arange(len(first_run)), call_counts)
-    stop_offsets = np.concatenate([[0], np.cumsum(call_counts)])
-    position = np.arange(len(pattern)) - stop_offsets[pattern]
-    call = first_call[pattern] + position
-    boardings = np.flatnonzero(runs.can_board[call])
-    boardings = boardings[np.argsort(runs.node[call[boardings]])]
-    boarding_offsets = np.searchsorted(runs.node[call[boardings]], np.arange(node_count + 1))
-
     return Patterns(
-        offsets=offsets.astype(np.int32),
-        slot_run=slot_run.astype(np.int32),
-        slot_first_call=runs.offsets[slot_run],
-        stop_offsets=stop_offsets.astype(np.int32),
-        boarding_offsets=boarding_offsets.astype(np.int32),
-        boarding_pattern=pattern[boardings].astype(np.int32),
-        boarding_position=position[boardings].astype(np.int32),
+        offsets=compute_offsets(np.bincount(run_pattern)),
+        run=np.lexsort((first_departure, run_pattern)).astype(np.int32),
     )
+
+
+def find_later_runs(patterns: Patterns) -> IntColumn:
+    """Returns, per run, the next run of its pattern, or NO_INDEX."""
+    later_run = np.empty_like(patterns.run)
+    later_run[patterns.run[:-1]] = patterns.run[1:]
+    later_run[patterns.run[patterns.offsets[1:] - 1]] = NO_INDEX
+    return later_run
 
 
 @compile_function
@@ -69,7 +53,7 @@ def _assign_patterns(runs: Runs, sorted_runs: np.ndarray) -> IntColumn:
     return run_pattern
 
 
-@compile_inner_loop
+@compile_function
 def _overtakes_run(runs: Runs, run: int, earlier_run: int) -> bool:
     shift = runs.offsets[earlier_run] - runs.offsets[run]
     for call in range(runs.offsets[run], runs.offsets[run + 1]):

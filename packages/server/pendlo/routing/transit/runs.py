@@ -2,10 +2,12 @@
 
 from datetime import date
 from functools import lru_cache
+from itertools import compress
 from typing import NamedTuple
 
 import numpy as np
 
+from pendlo.routing.columns import compute_offsets, concatenate_ranges, pack_keys
 from pendlo.routing.predictions import Predictions
 from pendlo.routing.service_days import (
     TripRun,
@@ -35,13 +37,13 @@ class Runs(NamedTuple):
 
 class ServiceDay(NamedTuple):
     is_trip_active: BoolColumn
-    next_trips: dict[int, int]
+    continuing_trips: IntColumn  # Rows of a trip and the trip that it continues as.
 
 
 def collect_runs(
     timetable: Timetable, index: TransitIndex, predictions: Predictions, start: int, end: int
 ) -> Runs:
-    """Returns the runs that overlap the window from Unix time `start` to `end`."""
+    """Returns the runs that overlap the Unix times `start` to `end`, by date and then by trip."""
     selections = _select_trips(timetable, index, predictions, start, end)
     trip = np.concatenate(list(selections.values()))
     run_counts = [len(trips) for trips in selections.values()]
@@ -50,8 +52,7 @@ def collect_runs(
 
     first_stop_time = timetable.trips.offsets[trip]
     call_counts = timetable.trips.offsets[trip + 1] - first_stop_time
-    offsets = np.concatenate([[0], np.cumsum(call_counts)]).astype(np.int32)
-    stop_time = np.arange(offsets[-1]) + np.repeat(first_stop_time - offsets[:-1], call_counts)
+    stop_time = concatenate_ranges(first_stop_time, call_counts)
     time_offset = np.repeat(day_start.astype(np.int32), call_counts)
 
     runs = Runs(
@@ -59,22 +60,17 @@ def collect_runs(
         date_ordinal=date_ordinal.astype(np.int32),
         stop_sequence_index=index.stop_sequence_index[trip],
         next_run=np.full(len(trip), NO_INDEX, dtype=np.int32),
-        offsets=offsets,
+        offsets=compute_offsets(call_counts),
         node=index.node_index[stop_time],
         arrival=timetable.stop_times.arrival[stop_time] + time_offset,
         departure=timetable.stop_times.departure[stop_time] + time_offset,
         can_board=index.can_board[stop_time],
         can_alight=index.can_alight[stop_time],
     )
-    run_keys = zip(trip.tolist(), date_ordinal.tolist(), strict=True)
-    run_by_key = {key: run for run, key in enumerate(run_keys)}
-    cancelled_runs = _apply_predictions(runs, run_by_key, predictions)
+    is_cancelled = _apply_predictions(runs, predictions)
     for day in selections:
-        for trip_index, next_trip in _get_service_day(timetable, index, day).next_trips.items():
-            run = run_by_key.get((trip_index, day.toordinal()))
-            next_run = run_by_key.get((next_trip, day.toordinal()))
-            if run is not None and next_run is not None and not cancelled_runs & {run, next_run}:
-                _link_runs(runs, run, next_run)
+        trip_pairs = _get_service_day(timetable, index, day).continuing_trips
+        _link_runs(runs, _find_runs(runs, trip_pairs, day.toordinal()), is_cancelled)
     return runs
 
 
@@ -99,13 +95,14 @@ def mirror_runs(runs: Runs) -> Runs:
 
 
 def get_trip_run(runs: Runs, run: int) -> TripRun:
-    return TripRun(int(runs.trip_index[run]), date.fromordinal(runs.date_ordinal[run]))
+    return TripRun(runs.trip_index.item(run), date.fromordinal(runs.date_ordinal.item(run)))
 
 
 @lru_cache(maxsize=16)
 def _get_service_day(timetable: Timetable, index: TransitIndex, service_date: date) -> ServiceDay:
     is_trip_active = get_active_services(timetable, service_date)[timetable.trips.service_index]
-    return ServiceDay(is_trip_active, find_next_trips(timetable, index, is_trip_active))
+    trip_pairs = list(find_next_trips(timetable, index, is_trip_active).items())
+    return ServiceDay(is_trip_active, np.array(trip_pairs, dtype=np.int32).reshape(-1, 2))
 
 
 def _select_trips(
@@ -118,36 +115,47 @@ def _select_trips(
             index.first_departure <= end - day_start
         )
         # A delay can move a trip into the window.
-        for trip_run in predictions.by_trip_run:
-            if trip_run.service_date == service_date:
-                overlaps[trip_run.trip_index] = True
+        overlaps[[trip for trip, day in predictions.by_trip_run if day == service_date]] = True
         is_trip_active = _get_service_day(timetable, index, service_date).is_trip_active
         selections[service_date] = np.flatnonzero(overlaps & is_trip_active).astype(np.int32)
     return selections
 
 
-def _apply_predictions(
-    runs: Runs, run_by_key: dict[tuple[int, int], int], predictions: Predictions
-) -> set[int]:
-    """Writes the predictions into `runs` and returns the runs that are cancelled entirely."""
-    cancelled_runs = set()
-    for (trip_index, service_date), prediction in predictions.by_trip_run.items():
-        run = run_by_key.get((trip_index, service_date.toordinal()))
-        if run is None:
-            continue
-        calls = slice(runs.offsets[run], runs.offsets[run + 1])
-        runs.arrival[calls] += prediction.arrival_delay
-        runs.departure[calls] += prediction.departure_delay
-        if prediction.is_cancelled.any():
-            runs.can_board[calls] &= ~prediction.is_cancelled
-            runs.can_alight[calls] &= ~prediction.is_cancelled
-            # Its boarding restrictions now differ from every other run's.
-            runs.stop_sequence_index[run] = -1 - run
-            if prediction.is_cancelled.all():
-                cancelled_runs.add(run)
-    return cancelled_runs
+def _find_runs(runs: Runs, trip_index: np.ndarray, date_ordinal: np.ndarray | int) -> np.ndarray:
+    """Returns the run of each trip on its date, or NO_INDEX."""
+    run_keys = pack_keys(runs.date_ordinal, runs.trip_index)
+    keys = pack_keys(np.asarray(date_ordinal), trip_index)
+    run = run_keys.searchsorted(keys)
+    return np.where(run < run_keys.searchsorted(keys, side="right"), run, NO_INDEX)
 
 
-def _link_runs(runs: Runs, run: int, next_run: int) -> None:
-    if runs.arrival[runs.offsets[run + 1] - 1] <= runs.departure[runs.offsets[next_run]]:
-        runs.next_run[run] = next_run
+def _apply_predictions(runs: Runs, predictions: Predictions) -> BoolColumn:
+    """Writes the predictions into `runs`. Returns, per run, whether it is cancelled entirely."""
+    is_run_cancelled = np.zeros(len(runs.trip_index), dtype=np.bool_)
+    keys = [(trip, day.toordinal()) for trip, day in predictions.by_trip_run]
+    run = _find_runs(runs, *np.array(keys, dtype=np.int32).reshape(-1, 2).T)
+    applicable = list(compress(predictions.by_trip_run.values(), run != NO_INDEX))
+    if not applicable:
+        return is_run_cancelled
+    run = run[run != NO_INDEX]
+    call_counts = np.diff(runs.offsets)[run]
+    calls = concatenate_ranges(runs.offsets[run], call_counts)
+    runs.arrival[calls] += np.concatenate([item.arrival_delay for item in applicable])
+    runs.departure[calls] += np.concatenate([item.departure_delay for item in applicable])
+    is_cancelled = np.concatenate([item.is_cancelled for item in applicable])
+    runs.can_board[calls[is_cancelled]] = runs.can_alight[calls[is_cancelled]] = False
+
+    cancelled_counts = np.add.reduceat(is_cancelled, compute_offsets(call_counts)[:-1])
+    # The boarding restrictions of such a run now differ from every other run's.
+    restricted_run = run[cancelled_counts > 0]
+    runs.stop_sequence_index[restricted_run] = -1 - restricted_run
+    is_run_cancelled[run] = cancelled_counts == call_counts
+    return is_run_cancelled
+
+
+def _link_runs(runs: Runs, run_pairs: np.ndarray, is_cancelled: BoolColumn) -> None:
+    """Links each pair of which both runs operate, unless a delay makes them overlap."""
+    run_pairs = run_pairs[(run_pairs != NO_INDEX).all(axis=1)]
+    run, next_run = run_pairs[~is_cancelled[run_pairs].any(axis=1)].T
+    is_in_time = runs.arrival[runs.offsets[run + 1] - 1] <= runs.departure[runs.offsets[next_run]]
+    runs.next_run[run[is_in_time]] = next_run[is_in_time]

@@ -1,7 +1,10 @@
 """Finds the Pareto-optimal transit journeys of a time window, in either time direction."""
 
+from bisect import bisect_right
 from dataclasses import dataclass
 from functools import lru_cache
+from itertools import groupby
+from operator import itemgetter
 from typing import NamedTuple
 
 import numpy as np
@@ -11,12 +14,20 @@ from pendlo.routing.service_days import HOUR_SECONDS, TripRun
 from pendlo.routing.timetable import IntColumn, Timetable
 from pendlo.routing.transit.index import TransitIndex
 from pendlo.routing.transit.network import Network, build_network
-from pendlo.routing.transit.raptor import UNREACHABLE, search_range
+from pendlo.routing.transit.raptor import (
+    ALIGHTING_CALL,
+    BOARDING_CALL,
+    JOURNEY_ID,
+    UNREACHABLE,
+    search_range,
+)
 from pendlo.routing.transit.runs import Runs, collect_runs, get_trip_run, mirror_runs
 from pendlo.routing.transit.transfer_points import shorten_transfers
 
 # How far past the window a journey may arrive, or for arrive-by, how far before it depart.
 HORIZON_SECONDS = 6 * HOUR_SECONDS
+# A network takes 26 bytes per call in its window: about 4 MB for a morning in Upper Austria.
+NETWORK_CACHE_SIZE = 10
 
 
 class PlatformTimes(NamedTuple):
@@ -71,34 +82,31 @@ def find_journeys(
     end = query.window_end + (0 if query.is_arrive_by else HORIZON_SECONDS)
     # Whole hours let the searches of one hour share a network.
     epoch, network_end = start - start % HOUR_SECONDS, end - end % HOUR_SECONDS + HOUR_SECONDS
-    runs, network = _get_network(
-        timetable, index, predictions, epoch, network_end, query.is_arrive_by
-    )
+    network = _get_network(timetable, index, predictions, epoch, network_end, query.is_arrive_by)
     access = _spread_over_nodes(timetable, index, query.access)
     egress = _spread_over_nodes(timetable, index, query.egress)
     window_start, window_end = query.window_start - epoch, query.window_end - epoch
-
     if query.is_arrive_by:
-        found = search_range(network, egress, access, -window_end, -window_start, epoch - start)
+        access, egress = egress, access
+        rides = search_range(network, access, egress, -window_end, -window_start, epoch - start)
     else:
-        found = search_range(network, access, egress, window_start, window_end, end - epoch)
+        rides = search_range(network, access, egress, window_start, window_end, end - epoch)
+    shorten_transfers(network, rides)
 
-    journeys = []
-    for calls in found:
-        shorten_transfers(network, calls)
-        rows = (len(runs.node) - 1 - calls[::-1, ::-1] if query.is_arrive_by else calls).tolist()
-        first_call, last_call = rows[0][0], rows[-1][1]
-        journeys.append(
-            Journey(
-                departure=epoch + int(runs.departure[first_call] - access[runs.node[first_call]]),
-                arrival=epoch + int(runs.arrival[last_call] + egress[runs.node[last_call]]),
-                segments=tuple(part for row in rows for part in _list_segments(runs, *row)),
-            )
-        )
+    runs, journeys = network.runs, []
+    for _, rows in groupby(rides.tolist(), key=itemgetter(JOURNEY_ID)):
+        calls = [(row[BOARDING_CALL], row[ALIGHTING_CALL]) for row in rows]
+        first_call, last_call = calls[0][0], calls[-1][1]
+        departure = runs.departure.item(first_call) - access.item(runs.node[first_call])
+        arrival = runs.arrival.item(last_call) + egress.item(runs.node[last_call])
+        if query.is_arrive_by:
+            departure, arrival = -arrival, -departure
+        segments = _list_segments(runs, calls, is_mirrored=query.is_arrive_by)
+        journeys.append(Journey(epoch + departure, epoch + arrival, segments))
     return sorted(journeys, key=lambda journey: (journey.departure, journey.arrival))
 
 
-@lru_cache(maxsize=12)
+@lru_cache(maxsize=NETWORK_CACHE_SIZE)
 def _get_network(
     timetable: Timetable,
     index: TransitIndex,
@@ -106,12 +114,11 @@ def _get_network(
     start: int,
     end: int,
     is_mirrored: bool,
-) -> tuple[Runs, Network]:
-    """Returns the window's runs in forward time, and the network to search."""
+) -> Network:
     runs = collect_runs(timetable, index, predictions, start, end)
     if is_mirrored:
-        return runs, build_network(mirror_runs(runs), index.backward_transfers)
-    return runs, build_network(runs, index.forward_transfers)
+        return build_network(mirror_runs(runs), index.backward_transfers)
+    return build_network(runs, index.forward_transfers)
 
 
 def _spread_over_nodes(
@@ -119,21 +126,34 @@ def _spread_over_nodes(
 ) -> IntColumn:
     seconds = np.full(len(timetable.platforms.lat), UNREACHABLE, dtype=np.int32)
     seconds[times.platform_index] = times.seconds
-    return seconds[index.nodes.platform_index]
+    return seconds.take(index.nodes.platform_index)
 
 
-def _list_segments(runs: Runs, boarding_call: int, alighting_call: int) -> list[TripSegment]:
-    """Splits the ride in one vehicle at the points where it continues as another trip."""
-    segments: list[TripSegment] = []
-    run = int(runs.offsets.searchsorted(np.int32(boarding_call), side="right")) - 1
-    from_position = boarding_call - int(runs.offsets[run])
-    while True:
-        first_call, end_call = int(runs.offsets[run]), int(runs.offsets[run + 1])
-        is_last = first_call <= alighting_call < end_call
-        to_position = (alighting_call if is_last else end_call - 1) - first_call
-        segments.append(
-            TripSegment(get_trip_run(runs, run), from_position, to_position, bool(segments))
-        )
-        if is_last:
-            return segments
-        run, from_position = int(runs.next_run[run]), 0
+def _list_segments(
+    runs: Runs, calls: list[tuple[int, int]], is_mirrored: bool
+) -> tuple[TripSegment, ...]:
+    """Returns the segments in forward time. `calls` has one boarding and alighting per vehicle."""
+    step = -1 if is_mirrored else 1
+    segments = []
+    for boarding_call, alighting_call in calls[::step]:
+        parts = _split_ride(runs, boarding_call, alighting_call)[::step]
+        for part_index, (run, from_call, to_call) in enumerate(parts):
+            if is_mirrored:
+                last_call = runs.offsets.item(run + 1) - 1
+                positions = last_call - to_call, last_call - from_call
+            else:
+                first_call = runs.offsets.item(run)
+                positions = from_call - first_call, to_call - first_call
+            segments.append(TripSegment(get_trip_run(runs, run), *positions, part_index > 0))
+    return tuple(segments)
+
+
+def _split_ride(runs: Runs, from_call: int, to_call: int) -> list[tuple[int, int, int]]:
+    """Returns the run, first and last call for each trip that one vehicle runs as on the way."""
+    parts = []
+    run = bisect_right(runs.offsets.data, from_call) - 1
+    while not runs.offsets.item(run) <= to_call < runs.offsets.item(run + 1):
+        parts.append((run, from_call, runs.offsets.item(run + 1) - 1))
+        run = runs.next_run.item(run)
+        from_call = runs.offsets.item(run)
+    return [*parts, (run, from_call, to_call)]

@@ -11,6 +11,7 @@ from typing import NamedTuple
 
 import numpy as np
 
+from pendlo.routing.columns import pack_keys
 from pendlo.routing.timetable import FORBIDDEN_TRANSFER, NO_INDEX, IntColumn, Timetable
 
 MIN_TRANSFER_SECONDS = 120
@@ -72,15 +73,15 @@ def assign_nodes(timetable: Timetable) -> tuple[Nodes, IntColumn]:
     rule_platforms = np.concatenate([rules.from_platform_index, rules.to_platform_index])
     rule_lines = np.concatenate([rules.from_line_index, rules.to_line_index])
     rule_trips = np.concatenate([rules.from_trip_index, rules.to_trip_index])
-    is_trip_named = np.isin(_pack_keys(platform, trip), _pack_keys(rule_platforms, rule_trips))
-    is_line_named = np.isin(_pack_keys(platform, line), _pack_keys(rule_platforms, rule_lines))
+    is_trip_named = np.isin(pack_keys(platform, trip), pack_keys(rule_platforms, rule_trips))
+    is_line_named = np.isin(pack_keys(platform, line), pack_keys(rule_platforms, rule_lines))
 
     node_trip = np.where(is_trip_named, trip, NO_INDEX)
     node_line = np.where(is_trip_named | is_line_named, line, NO_INDEX)
     # A trip determines its line, so one number identifies the split: trips follow the lines.
     split = np.where(is_trip_named, len(timetable.lines.name) + trip, node_line)
     _, first_use, node_index = np.unique(
-        _pack_keys(platform, split), return_index=True, return_inverse=True
+        pack_keys(platform, split), return_index=True, return_inverse=True
     )
     nodes = Nodes(platform[first_use], node_line[first_use], node_trip[first_use])
     return nodes, node_index.astype(np.int32)
@@ -124,6 +125,9 @@ def build_transfer_graph(times: TransferTimes, node_count: int) -> TransferGraph
     edges = sorted((source, seconds, target) for (source, target), seconds in times.items())
     source, seconds, target = np.array(edges, dtype=np.int32).reshape(-1, 3).T.copy()
     offsets = np.searchsorted(source, np.arange(node_count + 1)).astype(np.int32)
+    # Read-only like a loaded dataset's, for which Numba would otherwise compile the search again.
+    for column in (offsets, target, seconds):
+        column.setflags(write=False)
     return TransferGraph(offsets, target, seconds)
 
 
@@ -135,7 +139,3 @@ def _list_rules(timetable: Timetable) -> list[Rule]:
     targets = np.column_stack([rules.to_platform_index, rules.to_line_index, rules.to_trip_index])
     rows = zip(sources.tolist(), targets.tolist(), rules.seconds.tolist(), strict=True)
     return [Rule(RuleSide(*source), RuleSide(*target), seconds) for source, target, seconds in rows]
-
-
-def _pack_keys(high: IntColumn, low: IntColumn) -> np.ndarray:
-    return (high.astype(np.int64) << 32) + low

@@ -11,7 +11,7 @@ from pendlo.routing.transit.transfers import build_transfer_graph
 
 
 def compile_search() -> None:
-    """Searches a network of one run. Takes some 15 s unless Numba's disk cache is filled."""
+    """Searches a network of one run. Takes several seconds unless Numba's disk cache is filled."""
     runs = Runs(
         trip_index=_create_column(0),
         date_ordinal=_create_column(1),
@@ -26,8 +26,7 @@ def compile_search() -> None:
     )
     network = build_network(runs, build_transfer_graph({}, node_count=2))
     access, egress = _create_column(0, UNREACHABLE), _create_column(UNREACHABLE, 0)
-    [calls] = search_range(network, access, egress, 0, 0, 60)
-    shorten_transfers(network, calls)
+    shorten_transfers(network, search_range(network, access, egress, 0, 0, 60))
 
 
 def _create_column(*values: int) -> IntColumn:
