@@ -20,6 +20,25 @@ export function waitForText(page: Page, text: string | RegExp): Promise<void> {
   ).toBeVisible();
 }
 
+/** Answers requests to `path` with an API error, after `delay` has resolved. */
+export async function failRequests(
+  page: Page,
+  path: string,
+  { status = 500, code = 'unexpected_error', delay = Promise.resolve() } = {}
+): Promise<void> {
+  await page.route(
+    url => url.origin === API_URL && url.pathname === path,
+    async route => {
+      await delay;
+      await route.fulfill({
+        status,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        json: { code, message: code, fields: [] },
+      });
+    }
+  );
+}
+
 /**
  * Runs `openScreen` while requests to `path` are pending and captures `name`-loading, then answers
  * them with 500 and captures `name`-error. Finally it presses Retry against the real server.
@@ -36,16 +55,7 @@ export async function captureLoadingAndError(
   );
   let releaseRequests = (): void => undefined;
   const release = new Promise<void>(resolve => (releaseRequests = resolve));
-  await page.route(
-    url => url.origin === API_URL && url.pathname === path,
-    async route => {
-      await release;
-      await route.fulfill({
-        status: 500,
-        headers: { 'Access-Control-Allow-Origin': '*' },
-      });
-    }
-  );
+  await failRequests(page, path, { delay: release });
   await openScreen();
   await expect(page.getByRole('progressbar').first()).toBeVisible();
   await captureState(page, `${name}-loading`);

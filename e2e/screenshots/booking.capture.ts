@@ -12,10 +12,16 @@ import {
   captureDialog,
   captureLoadingAndError,
   captureOffline,
+  failRequests,
   pressButton,
   waitForText,
 } from './actions.ts';
 import { captureState } from './capture.ts';
+
+async function openFirstMatch(page: Page): Promise<void> {
+  await findRideToWork(page);
+  await page.getByTestId('match-card').click();
+}
 
 async function requestSeat(page: Page, driver: TestUser): Promise<string> {
   await pressButton(page, /^(Book seat|Ask again)$/);
@@ -68,8 +74,7 @@ test('failed requests', async ({ createUser, openApp }) => {
   const driver = await createUser(DRIVER);
   await publishOffer(driver);
   const page = await openApp(await createUser());
-  await findRideToWork(page);
-  await page.getByTestId('match-card').click();
+  await openFirstMatch(page);
   await driver.api.post(`/bookings/${await requestSeat(page, driver)}/decline`);
   await waitForText(page, 'can’t take you this time');
   await captureState(page, 'ride-declined');
@@ -77,8 +82,7 @@ test('failed requests', async ({ createUser, openApp }) => {
   await requestSeat(page, driver);
   await advanceClock(61);
   await page.reload();
-  await findRideToWork(page);
-  await page.getByTestId('match-card').click();
+  await openFirstMatch(page);
   await waitForText(page, 'didn’t answer in time');
   await captureState(page, 'ride-unanswered');
 });
@@ -93,9 +97,9 @@ test('rides that cannot be booked', async ({ createUser, openApp }) => {
     ['ride-full', 'All seats are taken'],
     ['ride-closed', 'Booking closed'],
   ] as const) {
-    await findRideToWork(page);
-    await page.getByTestId('match-card').click();
+    await openFirstMatch(page);
     await waitForText(page, text);
+    await waitForText(page, 'Gets you there by');
     await captureState(page, name);
     await advanceClock(61);
     await page.reload();
@@ -112,4 +116,29 @@ test('ride in a route', async ({ createUser, openApp }) => {
   await page.getByTestId('route-card').first().click();
   await pressButton(page, 'Expand panel');
   await captureState(page, 'route-ride', page.getByText('Book seat'));
+});
+
+test('withdrawn request', async ({ createUser, openApp }) => {
+  const driver = await createUser(DRIVER);
+  await publishOffer(driver);
+  const page = await openApp(await createUser());
+  await openFirstMatch(page);
+  await requestSeat(page, driver);
+  await pressButton(page, 'Expand panel');
+  await pressButton(page, 'Withdraw request');
+  await page.getByTestId('confirm-button').click();
+  await waitForText(page, 'You cancelled this booking');
+  await captureState(page, 'ride-withdrawn');
+});
+
+test('ride that no longer exists', async ({ createUser, openApp }) => {
+  const offer = await publishOffer(await createUser(DRIVER));
+  const page = await openApp(await createUser());
+  await failRequests(page, `/offers/${offer.id}`, {
+    status: 404,
+    code: 'not_found',
+  });
+  await openFirstMatch(page);
+  await waitForText(page, 'no longer available');
+  await captureState(page, 'ride-not-found');
 });

@@ -3,6 +3,7 @@ import { setClock, setFeedScenario, signIn, test } from '../support/index.ts';
 import {
   captureLoadingAndError,
   captureOffline,
+  failRequests,
   pressButton,
   pressTab,
   waitForText,
@@ -61,4 +62,38 @@ test('departures that are cancelled or not live', async ({ openApp }) => {
   await pressTab(page, 'Departures');
   await waitForText(page, 'no live data');
   await captureState(page, 'departures-no-live-data');
+});
+
+test('stations without a position', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), { location: 'denied' });
+  await pressTab(page, 'Departures');
+  await waitForText(page, 'Taubenmarkt');
+  await captureState(page, 'stations-location-denied');
+  await captureOffline(page, 'stations');
+
+  await failRequests(page, '/departures', { status: 404, code: 'not_found' });
+  await pressButton(page, /^Taubenmarkt/);
+  await waitForText(page, 'no longer in the timetable');
+  await captureState(page, 'departures-not-found');
+});
+
+test('empty board', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser());
+  // Every line of the sample region runs day and night, so no real board is empty.
+  await page.route(/\/departures\?/, async route => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), departures: [] },
+    });
+  });
+  await pressTab(page, 'Departures');
+  await pressButton(page, /^Taubenmarkt/);
+  await waitForText(page, 'No departures in the next hours');
+  await captureState(page, 'departures-empty');
+
+  await page.getByRole('checkbox', { name: 'Bus' }).click();
+  await waitForText(page, 'No departures for this filter');
+  await captureState(page, 'departures-filter-empty');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

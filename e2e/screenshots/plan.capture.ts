@@ -116,3 +116,51 @@ test('route detail', async ({ createUser, openApp }) => {
   await page.getByTestId('alternative-route').waitFor({ timeout: 45_000 });
   await captureState(page, 'route-cancelled');
 });
+
+test('commute card', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser({ defaultModes: ['transit'] }));
+  await page.getByTestId('commute-route').waitFor();
+  await captureLoadingAndError(page, 'plan', '/routes', () =>
+    pressButton(page, 'Switch direction')
+  );
+  await page.getByTestId('commute-route').waitFor();
+  await captureState(page, 'plan-to-home');
+});
+
+test('search without a position', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser({ home: null }), {
+    location: 'denied',
+  });
+  await pressButton(page, /^Work voestalpine/);
+  await waitForText(page, 'Search address');
+  await captureState(page, 'results-no-start');
+
+  await pressButton(page, 'Search address');
+  await pressButton(page, 'Current location');
+  await waitForText(page, 'no access to your location');
+  await captureState(page, 'place-search-location-denied');
+});
+
+test('route with transfers', async ({ createUser, openApp }) => {
+  await setFeedScenario({ mode: 'normal' });
+  const page = await openApp(await createUser({ defaultModes: ['transit'] }));
+  await page.getByTestId('commute-route').waitFor();
+  await pressButton(page, 'All routes');
+  await pressButton(page, 'Expand panel');
+  await page.getByTestId('route-card').first().waitFor();
+  await captureState(page, 'results-transit');
+
+  await page
+    .getByTestId('route-card')
+    .filter({ hasText: /\d transfer/ })
+    .nth(1)
+    .click();
+  await pressButton(page, 'Remind me to leave');
+  await waitForText(page, 'Reminder set for');
+  await pressButton(page, 'Expand panel');
+  await captureState(page, 'route-reminder');
+
+  const stopsButton = page.getByRole('button', { name: /^\d+ stops/ }).first();
+  await stopsButton.click();
+  await captureState(page, 'route-stops', stopsButton);
+});

@@ -8,7 +8,8 @@ export default defineConfig({
   testMatch: '*.capture.ts',
   globalSetup: '../support/globalSetup.ts',
   outputDir: `../${e2eConfig.outputDir}`,
-  timeout: 300_000,
+  // A script captures up to 15 states in four variants each.
+  timeout: 600_000,
   use: { ...e2eConfig.use, deviceScaleFactor: 2 },
   webServer: [e2eConfig.webServer ?? []]
     .flat()

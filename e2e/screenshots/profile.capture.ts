@@ -1,10 +1,11 @@
-// Profile, saved places and Support.
-import { setClock, signIn, test } from '../support/index.ts';
+// Profile and saved places.
+import { signIn, test } from '../support/index.ts';
 import {
+  captureDialog,
   captureLoadingAndError,
   captureOffline,
+  failRequests,
   pressButton,
-  pressTab,
   waitForText,
 } from './actions.ts';
 import { captureState } from './capture.ts';
@@ -22,7 +23,9 @@ test('profile', async ({ openApp }) => {
     ['name', 'Edit name'],
     ['modes', /^Default modes/],
     ['appearance', /^Appearance/],
+    ['language', /^Language/],
     ['credits', 'Data credits'],
+    ['sign-out', 'Sign out'],
     ['deletion', 'Delete account'],
   ] as const) {
     await pressButton(page, label);
@@ -31,7 +34,26 @@ test('profile', async ({ openApp }) => {
   }
 });
 
-test('saved place', async ({ createUser, openApp }) => {
+test('failed change', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser());
+  await pressButton(page, 'Profile');
+  await waitForText(page, 'Saved places');
+  await failRequests(page, '/me');
+  await page.getByRole('switch', { name: 'Chat messages' }).click();
+  await waitForText(page, 'wasn’t saved');
+  await captureState(page, 'profile-error');
+});
+
+test('editing a saved place', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser());
+  await pressButton(page, 'Profile');
+  await pressButton(page, /^Home/);
+  await waitForText(page, 'Change address');
+  await captureState(page, 'saved-place-edit');
+  await captureDialog(page, 'saved-place-remove-dialog', 'Remove place');
+});
+
+test('new saved place', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser());
   await pressButton(page, 'Profile');
   await pressButton(page, 'Add a place');
@@ -54,40 +76,4 @@ test('saved place', async ({ createUser, openApp }) => {
 
   await pressButton(page, 'Back');
   await captureState(page, 'saved-place-discard');
-});
-
-test('support', async ({ createUser, openApp }) => {
-  await setClock('saturday', '11:00');
-  const page = await openApp(await createUser());
-  await pressButton(page, 'Profile');
-  await pressButton(page, 'Support');
-  await waitForText(page, 'Support hours');
-  await captureState(page, 'support');
-  await captureOffline(page, 'support');
-
-  await captureLoadingAndError(page, 'support-tickets', '/support', () =>
-    pressTab(page, 'My requests')
-  );
-  await waitForText(page, 'No requests yet');
-  await captureState(page, 'support-tickets-empty');
-
-  await pressButton(page, 'Write to us');
-  await pressButton(page, 'Send message');
-  await waitForText(page, 'Write at least');
-  await captureState(page, 'support-invalid');
-
-  await page
-    .getByLabel('Your message')
-    .fill('Line 2 leaves from platform B at Hauptplatz, not from A.');
-  const buffer = await page.screenshot();
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add a screenshot');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'screenshot.png', mimeType: 'image/png', buffer });
-  await captureState(page, 'support-filled', page.getByText('Support hours'));
-
-  await pressButton(page, 'Send message');
-  await waitForText(page, 'With screenshot');
-  await captureState(page, 'support-tickets');
 });

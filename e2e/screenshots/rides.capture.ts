@@ -1,5 +1,5 @@
-// The Rides tab and the offer form.
-import { seedRides, setClock, signIn, test } from '../support/index.ts';
+// The Rides tab.
+import { expect, seedRides, setClock, signIn, test } from '../support/index.ts';
 import { openFirstOffer, openRides } from '../support/rides.ts';
 import {
   captureLoadingAndError,
@@ -21,9 +21,22 @@ test('ride lists', async ({ openApp }) => {
   await captureState(page, 'rides-find');
   await captureOffline(page, 'rides-find');
 
+  await page.getByTestId('ride-time').click();
+  await captureState(page, 'rides-find-time');
+  await pressButton(page, /^Close$/);
+
   await pressTab(page, 'My bookings');
   await page.getByTestId('booking-card').first().waitFor();
   await captureState(page, 'rides-bookings');
+  await captureOffline(page, 'rides-bookings');
+
+  await pressButton(page, 'Show past rides');
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureState(
+    page,
+    'rides-bookings-past',
+    page.getByRole('heading', { name: 'Past rides' })
+  );
 
   await pressTab(page, 'My offers');
   await page.getByTestId('request-card').waitFor();
@@ -46,7 +59,9 @@ test('empty ride lists', async ({ createUser, openApp }) => {
   await waitForText(page, 'Ride alerts');
   await captureState(page, 'rides-find-subscribed');
 
-  await pressTab(page, 'My bookings');
+  await captureLoadingAndError(page, 'rides-bookings', '/bookings', () =>
+    pressTab(page, 'My bookings')
+  );
   await waitForText(page, 'No bookings yet');
   await captureState(page, 'rides-bookings-empty');
 
@@ -57,33 +72,9 @@ test('empty ride lists', async ({ createUser, openApp }) => {
   await captureState(page, 'rides-offers-empty');
 });
 
-test('offer form', async ({ createUser, openApp }) => {
-  const page = await openApp(await createUser());
-  await openRides(page, 'My offers');
-  await captureLoadingAndError(page, 'offer-form', '/offers/defaults', () =>
-    pressButton(page, 'Offer a ride')
-  );
-  await waitForText(page, 'Publish offer');
-  await captureState(page, 'offer-form');
-  await captureOffline(page, 'offer-form');
-
-  await page.getByRole('switch', { name: 'Repeat every week' }).click();
-  await page.getByRole('switch', { name: 'Also offer the way back' }).click();
-  await captureState(
-    page,
-    'offer-form-weekly',
-    page.getByRole('checkbox', { name: 'Monday' })
-  );
-  await captureState(page, 'offer-form-seats', page.getByTestId('seat-count'));
-
-  const noteField = page.getByLabel('Note');
-  await noteField.fill('I wait at the bakery. '.repeat(10));
-  await pressButton(page, 'Publish offer');
-  await waitForText(page, 'Use at most');
-  await captureState(page, 'offer-form-invalid', noteField);
-
-  await noteField.fill('I wait at the bakery.');
-  await pressButton(page, 'Publish offer');
-  await page.getByTestId('offer-card').first().waitFor();
-  await captureState(page, 'rides-offers-weekly');
+test('rides without a home', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser({ home: null }));
+  await openRides(page, 'Find a ride');
+  await waitForText(page, 'Where do you commute?');
+  await captureState(page, 'rides-find-no-home');
 });

@@ -20,6 +20,14 @@ test('sign-in', async ({ openApp }) => {
   await captureState(page, 'sign-in-offline', page.getByRole('alert'));
 });
 
+test('ended session', async ({ createUser, openApp }) => {
+  const user = await createUser();
+  await user.api.post('/auth/sign-out');
+  const page = await openApp(user);
+  await waitForText(page, 'Your session has ended');
+  await captureState(page, 'sign-in-session-ended');
+});
+
 test('onboarding', async ({ createUser, openApp }) => {
   const page = await openApp(
     await createUser({ isOnboarded: false, home: null, work: null }),

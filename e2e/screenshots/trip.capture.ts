@@ -47,6 +47,8 @@ test('trip', async ({ createUser, openApp }) => {
   await moveDevice(driverPage, 48.2882, 14.275);
   await waitForText(page, /min to go/);
   await captureState(page, 'trip-on-board');
+  await waitForText(driverPage, 'Navigate to next stop');
+  await captureState(driverPage, 'drive-on-board');
 
   await driverPage.context().setOffline(true);
   await advanceClock(3);
@@ -62,4 +64,23 @@ test('trip', async ({ createUser, openApp }) => {
   await driverPage.getByTestId('confirm-button').click();
   await waitForText(page, 'This ride is over');
   await captureState(page, 'trip-completed');
+  await captureState(driverPage, 'drive-completed');
+});
+
+test('driver who does not share', async ({ createUser, openApp }) => {
+  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
+  await bookSeat(passenger, driver, await publishOffer(driver));
+  await advanceClock(123);
+  const driverPage = await openApp(driver, { location: 'denied' });
+  await openFirstOffer(driverPage);
+  await pressButton(driverPage, 'Start sharing location');
+  await waitForText(driverPage, 'Open settings');
+  await captureState(driverPage, 'drive-location-denied');
+  await driverPage.close();
+
+  const page = await openApp(passenger);
+  await openFirstBooking(page);
+  await page.getByTestId('transit-fallback').waitFor();
+  await pressButton(page, 'Expand panel');
+  await captureState(page, 'trip-overdue');
 });

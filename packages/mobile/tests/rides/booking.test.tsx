@@ -98,6 +98,18 @@ describe('before booking', () => {
     expect(await screen.findAllByText(/ away$/)).toHaveLength(1);
   });
 
+  it('leads from a ride that no longer exists to the search', async () => {
+    serveRides();
+    fakeApi
+      .onGet(`/offers/${OFFER_ID}`)
+      .reply(404, buildErrorBody('not_found'));
+    await openRide();
+
+    await pressButton('Find a ride');
+
+    expect(screen.getByRole('tab', { name: 'Find a ride' })).toBeSelected();
+  });
+
   it('closes booking at the deadline without a reload', async () => {
     serveRides({
       offer: buildOffer({ departAt: '2026-10-13T08:00:05+02:00' }),
@@ -216,6 +228,17 @@ describe('the transit fallback', () => {
       );
     }
   );
+
+  it('is offered for a full ride', async () => {
+    serveRides({ offer: buildOffer({ availability: 'full', seatsLeft: 0 }) });
+    fakeApi.onGet('/routes').reply(200, buildTramPlan(['08:50', '09:20']));
+
+    await openRide();
+
+    expect(screen.getByTestId('transit-fallback')).toHaveTextContent(
+      /Gets you there by 09:20/
+    );
+  });
 
   it('is the next connection once the last one in time has left', async () => {
     serveRides({

@@ -26,9 +26,12 @@ export function MessageList({
         onRetry={() => void history.refetch()}
       />
     ) : (
-      <View style={styles.content}>
+      <View style={[styles.content, styles.loading]}>
         <SkeletonGroup>
-          <Skeleton width="60%" height={38} radius={radii.lg} />
+          <Skeleton width="65%" height={60} radius={radii.lg} />
+          <View style={styles.ownSide}>
+            <Skeleton width="50%" height={38} radius={radii.lg} />
+          </View>
           <Skeleton width="40%" height={38} radius={radii.lg} />
         </SkeletonGroup>
       </View>
@@ -89,5 +92,7 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  loading: { flex: 1, justifyContent: 'flex-end' },
+  ownSide: { alignItems: 'flex-end' },
   empty: { flex: 1, justifyContent: 'center' },
 });

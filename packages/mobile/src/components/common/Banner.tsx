@@ -40,6 +40,7 @@ export function Banner({
         <InlineIcon
           icon={icon ?? (isProblem ? TriangleAlert : Info)}
           size={18}
+          textVariant="secondary"
           color={foreground}
         />
         <Column gap="xs" fill>

@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import {
   MIN_TOUCH_SIZE,
   radii,
@@ -56,6 +57,8 @@ export function Button({
   testID,
 }: ButtonProps) {
   const { colors } = useTheme();
+  // With large text, the label needs the full width.
+  const showsIcon = !useIsLargeText() && !loading;
   const enabledColors = VARIANT_COLORS[variant];
   // A disabled label often states the reason ("Booking closed"), so it is grey but not faded.
   const { foreground, surface }: ButtonColors = disabled
@@ -80,7 +83,7 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator color={colors[foreground]} />}
-      {!loading && icon && (
+      {showsIcon && icon && (
         <InlineIcon icon={icon} size={18} color={foreground} />
       )}
       <Text

@@ -76,6 +76,7 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   pill: {
     minHeight: 36,

@@ -2,7 +2,7 @@
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/common/useIsCompactLayout';
-import { spacing } from '../../theme';
+import { MAX_FONT_SCALE, MAX_HEADING_FONT_SCALE, spacing } from '../../theme';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -18,23 +18,26 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
-  // In a sheet, the padding and then the icon are omitted, so that the action stays in view.
+  // A sheet has little height, so the state shrinks to keep its action in view.
   const isInSheet = useContext(IsInSheetContext);
-  const isCompact = useIsCompactLayout();
+  const isCondensed = useIsCompactLayout() && isInSheet;
+  const maxFontScale = isCondensed ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <Column
       gap={isInSheet ? 'md' : 'lg'}
       style={[styles.container, !isInSheet && styles.padded]}
     >
-      {!(isInSheet && isCompact) && (
-        <IconCircle icon={icon} size={isInSheet ? 48 : 56} />
-      )}
+      {!isCondensed && <IconCircle icon={icon} size={isInSheet ? 48 : 56} />}
       <Column gap="xs">
-        <Text variant="headline" centered>
+        <Text variant="headline" centered maxFontSizeMultiplier={maxFontScale}>
           {title}
         </Text>
         {!!message && (
-          <Text color="secondaryText" centered>
+          <Text
+            color="secondaryText"
+            centered
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {message}
           </Text>
         )}

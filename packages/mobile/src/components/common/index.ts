@@ -18,6 +18,7 @@ export * from './FormTextField';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';
+export * from './IconNote';
 export * from './InlineIcon';
 export * from './LineBadge';
 export * from './ListRow';

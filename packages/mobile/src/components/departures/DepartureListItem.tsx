@@ -16,10 +16,10 @@ import {
   spacing,
 } from '../../theme';
 import {
-  Icon,
+  InlineIcon,
   LineBadge,
-  LiveStatus,
   liveStateColors,
+  LiveStatus,
   Row,
   Text,
 } from '../common';
@@ -41,7 +41,6 @@ function PrimaryTime({
       color={color}
       tabular
       struckThrough={state === 'cancelled'}
-      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
     >
       {countdownMin === null && formatClockTime(time)}
       {countdownMin === 0 && t('departures.now')}
@@ -141,7 +140,7 @@ function RowContent({ row }: DepartureRowProps) {
       </Text>
       {alertText !== null && (
         <View role="img" aria-label={alertText}>
-          <Icon icon={TriangleAlert} size={14} color="warning" />
+          <InlineIcon icon={TriangleAlert} size={14} color="warning" />
         </View>
       )}
     </Row>

@@ -3,13 +3,22 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import type { Alert } from '../../services/generated';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
-import { Column, Icon, ModalSheet, Text, Touchable } from '../common';
+import {
+  Column,
+  Icon,
+  InlineIcon,
+  ModalSheet,
+  Text,
+  Touchable,
+} from '../common';
 
 export function DisruptionBanner({ alerts }: { alerts: Alert[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   const [firstAlert] = alerts;
   if (!firstAlert) {
@@ -27,13 +36,17 @@ export function DisruptionBanner({ alerts }: { alerts: Alert[] }) {
         onPress={() => setIsOpen(true)}
         style={styles.banner}
       >
-        <Icon icon={TriangleAlert} size={18} color="warning" />
+        <InlineIcon icon={TriangleAlert} size={18} color="warning" />
         <Column gap="none" fill>
           <Text variant="label" color="warning" numberOfLines={2}>
             {firstAlert.title}
           </Text>
           {!!summary && (
-            <Text variant="secondary" color="text" numberOfLines={1}>
+            <Text
+              variant="secondary"
+              color="text"
+              numberOfLines={isLargeText ? 2 : 1}
+            >
               {summary}
             </Text>
           )}

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { OfferFormValues } from '../../helpers/offerForm';
 import { useFormMessage } from '../../hooks/common/useFormMessage';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import {
   MAX_SEAT_COUNT,
   MIN_SEAT_COUNT,
@@ -45,6 +46,7 @@ export function MinutesField({
 }: ControlProps & { name: 'flexMin' | 'maxDetourMin'; zeroLabel: string }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
+  const isLargeText = useIsLargeText();
   const label = t(`offerForm.${name}`);
   // The API accepts any number of minutes, so a saved value may lie between the options.
   const options = [...new Set([...MINUTE_OPTIONS, field.value])].sort(
@@ -67,7 +69,7 @@ export function MinutesField({
             label={minutes ? t('offerForm.minutes', { minutes }) : zeroLabel}
             selected={minutes === field.value}
             onPress={() => field.onChange(minutes)}
-            style={styles.option}
+            style={[styles.option, isLargeText && styles.halfWidth]}
           />
         ))}
       </Row>
@@ -123,4 +125,5 @@ export function SwitchField({
 const styles = StyleSheet.create({
   options: { columnGap: 6 },
   option: { flexGrow: 1 },
+  halfWidth: { flexBasis: '40%' },
 });

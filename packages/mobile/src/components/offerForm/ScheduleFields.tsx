@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { DateTimePickerProps } from '../../adapters';
 import { getDefaultReturn, isReturnOnNextDay } from '../../helpers/offerForm';
 import { ALL_WEEKDAYS, formatWeekday } from '../../helpers/weekdays';
-import { createStyles, MIN_TOUCH_SIZE, radii } from '../../theme';
+import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import {
   Column,
   DateTimeInput,
@@ -100,6 +100,7 @@ export function ScheduleFields({
   mode,
 }: ControlProps & { mode: OfferFormMode }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isWeekly, hasReturn, departAt, returnAt] = useWatch({
     control,
     name: ['isWeekly', 'hasReturn', 'departAt', 'returnAt'],
@@ -135,6 +136,11 @@ export function ScheduleFields({
           )}
           {isWeekly && (
             <>
+              {mode === 'series' && (
+                <Text variant="label" style={styles.weekdaysLabel}>
+                  {t('offerForm.weekdays')}
+                </Text>
+              )}
               <WeekdaysField control={control} />
               <SwitchField
                 control={control}
@@ -165,6 +171,7 @@ export function ScheduleFields({
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  weekdaysLabel: { paddingBottom: spacing.xs },
   touchArea: { flex: 1, height: MIN_TOUCH_SIZE, padding: 2 },
   day: {
     flex: 1,

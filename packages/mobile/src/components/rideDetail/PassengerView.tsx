@@ -150,6 +150,15 @@ export function PassengerView({
         />
       )}
       {booking && <MessageButton booking={booking} />}
+      {!booking && availability !== 'bookable' && (
+        <TransitFallback
+          trip={{
+            start: draft.tripEnds.pickup,
+            end: draft.tripEnds.dropoff,
+            arriveBy: target.arriveBy ?? offer.arriveAt,
+          }}
+        />
+      )}
       {(status === 'requested' || isDriverOverdue) && booking?.trip && (
         <TransitFallback trip={booking.trip} isBackup />
       )}

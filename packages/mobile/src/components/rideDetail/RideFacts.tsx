@@ -53,8 +53,13 @@ export function RideFacts({ offer }: { offer: OfferDetail }) {
       {facts.map(
         ({ icon, text }, index) =>
           !!text && (
-            <Row key={index} gap="md" style={styles.fact}>
-              <InlineIcon icon={icon} size={20} color="secondaryText" />
+            <Row key={index} gap="md">
+              <InlineIcon
+                icon={icon}
+                size={20}
+                textVariant="body"
+                color="secondaryText"
+              />
               <Text style={styles.text}>{text}</Text>
             </Row>
           )
@@ -64,6 +69,5 @@ export function RideFacts({ offer }: { offer: OfferDetail }) {
 }
 
 const styles = StyleSheet.create({
-  fact: { alignItems: 'flex-start' },
   text: { flex: 1 },
 });

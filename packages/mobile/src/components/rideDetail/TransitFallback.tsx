@@ -1,4 +1,4 @@
-// The public transport connection that replaces a cancelled or unconfirmed ride.
+// The public transport connection that replaces a cancelled, unconfirmed or unavailable ride.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatClockTime, HOUR_MS, toEpochMs } from '../../helpers/time';

@@ -9,7 +9,15 @@ import { useFormatters } from '../../hooks/common/useFormatters';
 import { useHasPassed } from '../../hooks/common/useHasPassed';
 import type { BookingDetail } from '../../services/generated';
 import { spacing } from '../../theme';
-import { Button, Card, Icon, modeIcons, Row, Text, Touchable } from '../common';
+import {
+  Button,
+  Card,
+  InlineIcon,
+  modeIcons,
+  Row,
+  Text,
+  Touchable,
+} from '../common';
 import { PersonRow } from './PersonRow';
 import { BookingStatusBadge, OfferStateBadge } from './StatusBadges';
 import { StopList } from './StopList';
@@ -53,7 +61,12 @@ export const BookingCard = memo(function BookingCard({
         />
         {booking.endReason !== null && !hasEnded && (
           <Row>
-            <Icon icon={modeIcons.transit} size={16} color="primary" />
+            <InlineIcon
+              icon={modeIcons.transit}
+              size={16}
+              textVariant="label"
+              color="primary"
+            />
             <Text variant="label" color="primary" style={styles.hint}>
               {t('rides.fallbackHint')}
             </Text>

@@ -26,7 +26,7 @@ export function MyBookings({ onFindRide }: { onFindRide: () => void }) {
           icon={Ticket}
           title={t('rides.noBookings.title')}
           message={t('rides.noBookings.message')}
-          action={{ label: t('rides.sections.find'), onPress: onFindRide }}
+          action={{ label: t('rides.findRide'), onPress: onFindRide }}
         />
       }
     />

@@ -55,7 +55,7 @@ export const OfferCard = memo(function OfferCard({
       testID="offer-card"
       onPress={() => navigation.navigate('RideDetail', { offerId: offer.id })}
     >
-      <Row spread>
+      <Row spread wrap>
         <Text variant="headline" struckThrough={offer.state === 'cancelled'}>
           {formatDay(offer.departAt)}
         </Text>

@@ -20,7 +20,7 @@ export function PersonRow({ person, detail, badge, trailing }: PersonRowProps) {
   const subtitle = detail || person.companyName;
   return (
     <Row gap="md">
-      <Avatar name={person.displayName} size={40} />
+      {!isLargeText && <Avatar name={person.displayName} size={40} />}
       <Column gap="none" fill>
         <Text variant="bodyStrong">{person.displayName}</Text>
         {!!subtitle && <Text variant="secondary">{subtitle}</Text>}

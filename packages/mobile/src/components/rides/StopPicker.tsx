@@ -1,6 +1,7 @@
 // Chooses a public place for a stop: a suggestion, a station or car park nearby, or a search result.
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { LatLon } from '../../adapters';
 import { getDistanceMeters } from '../../helpers/geo';
 import { getShortName } from '../../helpers/rides';
@@ -11,6 +12,7 @@ import {
   useMeetingPoints,
 } from '../../hooks/rides/useBookingDraft';
 import type { NamedPoint } from '../../services/generated';
+import { spacing } from '../../theme';
 import {
   Column,
   ErrorState,
@@ -86,7 +88,9 @@ export function StopPicker({
       onClose={onClose}
       suggestions={
         <Column gap="none">
-          <Text variant="secondary">{hint}</Text>
+          <Text variant="secondary" style={styles.hint}>
+            {hint}
+          </Text>
           {suggestion && (
             <ListRow
               icon={suggestion.icon}
@@ -108,3 +112,5 @@ export function StopPicker({
     />
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingBottom: spacing.sm } });

@@ -10,8 +10,7 @@ import {
 } from '../../helpers/timeline';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { spacing } from '../../theme';
-import { Column, modeIcons } from '../common';
-import { SegmentNote } from './SegmentNote';
+import { Column, IconNote, modeIcons } from '../common';
 import { TimelineRow } from './TimelineRow';
 
 export function FootRow({ segment }: { segment: FootSegment }) {
@@ -31,19 +30,17 @@ export function FootRow({ segment }: { segment: FootSegment }) {
     <TimelineRow line="dotted">
       <Column style={styles.notes}>
         {staysOnBoard && (
-          <SegmentNote icon={Armchair} text={t('routeDetail.stayOnBoard')} />
+          <IconNote icon={Armchair} text={t('routeDetail.stayOnBoard')} />
         )}
-        {walks.length > 0 && (
-          <SegmentNote icon={modeIcons.walk} text={walkText} />
-        )}
+        {walks.length > 0 && <IconNote icon={modeIcons.walk} text={walkText} />}
         {waitMin > 0 && !isTight && (
-          <SegmentNote
+          <IconNote
             icon={Hourglass}
             text={t('routeDetail.wait', { duration: formatDuration(waitMin) })}
           />
         )}
         {isTight && (
-          <SegmentNote
+          <IconNote
             icon={TriangleAlert}
             color={transferMin < 0 ? 'error' : 'warning'}
             text={

@@ -7,8 +7,7 @@ import { useIsOffline } from '../../hooks/common/useConnection';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import type { OfferPrefill } from '../../navigation/types';
 import type { Leg } from '../../services/generated';
-import { Button, modeIcons } from '../common';
-import { SegmentNote } from './SegmentNote';
+import { Button, IconNote, modeIcons } from '../common';
 
 interface OwnVehicleDetailsProps {
   leg: Leg;
@@ -29,13 +28,13 @@ export function OwnVehicleDetails({
   });
   return (
     <>
-      <SegmentNote
+      <IconNote
         icon={modeIcons[mode]}
         color="text"
         text={`${activity} · ${formatDistance(leg.distanceMeters)}`}
       />
       {leg.parkingMin > 0 && (
-        <SegmentNote
+        <IconNote
           icon={SquareParking}
           text={t('routeDetail.parking', { minutes: leg.parkingMin })}
         />

@@ -69,9 +69,13 @@ export function StopRow(props: StopRowProps) {
         {name}
       </Text>
       {!!(platform || detail) && (
-        <Text variant="secondary">
+        <Text variant="secondary" maxFontSizeMultiplier={MAX_STOP_FONT_SCALE}>
           {!!platform && (
-            <Text variant="secondary" color="text">
+            <Text
+              variant="secondary"
+              color="text"
+              maxFontSizeMultiplier={MAX_STOP_FONT_SCALE}
+            >
               {t(platformKey, { platform })}
             </Text>
           )}

@@ -19,13 +19,13 @@ import {
   Banner,
   Column,
   Icon,
+  IconNote,
   LiveStatus,
   Row,
   Text,
   Touchable,
 } from '../common';
 import { LegBadge } from '../plan/LegChain';
-import { SegmentNote } from './SegmentNote';
 import { MAX_STOP_FONT_SCALE, TimelineRow } from './TimelineRow';
 
 interface TransitRowsProps {
@@ -33,6 +33,9 @@ interface TransitRowsProps {
   transit: TransitDetails;
   isLive: boolean;
 }
+
+// Extends one line of text to a full touch target.
+const TOGGLE_PADDING = (MIN_TOUCH_SIZE - typography.secondary.lineHeight) / 2;
 
 export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
   const { t } = useTranslation();
@@ -45,7 +48,7 @@ export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
   const shortenName = (name: string): string =>
     startsInCity ? splitStationName(name).name : name;
   const stopSummary = (
-    <Text variant="secondary">
+    <Text variant="secondary" maxFontSizeMultiplier={MAX_STOP_FONT_SCALE}>
       {t('routeDetail.stops', { count: intermediateStops.length + 1 })} ·{' '}
       {formatDuration(getLegMinutes(leg))}
     </Text>
@@ -62,7 +65,7 @@ export function TransitRows({ leg, transit, isLive }: TransitRowsProps) {
             </Text>
           </Row>
           {transit.isByArrangement && (
-            <SegmentNote
+            <IconNote
               icon={Phone}
               color="warning"
               text={t('departures.byArrangement')}
@@ -133,12 +136,13 @@ const styles = StyleSheet.create({
   details: { paddingTop: spacing.md },
   headsign: { flex: 1 },
   footer: {
-    minHeight: MIN_TOUCH_SIZE,
-    alignContent: 'center',
-    marginBottom: spacing.sm,
+    rowGap: spacing.sm,
+    paddingVertical: TOGGLE_PADDING,
+    marginBottom: spacing.xs,
   },
   toggle: {
-    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: TOGGLE_PADDING,
+    marginVertical: -TOGGLE_PADDING,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -42,6 +42,7 @@ export function LocationPrompt({
             ? linking.openAppSettings()
             : requestLocation())
         }
+        style={styles.action}
       />
     </Row>
   );
@@ -54,6 +55,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.secondaryBackground,
   },
+  action: { marginLeft: 'auto' },
   message: {
     flexGrow: 1,
     flexShrink: 1,

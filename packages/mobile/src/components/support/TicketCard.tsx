@@ -9,16 +9,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import type { SupportTicket } from '../../services/generated';
 import {
   Badge,
   Card,
   Column,
-  Icon,
   IconCircle,
+  IconNote,
   Row,
   Text,
-  type IconComponent,
 } from '../common';
 
 const CATEGORY_ICONS = {
@@ -28,20 +28,10 @@ const CATEGORY_ICONS = {
 };
 const COLLAPSED_LINE_COUNT = 4;
 
-function TicketNote({ icon, text }: { icon: IconComponent; text: string }) {
-  return (
-    <Row>
-      <Icon icon={icon} size={16} color="secondaryText" />
-      <Column fill>
-        <Text variant="secondary">{text}</Text>
-      </Column>
-    </Row>
-  );
-}
-
 export function TicketCard({ ticket }: { ticket: SupportTicket }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const isOpen = ticket.state === 'open';
   return (
@@ -51,40 +41,37 @@ export function TicketCard({ ticket }: { ticket: SupportTicket }) {
       onPress={() => setIsExpanded(!isExpanded)}
     >
       <Row gap="md">
-        <IconCircle icon={CATEGORY_ICONS[ticket.category]} />
-        <Column gap="none" fill>
-          <Text variant="headline">
-            {t(`support.categories.${ticket.category}`)}
-          </Text>
-          <Text variant="secondary" tabular>
-            {formatDayAndTime(ticket.createdAt)}
-          </Text>
-        </Column>
-        <Badge
-          tone={isOpen ? 'primary' : 'success'}
-          label={t(`support.states.${ticket.state}`)}
-        />
+        {!isLargeText && <IconCircle icon={CATEGORY_ICONS[ticket.category]} />}
+        <Row fill wrap spread gap="xs">
+          <Column gap="none">
+            <Text variant="headline">
+              {t(`support.categories.${ticket.category}`)}
+            </Text>
+            <Text variant="secondary" tabular>
+              {formatDayAndTime(ticket.createdAt)}
+            </Text>
+          </Column>
+          <Badge
+            tone={isOpen ? 'primary' : 'success'}
+            label={t(`support.states.${ticket.state}`)}
+          />
+        </Row>
       </Row>
       <Text numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
         {ticket.text}
       </Text>
       <Column>
-        <TicketNote
+        <IconNote
           icon={Hash}
           text={t('support.reference', { reference: ticket.reference })}
         />
         {ticket.attachmentUri !== null && (
-          <TicketNote
-            icon={Paperclip}
-            text={t('support.screenshot.attached')}
-          />
+          <IconNote icon={Paperclip} text={t('support.screenshot.attached')} />
         )}
         {isOpen && ticket.isOutsideSupportHours && (
-          <TicketNote icon={Clock} text={t('support.nextBusinessDay')} />
+          <IconNote icon={Clock} text={t('support.nextBusinessDay')} />
         )}
-        {!isOpen && (
-          <TicketNote icon={MailCheck} text={t('support.answered')} />
-        )}
+        {!isOpen && <IconNote icon={MailCheck} text={t('support.answered')} />}
       </Column>
     </Card>
   );

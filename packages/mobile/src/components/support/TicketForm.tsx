@@ -77,7 +77,7 @@ export function TicketForm({ form }: { form: TicketFormState }) {
     <Column gap="md">
       <Column gap="xs">
         <Text variant="label">{t('support.category')}</Text>
-        <Row wrap role="radiogroup">
+        <Row wrap role="radiogroup" style={styles.categories}>
           {TICKET_CATEGORIES.map(value => (
             <Chip
               key={value}
@@ -107,6 +107,7 @@ export function TicketForm({ form }: { form: TicketFormState }) {
 
 const useStyles = createStyles(({ colors }) => ({
   text: { minHeight: 140, maxHeight: 220 },
+  categories: { rowGap: 0 },
   addButton: { alignSelf: 'flex-start' },
   thumbnail: {
     width: 56,

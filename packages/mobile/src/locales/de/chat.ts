@@ -3,7 +3,7 @@ import type { chat as english } from '../en/chat';
 
 export const chat: typeof english = {
   title: 'Chat',
-  placeholder: 'Nachricht schreiben',
+  placeholder: 'Nachricht',
   send: 'Senden',
   openRide: 'Fahrt öffnen',
   you: 'Du',

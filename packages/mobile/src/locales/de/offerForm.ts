@@ -23,6 +23,7 @@ export const offerForm: typeof english = {
   minutes: '{{minutes}} min',
   isWeekly: 'Jede Woche',
   isWeeklyHint: 'Die nächsten zwei Wochen bleiben veröffentlicht',
+  weekdays: 'Tage',
   hasReturn: 'Auch die Rückfahrt anbieten',
   returnAt: 'Rückfahrt',
   returnNextDay: 'Rückfahrt am nächsten Tag',

@@ -3,6 +3,7 @@ import type { rideDetail as english } from '../en/rideDetail';
 
 export const rideDetail: typeof english = {
   title: 'Fahrt',
+  notFound: 'Diese Fahrt gibt es nicht mehr',
   book: 'Platz buchen',
   requestAgain: 'Erneut anfragen',
   bookHint: '{{name}} bestätigt deine Anfrage. Buchbar bis {{time}}.',

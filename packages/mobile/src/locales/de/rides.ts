@@ -4,6 +4,7 @@ import type { rides as english } from '../en/rides';
 export const rides: typeof english = {
   sections: { find: 'Finden', bookings: 'Buchungen', offers: 'Angebote' },
   directions: { toWork: 'Zur Arbeit', toHome: 'Nach Hause' },
+  findRide: 'Mitfahrt finden',
   offerRide: 'Fahrt anbieten',
   newOffer: 'Neues Angebot',
   showMore: 'Mehr anzeigen',

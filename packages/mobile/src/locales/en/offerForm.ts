@@ -20,6 +20,7 @@ export const offerForm = {
   minutes: '{{minutes}} min',
   isWeekly: 'Repeat every week',
   isWeeklyHint: 'The next two weeks stay published',
+  weekdays: 'Days',
   hasReturn: 'Also offer the way back',
   returnAt: 'Way back',
   returnNextDay: 'Way back, on the next day',

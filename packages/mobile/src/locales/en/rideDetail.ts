@@ -1,6 +1,7 @@
 // English texts of Ride detail.
 export const rideDetail = {
   title: 'Ride',
+  notFound: 'This ride is no longer available',
   book: 'Book seat',
   requestAgain: 'Ask again',
   bookHint: '{{name}} confirms your request. Book by {{time}}.',

@@ -6,6 +6,7 @@ export const rides = {
     offers: 'My offers',
   },
   directions: { toWork: 'To work', toHome: 'To home' },
+  findRide: 'Find a ride',
   offerRide: 'Offer a ride',
   newOffer: 'New offer',
   showMore: 'Show more',

@@ -13,18 +13,20 @@ import {
 } from '../../components/common';
 import { useSignInForm } from '../../hooks/account/useSignInForm';
 import { useIsKeyboardVisible } from '../../hooks/common/useIsKeyboardVisible';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { spacing } from '../../theme';
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const form = useSignInForm();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isBrandSmall = useIsLargeText() || isKeyboardVisible;
   return (
     <Screen>
       {/* The brand shrinks while typing, so that the field and its button stay above the keyboard. */}
       <Column gap="xxl" style={styles.brand}>
         <Column gap="md" style={styles.name}>
-          <PendloMark size={isKeyboardVisible ? 48 : 84} />
+          <PendloMark size={isBrandSmall ? 48 : 84} />
           <Text variant="display" role="heading">
             Pendlo
           </Text>
@@ -34,7 +36,7 @@ export function SignInScreen() {
             </Text>
           )}
         </Column>
-        {!isKeyboardVisible && <CommuteIllustration />}
+        {!isBrandSmall && <CommuteIllustration />}
       </Column>
       <Column gap="lg" style={styles.form}>
         {form.hasSessionEnded && <Banner message={t('signIn.sessionEnded')} />}

@@ -9,7 +9,6 @@ import {
   FormTextField,
   Screen,
   Section,
-  SkeletonRows,
 } from '../../components/common';
 import { CancelSeriesButton } from '../../components/offerForm/CancelSeriesButton';
 import {
@@ -17,6 +16,7 @@ import {
   SeatStepper,
   SwitchField,
 } from '../../components/offerForm/FormControls';
+import { OfferFormSkeleton } from '../../components/offerForm/OfferFormSkeleton';
 import { RouteFields } from '../../components/offerForm/RouteFields';
 import {
   ScheduleFields,
@@ -160,7 +160,7 @@ export function OfferRideScreen({
       {error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
-        <SkeletonRows rowCount={6} />
+        <OfferFormSkeleton />
       )}
     </Screen>
   );

@@ -1,10 +1,12 @@
 // Ride detail: loads an offer and shows it to its driver or to a passenger.
+import CarFront from 'lucide-react-native/icons/car-front';
 import { useTranslation } from 'react-i18next';
 import {
+  EmptyState,
   ErrorState,
   Screen,
-  SkeletonGroup,
   Skeleton,
+  SkeletonGroup,
 } from '../../components/common';
 import { DriverView } from '../../components/rideDetail/DriverView';
 import { PassengerView } from '../../components/rideDetail/PassengerView';
@@ -21,7 +23,25 @@ export function RideDetailScreen({
   const { t } = useTranslation();
   const { offer, error, refetch } = useOffer(params.offerId);
 
-  if (!offer || getErrorCode(error) === 'not_found') {
+  if (getErrorCode(error) === 'not_found') {
+    return (
+      <Screen title={t('rideDetail.title')} onBack={navigation.goBack}>
+        <EmptyState
+          icon={CarFront}
+          title={t('rideDetail.notFound')}
+          action={{
+            label: t('rides.findRide'),
+            onPress: () =>
+              navigation.popTo('Tabs', {
+                screen: 'Rides',
+                params: { section: 'find' },
+              }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  if (!offer) {
     return (
       <Screen title={t('rideDetail.title')} onBack={navigation.goBack}>
         {error ? (

@@ -1,22 +1,25 @@
-// One line of a timeline segment: a small icon and a short text.
+// A short secondary text after a small icon.
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme';
-import { Icon, Row, Text, type IconComponent } from '../common';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
+import { Row } from './Stack';
+import { Text } from './Text';
 
-interface SegmentNoteProps {
+interface IconNoteProps {
   icon: IconComponent;
   text: string;
   color?: ColorName;
 }
 
-export function SegmentNote({
+export function IconNote({
   icon,
   text,
   color = 'secondaryText',
-}: SegmentNoteProps) {
+}: IconNoteProps) {
   return (
     <Row>
-      <Icon icon={icon} size={16} color={color} />
+      <InlineIcon icon={icon} size={16} color={color} textVariant="secondary" />
       <Text variant="secondary" color={color} style={styles.text}>
         {text}
       </Text>

@@ -1,4 +1,4 @@
-// Editing and cancelling an offer or a weekly series.
+// Publishing, editing and cancelling an offer or a weekly series.
 import { test } from '../support/index.ts';
 import {
   bookSeat,
@@ -7,8 +7,45 @@ import {
   openRides,
   publishOffer,
 } from '../support/rides.ts';
-import { captureDialog, pressButton, waitForText } from './actions.ts';
+import {
+  captureDialog,
+  captureLoadingAndError,
+  captureOffline,
+  pressButton,
+  waitForText,
+} from './actions.ts';
 import { captureState } from './capture.ts';
+
+test('offer form', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser());
+  await openRides(page, 'My offers');
+  await captureLoadingAndError(page, 'offer-form', '/offers/defaults', () =>
+    pressButton(page, 'Offer a ride')
+  );
+  await waitForText(page, 'Publish offer');
+  await captureState(page, 'offer-form');
+  await captureOffline(page, 'offer-form');
+
+  await page.getByRole('switch', { name: 'Repeat every week' }).click();
+  await page.getByRole('switch', { name: 'Also offer the way back' }).click();
+  await captureState(
+    page,
+    'offer-form-weekly',
+    page.getByRole('checkbox', { name: 'Monday' })
+  );
+  await captureState(page, 'offer-form-seats', page.getByTestId('seat-count'));
+
+  const noteField = page.getByLabel('Note');
+  await noteField.fill('I wait at the bakery. '.repeat(10));
+  await pressButton(page, 'Publish offer');
+  await waitForText(page, 'Use at most');
+  await captureState(page, 'offer-form-invalid', noteField);
+
+  await noteField.fill('I wait at the bakery.');
+  await pressButton(page, 'Publish offer');
+  await page.getByTestId('offer-card').first().waitFor();
+  await captureState(page, 'rides-offers-weekly');
+});
 
 test('single offer', async ({ createUser, openApp }) => {
   const driver = await createUser(DRIVER);
