@@ -2,12 +2,17 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL, expect } from '../support/index.ts';
+import { getButton } from '../support/steps.ts';
 import { captureState } from './capture.ts';
 
 const OFFLINE_PATTERN = /^(Offline|You’re offline)/;
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
+/** A dialog comes last in the DOM, so its button wins over one of the same name on the screen. */
+export function pressLastButton(
+  page: Page,
+  name: string | RegExp
+): Promise<void> {
+  return getButton(page, name).last().click();
 }
 
 export function pressTab(page: Page, name: string): Promise<void> {
@@ -65,7 +70,7 @@ export async function captureLoadingAndError(
   await captureState(page, `${name}-error`);
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await pressButton(page, 'Retry');
+  await pressLastButton(page, 'Retry');
 }
 
 /** Opens a dialog with the button `buttonName`, captures it as `name` and closes it. */
@@ -75,12 +80,9 @@ export async function captureDialog(
   buttonName: string | RegExp
 ): Promise<void> {
   // click() would scroll the whole layout to reach a button below the sheet's visible part.
-  await page
-    .getByRole('button', { name: buttonName })
-    .last()
-    .dispatchEvent('click');
+  await getButton(page, buttonName).last().dispatchEvent('click');
   await captureState(page, name);
-  await pressButton(page, /^Close$/);
+  await pressLastButton(page, /^Close$/);
 }
 
 export async function captureOffline(page: Page, name: string): Promise<void> {

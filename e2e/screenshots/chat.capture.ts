@@ -1,31 +1,21 @@
 // Chat.
 import { API_URL, test } from '../support/index.ts';
-import {
-  bookSeat,
-  DRIVER,
-  openFirstBooking,
-  publishOffer,
-} from '../support/rides.ts';
+import { createBookedRide, openFirstBooking } from '../support/rides.ts';
 import {
   captureLoadingAndError,
   captureOffline,
-  pressButton,
+  pressLastButton,
   waitForText,
 } from './actions.ts';
 import { captureState } from './capture.ts';
 
 test('chat', async ({ createUser, openApp }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  const bookingId = await bookSeat(
-    passenger,
-    driver,
-    await publishOffer(driver)
-  );
+  const { driver, passenger, bookingId } = await createBookedRide(createUser);
   const messagesPath = `/bookings/${bookingId}/messages`;
   const page = await openApp(passenger);
   await openFirstBooking(page);
   await captureLoadingAndError(page, 'chat', messagesPath, () =>
-    pressButton(page, /^Message$/)
+    pressLastButton(page, /^Message$/)
   );
   await waitForText(page, 'No messages yet');
   await captureState(page, 'chat-empty');
@@ -48,8 +38,7 @@ test('chat', async ({ createUser, openApp }) => {
 });
 
 test('failed message', async ({ createUser, openApp }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  await bookSeat(passenger, driver, await publishOffer(driver));
+  const { passenger } = await createBookedRide(createUser);
   const page = await openApp(passenger);
   await page.routeWebSocket(
     url => url.host === new URL(API_URL).host,
@@ -64,9 +53,9 @@ test('failed message', async ({ createUser, openApp }) => {
   );
   await page.reload();
   await openFirstBooking(page);
-  await pressButton(page, /^Message$/);
+  await pressLastButton(page, /^Message$/);
 
-  await pressButton(page, 'On my way');
+  await pressLastButton(page, 'On my way');
   await page.getByText('Not sent').waitFor({ timeout: 20_000 });
   await captureState(page, 'chat-failed');
 });

@@ -4,7 +4,7 @@ import {
   captureLoadingAndError,
   captureOffline,
   failRequests,
-  pressButton,
+  pressLastButton,
   pressTab,
   waitForText,
 } from './actions.ts';
@@ -29,22 +29,22 @@ test('departures', async ({ createUser, openApp }) => {
   await captureState(page, 'stations-search');
 
   await captureLoadingAndError(page, 'departures', '/departures', () =>
-    pressButton(page, /^Hauptbahnhof, Linz/)
+    pressLastButton(page, /^Hauptbahnhof, Linz/)
   );
   await waitForText(page, 'on time');
-  await pressButton(page, 'Add to favourites');
+  await pressLastButton(page, 'Add to favourites');
   await captureState(page, 'departures');
   await captureOffline(page, 'departures');
 
   await page.getByTestId('disruption-banner').click();
   await captureState(page, 'departures-disruptions');
-  await pressButton(page, 'Close');
+  await pressLastButton(page, 'Close');
 
-  await pressButton(page, /^Now$/);
+  await pressLastButton(page, /^Now$/);
   await captureState(page, 'departures-time');
-  await pressButton(page, 'Close');
+  await pressLastButton(page, 'Close');
 
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await waitForText(page, 'Favourites');
   await captureState(page, 'stations');
 });
@@ -53,7 +53,7 @@ test('departures that are cancelled or not live', async ({ openApp }) => {
   await setFeedScenario({ mode: 'cancelled' });
   const page = await openApp(await signIn('anna@stahl.example'));
   await pressTab(page, 'Departures');
-  await pressButton(page, /^Taubenmarkt/);
+  await pressLastButton(page, /^Taubenmarkt/);
   await waitForText(page, 'cancelled');
   await captureState(page, 'departures-cancelled');
 
@@ -72,7 +72,7 @@ test('stations without a position', async ({ createUser, openApp }) => {
   await captureOffline(page, 'stations');
 
   await failRequests(page, '/departures', { status: 404, code: 'not_found' });
-  await pressButton(page, /^Taubenmarkt/);
+  await pressLastButton(page, /^Taubenmarkt/);
   await waitForText(page, 'no longer in the timetable');
   await captureState(page, 'departures-not-found');
 });
@@ -88,7 +88,7 @@ test('empty board', async ({ createUser, openApp }) => {
     });
   });
   await pressTab(page, 'Departures');
-  await pressButton(page, /^Taubenmarkt/);
+  await pressLastButton(page, /^Taubenmarkt/);
   await waitForText(page, 'No departures in the next hours');
   await captureState(page, 'departures-empty');
 

@@ -1,17 +1,15 @@
 // Publishing, editing and cancelling an offer or a weekly series.
 import { test } from '../support/index.ts';
 import {
-  bookSeat,
-  DRIVER,
+  createBookedRide,
   openFirstOffer,
   openRides,
-  publishOffer,
 } from '../support/rides.ts';
 import {
   captureDialog,
   captureLoadingAndError,
   captureOffline,
-  pressButton,
+  pressLastButton,
   waitForText,
 } from './actions.ts';
 import { captureState } from './capture.ts';
@@ -20,7 +18,7 @@ test('offer form', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser());
   await openRides(page, 'My offers');
   await captureLoadingAndError(page, 'offer-form', '/offers/defaults', () =>
-    pressButton(page, 'Offer a ride')
+    pressLastButton(page, 'Offer a ride')
   );
   await waitForText(page, 'Publish offer');
   await captureState(page, 'offer-form');
@@ -37,26 +35,25 @@ test('offer form', async ({ createUser, openApp }) => {
 
   const noteField = page.getByLabel('Note');
   await noteField.fill('I wait at the bakery. '.repeat(10));
-  await pressButton(page, 'Publish offer');
+  await pressLastButton(page, 'Publish offer');
   await waitForText(page, 'Use at most');
   await captureState(page, 'offer-form-invalid', noteField);
 
   await noteField.fill('I wait at the bakery.');
-  await pressButton(page, 'Publish offer');
+  await pressLastButton(page, 'Publish offer');
   await page.getByTestId('offer-card').first().waitFor();
   await captureState(page, 'rides-offers-weekly');
 });
 
 test('single offer', async ({ createUser, openApp }) => {
-  const driver = await createUser(DRIVER);
-  await bookSeat(await createUser(), driver, await publishOffer(driver));
+  const { driver } = await createBookedRide(createUser);
   const page = await openApp(driver);
   await openFirstOffer(page);
-  await pressButton(page, 'Expand panel');
+  await pressLastButton(page, 'Expand panel');
   await captureDialog(page, 'drive-cancel-seat-dialog', /^Cancel .+ seat$/);
   await captureDialog(page, 'drive-cancel-dialog', 'Cancel ride');
 
-  await pressButton(page, 'Edit ride');
+  await pressLastButton(page, 'Edit ride');
   await waitForText(page, /^Save$/);
   await captureState(page, 'offer-edit');
 });
@@ -64,17 +61,17 @@ test('single offer', async ({ createUser, openApp }) => {
 test('weekly series', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser());
   await openRides(page, 'My offers');
-  await pressButton(page, 'Offer a ride');
+  await pressLastButton(page, 'Offer a ride');
   await page.getByRole('switch', { name: 'Repeat every week' }).click();
-  await pressButton(page, 'Publish offer');
+  await pressLastButton(page, 'Publish offer');
   await page.getByTestId('offer-card').first().click();
-  await pressButton(page, 'Expand panel');
+  await pressLastButton(page, 'Expand panel');
   await captureDialog(page, 'drive-cancel-weekly-dialog', 'Cancel ride');
 
-  await pressButton(page, 'Edit ride');
+  await pressLastButton(page, 'Edit ride');
   await captureState(page, 'drive-edit-scope-dialog');
 
-  await pressButton(page, /^Every week/);
+  await pressLastButton(page, /^Every week/);
   await waitForText(page, 'Edit weekly ride');
   await captureState(
     page,

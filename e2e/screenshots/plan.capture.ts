@@ -6,10 +6,11 @@ import {
   signIn,
   test,
 } from '../support/index.ts';
+import { openCommuteRoute } from '../support/plan.ts';
 import {
   captureLoadingAndError,
   captureOffline,
-  pressButton,
+  pressLastButton,
   waitForText,
 } from './actions.ts';
 import { captureState } from './capture.ts';
@@ -30,14 +31,14 @@ test('plan', async ({ openApp }) => {
   await captureState(page, 'plan');
   await captureOffline(page, 'plan');
 
-  await pressButton(page, 'Expand panel');
+  await pressLastButton(page, 'Expand panel');
   await captureState(page, 'plan-expanded');
 
-  await pressButton(page, /^Arrive by/);
+  await pressLastButton(page, /^Arrive by/);
   await captureState(page, 'plan-arrival-time');
-  await pressButton(page, 'Close');
+  await pressLastButton(page, 'Close');
 
-  await pressButton(page, 'Where to?');
+  await pressLastButton(page, 'Where to?');
   await captureState(page, 'plan-search');
 });
 
@@ -47,13 +48,13 @@ test('plan results', async ({ createUser, openApp }) => {
   );
   await page.getByTestId('commute-route').waitFor();
   await captureLoadingAndError(page, 'results', '/routes', () =>
-    pressButton(page, 'All routes')
+    pressLastButton(page, 'All routes')
   );
   await page.getByTestId('route-card').first().waitFor();
   await captureState(page, 'results');
   await captureOffline(page, 'results');
 
-  await pressButton(page, 'Expand panel');
+  await pressLastButton(page, 'Expand panel');
   await captureState(page, 'results-expanded');
 
   await page
@@ -63,19 +64,19 @@ test('plan results', async ({ createUser, openApp }) => {
     .click();
   await waitForText(page, 'Offer this as a ride');
   await captureState(page, 'route-car');
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
 
-  await pressButton(page, 'Leave now');
+  await pressLastButton(page, 'Leave now');
   await captureState(page, 'results-time');
-  await pressButton(page, /^Close$/);
+  await pressLastButton(page, /^Close$/);
 
-  await pressButton(page, /^Sort by/);
+  await pressLastButton(page, /^Sort by/);
   await captureState(page, 'results-sort');
 });
 
 test('plan without results', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser({ defaultModes: ['ride'] }));
-  await pressButton(page, 'All routes');
+  await pressLastButton(page, 'All routes');
   await waitForText(page, 'No routes for this filter');
   await captureState(page, 'results-empty');
 
@@ -85,7 +86,7 @@ test('plan without results', async ({ createUser, openApp }) => {
   await waitForText(newUserPage, 'Add home');
   await captureState(newUserPage, 'plan-empty');
 
-  await pressButton(newUserPage, /^Work voestalpine/);
+  await pressLastButton(newUserPage, /^Work voestalpine/);
   await waitForText(newUserPage, 'Outside service area');
   await captureState(newUserPage, 'results-outside-service-area');
 });
@@ -94,23 +95,15 @@ test('route detail', async ({ createUser, openApp }) => {
   const page = await openApp(
     await createUser({ defaultModes: ['transit'], home: URFAHR_HOME })
   );
-  const refresh = page.waitForResponse(
-    response =>
-      response.url().endsWith('/routes/refresh') &&
-      response.request().method() === 'POST'
-  );
-  await page.getByTestId('commute-route').click();
-  const { route } = (await (await refresh).json()) as {
-    route: { legs: { tripId: string | null }[] };
-  };
+  const tripIds = await openCommuteRoute(page);
   await captureState(page, 'route');
 
-  await pressButton(page, 'Expand panel');
+  await pressLastButton(page, 'Expand panel');
   await captureState(page, 'route-expanded');
 
   await setFeedScenario({
     mode: 'onTime',
-    cancelledTripIds: route.legs.flatMap(leg => leg.tripId ?? []).slice(0, 1),
+    cancelledTripIds: tripIds.slice(0, 1),
   });
   await captureOffline(page, 'route');
   await page.getByTestId('alternative-route').waitFor({ timeout: 45_000 });
@@ -121,7 +114,7 @@ test('commute card', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser({ defaultModes: ['transit'] }));
   await page.getByTestId('commute-route').waitFor();
   await captureLoadingAndError(page, 'plan', '/routes', () =>
-    pressButton(page, 'Switch direction')
+    pressLastButton(page, 'Switch direction')
   );
   await page.getByTestId('commute-route').waitFor();
   await captureState(page, 'plan-to-home');
@@ -131,12 +124,12 @@ test('search without a position', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser({ home: null }), {
     location: 'denied',
   });
-  await pressButton(page, /^Work voestalpine/);
+  await pressLastButton(page, /^Work voestalpine/);
   await waitForText(page, 'Search address');
   await captureState(page, 'results-no-start');
 
-  await pressButton(page, 'Search address');
-  await pressButton(page, 'Current location');
+  await pressLastButton(page, 'Search address');
+  await pressLastButton(page, 'Current location');
   await waitForText(page, 'no access to your location');
   await captureState(page, 'place-search-location-denied');
 });
@@ -145,8 +138,8 @@ test('route with transfers', async ({ createUser, openApp }) => {
   await setFeedScenario({ mode: 'normal' });
   const page = await openApp(await createUser({ defaultModes: ['transit'] }));
   await page.getByTestId('commute-route').waitFor();
-  await pressButton(page, 'All routes');
-  await pressButton(page, 'Expand panel');
+  await pressLastButton(page, 'All routes');
+  await pressLastButton(page, 'Expand panel');
   await page.getByTestId('route-card').first().waitFor();
   await captureState(page, 'results-transit');
 
@@ -155,9 +148,9 @@ test('route with transfers', async ({ createUser, openApp }) => {
     .filter({ hasText: /\d transfer/ })
     .nth(1)
     .click();
-  await pressButton(page, 'Remind me to leave');
+  await pressLastButton(page, 'Remind me to leave');
   await waitForText(page, 'Reminder set for');
-  await pressButton(page, 'Expand panel');
+  await pressLastButton(page, 'Expand panel');
   await captureState(page, 'route-reminder');
 
   const stopsButton = page.getByRole('button', { name: /^\d+ stops/ }).first();

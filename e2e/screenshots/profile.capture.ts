@@ -5,14 +5,14 @@ import {
   captureLoadingAndError,
   captureOffline,
   failRequests,
-  pressButton,
+  pressLastButton,
   waitForText,
 } from './actions.ts';
 import { captureState } from './capture.ts';
 
 test('profile', async ({ openApp }) => {
   const page = await openApp(await signIn('anna@stahl.example'));
-  await pressButton(page, 'Profile');
+  await pressLastButton(page, 'Profile');
   await waitForText(page, 'Saved places');
   await captureState(page, 'profile');
   await captureOffline(page, 'profile');
@@ -28,15 +28,15 @@ test('profile', async ({ openApp }) => {
     ['sign-out', 'Sign out'],
     ['deletion', 'Delete account'],
   ] as const) {
-    await pressButton(page, label);
+    await pressLastButton(page, label);
     await captureState(page, `profile-${name}`);
-    await pressButton(page, 'Close');
+    await pressLastButton(page, 'Close');
   }
 });
 
 test('failed change', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser());
-  await pressButton(page, 'Profile');
+  await pressLastButton(page, 'Profile');
   await waitForText(page, 'Saved places');
   await failRequests(page, '/me');
   await page.getByRole('switch', { name: 'Chat messages' }).click();
@@ -46,8 +46,8 @@ test('failed change', async ({ createUser, openApp }) => {
 
 test('editing a saved place', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser());
-  await pressButton(page, 'Profile');
-  await pressButton(page, /^Home/);
+  await pressLastButton(page, 'Profile');
+  await pressLastButton(page, /^Home/);
   await waitForText(page, 'Change address');
   await captureState(page, 'saved-place-edit');
   await captureDialog(page, 'saved-place-remove-dialog', 'Remove place');
@@ -55,8 +55,8 @@ test('editing a saved place', async ({ createUser, openApp }) => {
 
 test('new saved place', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser());
-  await pressButton(page, 'Profile');
-  await pressButton(page, 'Add a place');
+  await pressLastButton(page, 'Profile');
+  await pressLastButton(page, 'Add a place');
   await captureState(page, 'place-search-hint');
 
   const searchField = page.getByPlaceholder('Address, station or place');
@@ -71,9 +71,9 @@ test('new saved place', async ({ createUser, openApp }) => {
   await captureState(page, 'place-search-empty');
 
   await searchField.fill('jku');
-  await pressButton(page, /JKU/);
+  await pressLastButton(page, /JKU/);
   await captureState(page, 'saved-place');
 
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await captureState(page, 'saved-place-discard');
 });

@@ -4,7 +4,7 @@ import { openFirstOffer, openRides } from '../support/rides.ts';
 import {
   captureLoadingAndError,
   captureOffline,
-  pressButton,
+  pressLastButton,
   pressTab,
   waitForText,
 } from './actions.ts';
@@ -23,14 +23,14 @@ test('ride lists', async ({ openApp }) => {
 
   await page.getByTestId('ride-time').click();
   await captureState(page, 'rides-find-time');
-  await pressButton(page, /^Close$/);
+  await pressLastButton(page, /^Close$/);
 
   await pressTab(page, 'My bookings');
   await page.getByTestId('booking-card').first().waitFor();
   await captureState(page, 'rides-bookings');
   await captureOffline(page, 'rides-bookings');
 
-  await pressButton(page, 'Show past rides');
+  await pressLastButton(page, 'Show past rides');
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await captureState(
     page,
@@ -45,7 +45,7 @@ test('ride lists', async ({ openApp }) => {
   await openFirstOffer(page);
   await captureState(page, 'drive-requested');
 
-  await pressButton(page, 'Expand panel');
+  await pressLastButton(page, 'Expand panel');
   await captureState(page, 'drive-passengers', page.getByText('Edit ride'));
 });
 
@@ -55,7 +55,7 @@ test('empty ride lists', async ({ createUser, openApp }) => {
   await waitForText(page, 'No rides yet');
   await captureState(page, 'rides-find-empty');
 
-  await pressButton(page, 'Tell me when a ride appears');
+  await pressLastButton(page, 'Tell me when a ride appears');
   await waitForText(page, 'Ride alerts');
   await captureState(page, 'rides-find-subscribed');
 

@@ -1,6 +1,6 @@
 // Sign-in and onboarding.
 import { expect, test } from '../support/index.ts';
-import { pressButton, waitForText } from './actions.ts';
+import { pressLastButton, waitForText } from './actions.ts';
 import { captureState } from './capture.ts';
 
 test('sign-in', async ({ openApp }) => {
@@ -10,12 +10,12 @@ test('sign-in', async ({ openApp }) => {
   await captureState(page, 'sign-in');
 
   await emailField.fill('anna@unknown.example');
-  await pressButton(page, 'Continue with company login');
+  await pressLastButton(page, 'Continue with company login');
   await waitForText(page, 'doesn’t use Pendlo yet');
   await captureState(page, 'sign-in-error', page.getByRole('alert'));
 
   await page.context().setOffline(true);
-  await pressButton(page, 'Continue with company login');
+  await pressLastButton(page, 'Continue with company login');
   await waitForText(page, 'Retry');
   await captureState(page, 'sign-in-offline', page.getByRole('alert'));
 });
@@ -36,27 +36,27 @@ test('onboarding', async ({ createUser, openApp }) => {
   await waitForText(page, 'Welcome to Pendlo');
   await captureState(page, 'onboarding-name');
 
-  await pressButton(page, 'Continue');
+  await pressLastButton(page, 'Continue');
   await captureState(page, 'onboarding-places-empty');
 
   for (const [role, address] of [
     [/^Home/, 'Dornacher Straße 9'],
     [/^Work/, 'Landstraße 12'],
   ] as const) {
-    await pressButton(page, role);
+    await pressLastButton(page, role);
     await page.getByPlaceholder('Address, station or place').fill(address);
     await page.getByRole('button', { name: address }).first().click();
   }
   await captureState(page, 'onboarding-places');
 
-  await pressButton(page, 'Continue');
+  await pressLastButton(page, 'Continue');
   await captureState(page, 'onboarding-modes');
 
-  await pressButton(page, 'Continue');
+  await pressLastButton(page, 'Continue');
   await captureState(page, 'onboarding-location');
 
   await page.context().setOffline(true);
-  await pressButton(page, 'Not now');
+  await pressLastButton(page, 'Not now');
   await waitForText(page, 'can’t be reached');
   await captureState(page, 'onboarding-offline');
 });

@@ -3,14 +3,12 @@ import type { Page } from '@playwright/test';
 
 import { advanceClock, test } from '../support/index.ts';
 import {
-  bookSeat,
-  DRIVER,
+  createBookedRide,
   MEETING_POINT,
   openFirstBooking,
   openFirstOffer,
-  publishOffer,
 } from '../support/rides.ts';
-import { pressButton, waitForText } from './actions.ts';
+import { pressLastButton, waitForText } from './actions.ts';
 import { captureState } from './capture.ts';
 
 async function moveDevice(page: Page, lat: number, lon: number): Promise<void> {
@@ -20,8 +18,7 @@ async function moveDevice(page: Page, lat: number, lon: number): Promise<void> {
 }
 
 test('trip', async ({ createUser, openApp }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  await bookSeat(passenger, driver, await publishOffer(driver));
+  const { driver, passenger } = await createBookedRide(createUser);
   await advanceClock(114);
   const page = await openApp(passenger);
   await openFirstBooking(page);
@@ -32,7 +29,7 @@ test('trip', async ({ createUser, openApp }) => {
   await openFirstOffer(driverPage);
   await captureState(driverPage, 'drive-ready');
 
-  await pressButton(driverPage, 'Start sharing location');
+  await pressLastButton(driverPage, 'Start sharing location');
   await waitForText(page, /Arriving in/);
   await captureState(driverPage, 'drive-sharing');
   await captureState(page, 'trip-approaching');
@@ -59,7 +56,7 @@ test('trip', async ({ createUser, openApp }) => {
   await captureState(driverPage, 'drive-offline');
 
   await driverPage.context().setOffline(false);
-  await pressButton(driverPage, 'End trip');
+  await pressLastButton(driverPage, 'End trip');
   await captureState(driverPage, 'drive-end-dialog');
   await driverPage.getByTestId('confirm-button').click();
   await waitForText(page, 'This ride is over');
@@ -68,12 +65,11 @@ test('trip', async ({ createUser, openApp }) => {
 });
 
 test('driver who does not share', async ({ createUser, openApp }) => {
-  const [driver, passenger] = [await createUser(DRIVER), await createUser()];
-  await bookSeat(passenger, driver, await publishOffer(driver));
+  const { driver, passenger } = await createBookedRide(createUser);
   await advanceClock(123);
   const driverPage = await openApp(driver, { location: 'denied' });
   await openFirstOffer(driverPage);
-  await pressButton(driverPage, 'Start sharing location');
+  await pressLastButton(driverPage, 'Start sharing location');
   await waitForText(driverPage, 'Open settings');
   await captureState(driverPage, 'drive-location-denied');
   await driverPage.close();
@@ -81,6 +77,6 @@ test('driver who does not share', async ({ createUser, openApp }) => {
   const page = await openApp(passenger);
   await openFirstBooking(page);
   await page.getByTestId('transit-fallback').waitFor();
-  await pressButton(page, 'Expand panel');
+  await pressLastButton(page, 'Expand panel');
   await captureState(page, 'trip-overdue');
 });

@@ -10,17 +10,24 @@ interface IconNoteProps {
   icon: IconComponent;
   text: string;
   color?: ColorName;
+  numberOfLines?: number;
 }
 
 export function IconNote({
   icon,
   text,
   color = 'secondaryText',
+  numberOfLines,
 }: IconNoteProps) {
   return (
     <Row>
       <InlineIcon icon={icon} size={16} color={color} textVariant="secondary" />
-      <Text variant="secondary" color={color} style={styles.text}>
+      <Text
+        variant="secondary"
+        color={color}
+        numberOfLines={numberOfLines}
+        style={styles.text}
+      >
         {text}
       </Text>
     </Row>

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isSameRow, type DepartureRow } from '../../helpers/departureRows';
+import { formatPlatform } from '../../helpers/platform';
 import { splitStationName } from '../../helpers/stationName';
 import { formatClockTime } from '../../helpers/time';
 import { useFormatters } from '../../hooks/common/useFormatters';
@@ -159,12 +160,7 @@ function RowContent({ row }: DepartureRowProps) {
         <Row wrap fill style={styles.details}>
           {platform !== null && (
             <Text variant="secondary">
-              {t(
-                vehicleKind === 'rail'
-                  ? 'departures.track'
-                  : 'departures.platform',
-                { platform }
-              )}
+              {formatPlatform(platform, vehicleKind, t)}
             </Text>
           )}
           <DepartureStatus row={row} />

@@ -1,6 +1,5 @@
 // A route's legs in order: walks as an icon with minutes, vehicles as coloured badges.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getFirstName } from '../../helpers/rides';
@@ -52,14 +51,7 @@ export function LegBadge({ leg, showsDistance }: LegBadgeProps) {
   return <LineBadge name={name} kind={kind} color={leg.transit?.color} />;
 }
 
-/** `children` follow the legs and wrap with them. */
-export function LegChain({
-  route,
-  children,
-}: {
-  route: Route;
-  children?: ReactNode;
-}) {
+export function LegChain({ route }: { route: Route }) {
   // Without the chevrons, a chain of three vehicles fits one line of a small phone.
   const isCompact = useIsCompactLayout();
   const legs = getSummaryLegs(route);
@@ -82,7 +74,6 @@ export function LegChain({
           )}
         </Row>
       ))}
-      {children}
     </Row>
   );
 }

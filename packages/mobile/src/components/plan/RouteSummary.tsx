@@ -13,10 +13,11 @@ import {
 import type { SearchTime } from '../../helpers/routeSearch';
 import { formatClockTime, getDayOffset } from '../../helpers/time';
 import { useFormatters } from '../../hooks/common/useFormatters';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { useIsLive } from '../../hooks/plan/useIsLive';
 import type { Route } from '../../services/generated';
 import { spacing } from '../../theme';
-import { Badge, Column, Icon, LiveStatus, Row, Text } from '../common';
+import { Badge, Column, IconNote, LiveStatus, Row, Text } from '../common';
 import { LegChain } from './LegChain';
 
 interface RouteSummaryProps {
@@ -34,22 +35,6 @@ interface SummaryContentProps extends Omit<RouteSummaryProps, 'receivedAt'> {
 
 const TAG_TONES = { fastest: 'primary', greenest: 'success' } as const;
 
-function WarningLine({ text }: { text: string }) {
-  return (
-    <Row gap="xs">
-      <Icon icon={TriangleAlert} size={14} color="warning" />
-      <Text
-        variant="secondary"
-        color="warning"
-        numberOfLines={2}
-        style={styles.shrinking}
-      >
-        {text}
-      </Text>
-    </Row>
-  );
-}
-
 function SummaryContent({
   route,
   isLive,
@@ -59,6 +44,7 @@ function SummaryContent({
 }: SummaryContentProps) {
   const { t } = useTranslation();
   const { formatDuration, formatMass } = useFormatters();
+  const isLargeText = useIsLargeText();
   const status = getRouteStatus(route, isLive);
   const transfers =
     route.transfers === 0
@@ -70,32 +56,29 @@ function SummaryContent({
 
   return (
     <Column gap="none" style={styles.summary}>
-      <Row spread wrap gap="xs">
-        <Text
-          variant="headline"
-          tabular
-          struckThrough={status?.state === 'cancelled'}
-          style={styles.shrinking}
-        >
-          {timeRange}
-        </Text>
+      <Row spread wrap={isLargeText} gap="xs" style={styles.headline}>
+        <Row wrap style={styles.timeAndTags}>
+          <Text
+            variant="headline"
+            tabular
+            struckThrough={status?.state === 'cancelled'}
+            style={styles.shrinking}
+          >
+            {timeRange}
+          </Text>
+          {tags.map(tag => (
+            <Badge
+              key={tag}
+              label={t(`plan.tags.${tag}`)}
+              tone={TAG_TONES[tag]}
+            />
+          ))}
+        </Row>
         <Text variant="title" tabular>
           {formatDuration(route.durationMin)}
         </Text>
       </Row>
-      <LegChain route={route}>
-        {tags.length > 0 && (
-          <Row gap="xs" style={styles.tags}>
-            {tags.map(tag => (
-              <Badge
-                key={tag}
-                label={t(`plan.tags.${tag}`)}
-                tone={TAG_TONES[tag]}
-              />
-            ))}
-          </Row>
-        )}
-      </LegChain>
+      <LegChain route={route} />
       <Row spread wrap gap="xs">
         <Text variant="secondary">
           {isScheduled(route) ? `${transfers} · ${emissions}` : emissions}
@@ -106,13 +89,22 @@ function SummaryContent({
         )}
       </Row>
       {searchTime && deviationMin > 0 && (
-        <WarningLine
+        <IconNote
+          icon={TriangleAlert}
+          color="warning"
           text={t(`plan.time.deviation.${searchTime.kind}`, {
             duration: formatDuration(deviationMin),
           })}
         />
       )}
-      {alert && <WarningLine text={alert.title || alert.text} />}
+      {alert && (
+        <IconNote
+          icon={TriangleAlert}
+          color="warning"
+          numberOfLines={2}
+          text={alert.title || alert.text}
+        />
+      )}
     </Column>
   );
 }
@@ -148,5 +140,6 @@ export function RouteSummary({
 const styles = StyleSheet.create({
   summary: { gap: 10 },
   shrinking: { flexShrink: 1 },
-  tags: { marginLeft: 'auto', paddingLeft: spacing.xs },
+  headline: { alignItems: 'flex-start' },
+  timeAndTags: { flexShrink: 1, rowGap: spacing.xs, paddingTop: 2 },
 });

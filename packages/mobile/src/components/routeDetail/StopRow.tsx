@@ -1,5 +1,6 @@
 // A stop of the timeline: its time, the scheduled time beside a changed one, name and platform.
 import { useTranslation } from 'react-i18next';
+import { formatPlatform } from '../../helpers/platform';
 import { getLegColor } from '../../helpers/routeLegs';
 import { formatClockTime, getMinutesBetween } from '../../helpers/time';
 import type { TimelineStop } from '../../helpers/timeline';
@@ -54,10 +55,7 @@ export function StopRow(props: StopRowProps) {
   const { t } = useTranslation();
   const theme = useTheme();
   const { name, detail, platform, leg } = props.stop;
-  const platformKey =
-    leg?.transit?.vehicleKind === 'rail'
-      ? 'departures.track'
-      : 'departures.platform';
+
   return (
     <TimelineRow
       time={<StopTime {...props} />}
@@ -76,7 +74,7 @@ export function StopRow(props: StopRowProps) {
               color="text"
               maxFontSizeMultiplier={MAX_STOP_FONT_SCALE}
             >
-              {t(platformKey, { platform })}
+              {formatPlatform(platform, leg?.transit?.vehicleKind, t)}
             </Text>
           )}
           {!!platform && !!detail && ' · '}
