@@ -6,12 +6,17 @@ from itertools import pairwise
 
 import polars as pl
 import pytest
+from django.db import transaction
+from django.test import override_settings
 
+from pendlo.region.active import clear_region_cache
 from pendlo.region.importer import import_region
 from pendlo.routing.geometry import Point
+from tests.factories import UserFactory
+from tests.planner.routes.client import RoutesClient
 from tests.region.builders import REFERENCE_DATE
 
-pytestmark = pytest.mark.real_data
+pytestmark = [pytest.mark.real_data, pytest.mark.django_db]
 
 COMMUTES = {
     "JKU to voestalpine": (Point(48.3369, 14.3196), Point(48.2806, 14.3331)),
@@ -57,23 +62,53 @@ def has_call(calls, trip_id, time_column, timestamp, point):
     return not calls.filter(is_at_time, offset < 1e-3, trip_id=trip_id).is_empty()
 
 
-def test_morning_commutes_follow_the_feeds_rows(planner, real_data_directory):
-    directory = real_data_directory / "upper-austria"
-    gtfs_paths = sorted(directory.glob("*-2026.gtfs.zip"))
-    import_region(
-        gtfs_paths=gtfs_paths,
-        osm_paths=[directory / "linz-streets-2026.osm.pbf"],
-        boundary_path=directory / "state-boundary.geojson",
-        reference_date=REFERENCE_DATE,
-    )
-    calls = pl.concat(read_active_calls(path) for path in gtfs_paths)
+@pytest.fixture(scope="module")
+def gtfs_paths(real_data_directory):
+    return sorted(real_data_directory.glob("upper-austria/*-2026.gtfs.zip"))
 
-    for name, (origin, destination) in COMMUTES.items():
-        routes = planner.list_routes(origin, destination, time="06:30")
-        assert len(routes) >= 3, name
-        for legs in (route["legs"] for route in routes):
-            assert all(leg["end"] <= next_leg["start"] for leg, next_leg in pairwise(legs)), name
-            for leg in (leg for leg in legs if leg["transit"]):
-                trip_id = leg["tripId"]
-                assert has_call(calls, trip_id, "departure_time", leg["start"], leg["fromPoint"])
-                assert has_call(calls, trip_id, "arrival_time", leg["end"], leg["toPoint"])
+
+@pytest.fixture(scope="module")
+def calls(gtfs_paths):
+    return pl.concat(read_active_calls(path) for path in gtfs_paths)
+
+
+@pytest.fixture(scope="module")
+def routes_by_commute(gtfs_paths, django_db_setup, django_db_blocker, tmp_path_factory):
+    """Imports the region once, plans every commute, and rolls the import back."""
+    directory = gtfs_paths[0].parent
+    with (
+        django_db_blocker.unblock(),
+        override_settings(DATASET_DIRECTORY=tmp_path_factory.mktemp("datasets")),
+        transaction.atomic(),
+    ):
+        import_region(
+            gtfs_paths=gtfs_paths,
+            osm_paths=[directory / "linz-streets-2026.osm.pbf"],
+            boundary_path=directory / "state-boundary.geojson",
+            reference_date=REFERENCE_DATE,
+        )
+        clear_region_cache()
+        planner = RoutesClient(UserFactory())
+        routes = {name: planner.list_routes(*ends, time="06:30") for name, ends in COMMUTES.items()}
+        transaction.set_rollback(True)
+    return routes
+
+
+@pytest.fixture(params=COMMUTES)
+def routes(request, routes_by_commute):
+    return routes_by_commute[request.param]
+
+
+def test_morning_commute_has_three_routes(routes):
+    assert len(routes) >= 3
+
+
+def test_no_leg_starts_before_the_previous_one_ends(routes):
+    for route in routes:
+        assert all(leg["end"] <= next_leg["start"] for leg, next_leg in pairwise(route["legs"]))
+
+
+def test_transit_legs_follow_the_feeds_rows(routes, calls):
+    for leg in (leg for route in routes for leg in route["legs"] if leg["transit"]):
+        assert has_call(calls, leg["tripId"], "departure_time", leg["start"], leg["fromPoint"])
+        assert has_call(calls, leg["tripId"], "arrival_time", leg["end"], leg["toPoint"])
