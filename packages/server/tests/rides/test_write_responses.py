@@ -15,9 +15,11 @@ from tests.rides.helpers import (
 
 
 @pytest.fixture
-def booking(driver, passenger, offer):
+def booking(clock, driver, passenger, offer):
     """A request with unread messages on both sides, beside another passenger's detour."""
     create_confirmed_booking(offer, pickup=HILL)
+    # Bookings are ordered by their creation time.
+    clock.shift(timedelta(seconds=1))
     booking = create_request(offer, passenger)
     for sender in (driver, passenger, passenger):
         send_message(sender, booking.id, "Hi")

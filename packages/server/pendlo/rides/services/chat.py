@@ -10,7 +10,7 @@ from pendlo.common.errors import ConflictError
 from pendlo.rides.models import ChatMessage
 from pendlo.rides.notifications.announcements import announce_message
 from pendlo.rides.selectors.bookings import list_messages
-from pendlo.rides.services.locking import lock_booking
+from pendlo.rides.services.locking import lock_chat
 
 
 @transaction.atomic
@@ -18,7 +18,7 @@ def send_message(
     sender: User, booking_id: uuid.UUID, text: str, client_message_id: uuid.UUID | None = None
 ) -> tuple[ChatMessage, bool]:
     """Returns the message and whether it is new. A resent message is not relayed again."""
-    booking = lock_booking(sender, booking_id)
+    booking = lock_chat(sender, booking_id)
     key = {"sender": sender, "client_message_id": client_message_id or uuid.uuid4()}
     if existing := booking.messages.filter(**key).first():
         return existing, False

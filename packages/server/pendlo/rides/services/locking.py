@@ -26,9 +26,21 @@ def lock_own_offer(driver: User, offer_id: UUID) -> RideOffer:
 
 def lock_booking(user: User, booking_id: UUID) -> Booking:
     """Locks the offer, then reads the booking, whose state may have changed during the wait."""
-    is_passenger = Q(bookings__passenger=user.id) & build_visibility_filter(user)
-    offers = RideOffer.objects.filter(Q(driver=user.id) | is_passenger, bookings=booking_id)
-    for booking in list_all_bookings(get_object_or_404(lock_offers(offers))):
+    offer = get_object_or_404(_lock_offer_of_booking(user, booking_id))
+    for booking in list_all_bookings(offer):
         if booking.id == booking_id:
             return booking
     raise Http404
+
+
+def lock_chat(user: User, booking_id: UUID) -> Booking:
+    """Takes the lock of `lock_booking`, but loads no user and no other booking."""
+    offer = get_object_or_404(_lock_offer_of_booking(user, booking_id).select_related(None))
+    return get_object_or_404(offer.bookings, id=booking_id)
+
+
+def _lock_offer_of_booking(user: User, booking_id: UUID) -> QuerySet[RideOffer]:
+    is_passenger = Q(bookings__passenger=user.id) & build_visibility_filter(user)
+    # One `filter` call applies both conditions on `bookings` to the same row.
+    offers = RideOffer.objects.filter(Q(driver=user.id) | is_passenger, bookings=booking_id)
+    return lock_offers(offers)
