@@ -5,16 +5,19 @@ import threading
 import zipfile
 
 import pytest
+from google.transit.gtfs_realtime_pb2 import FeedMessage
 
 from pendlo.realtime.download import download_body
 from pendlo.realtime.efa import parser as efa_parser
 from pendlo.realtime.errors import FeedError
 from pendlo.realtime.gtfs_realtime import parser as gtfs_realtime_parser
+from pendlo.realtime.gtfs_realtime.identifiers import IdResolver
 from pendlo.region.errors import RegionImportError
 from pendlo.region.gtfs.archive import FeedArchive
 from tests.bad_input.memory_limit import MEBIBYTE, limit_memory, requires_prlimit
 from tests.realtime.feed_server import FeedServer
-from tests.realtime.messages import build_feed_message
+from tests.realtime.messages import build_alert, build_feed_message
+from tests.region.builders import FeedBuilder
 
 pytestmark = requires_prlimit
 
@@ -66,12 +69,51 @@ def test_xml_nested_up_to_the_size_limit_is_refused():
         efa_parser.parse_board(b"<a>" * depth + b"</a>" * depth, 0)
 
 
-def test_gtfs_realtime_message_past_the_entity_limit_is_refused():
-    empty_entity = b"\x12\x00"
-    body = build_feed_message() + empty_entity * (gtfs_realtime_parser.MAX_ENTITY_COUNT + 1)
+def fill_gtfs_realtime_message(part):
+    """Concatenated messages are one message, so this repeats `part` up to the size limit."""
+    header = build_feed_message()
+    return header + part * ((gtfs_realtime_parser.MAX_RESPONSE_BYTES - len(header)) // len(part))
 
-    with limit_own_memory(), pytest.raises(FeedError, match="entities"):
-        gtfs_realtime_parser.parse_feed(body, resolver=None, now=0)
+
+def serialize_entity(**fields):
+    return FeedMessage(entity=[fields]).SerializePartialToString()
+
+
+@pytest.fixture
+def resolver(activate_region):
+    feed = FeedBuilder()
+    for line in range(100):
+        feed.add_trip("A 08:00, B 08:10", line=str(line))
+    return IdResolver(activate_region(feed), [0])
+
+
+@pytest.mark.parametrize(
+    ("entity", "expected_cause"),
+    [
+        pytest.param({}, "entities", id="empty entities"),
+        pytest.param(
+            {"trip_update": {"stop_time_update": [{}] * 300_000}}, "bytes", id="large entities"
+        ),
+        pytest.param(
+            {"trip_update": {"stop_time_update": [{}] * 250_000}}, "list items", id="stop updates"
+        ),
+        pytest.param(build_alert(periods=[{}] * 1000), "alerts have .* items", id="periods"),
+        pytest.param(build_alert(*[{}] * 1000), "alerts have .* items", id="empty selectors"),
+        pytest.param(build_alert(*[{"route_type": 3}] * 1000), "targets", id="broad selectors"),
+    ],
+)
+def test_expanding_gtfs_realtime_message_is_refused(resolver, entity, expected_cause):
+    body = fill_gtfs_realtime_message(serialize_entity(**entity))
+
+    with limit_own_memory(), pytest.raises(FeedError, match=expected_cause):
+        gtfs_realtime_parser.parse_feed(body, resolver, now=0)
+
+
+def test_gtfs_realtime_message_of_repeated_headers_is_refused(resolver):
+    body = fill_gtfs_realtime_message(build_feed_message())
+
+    with limit_own_memory(), pytest.raises(FeedError, match="header exceeds"):
+        gtfs_realtime_parser.parse_feed(body, resolver, now=0)
 
 
 def test_download_stops_at_the_size_limit():

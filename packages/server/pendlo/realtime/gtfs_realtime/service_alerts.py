@@ -6,23 +6,49 @@ import numpy as np
 from google.transit.gtfs_realtime_pb2 import Alert, EntitySelector, TranslatedString
 
 from pendlo.realtime.alerts import FeedAlert, Period, Selector, Translation
+from pendlo.realtime.errors import FeedError
 from pendlo.realtime.gtfs_realtime.identifiers import IdResolver, parse_start_date
 
+# Both limits count over all alerts of a message. An item is a text, a period or a selector.
+MAX_ALERT_ITEM_COUNT = 100_000
+# A target is a line, a trip or a platform. A selector of a few bytes can name every line.
+MAX_ALERT_TARGET_COUNT = 1_000_000
 
-def read_alert(alert: Alert, resolver: IdResolver) -> FeedAlert | None:
-    """Returns None for an alert without text."""
-    titles = _read_translations(alert.header_text)
-    texts = _read_translations(alert.description_text)
-    if not titles and not texts:
-        return None
-    return FeedAlert(
-        titles=titles,
-        texts=texts,
-        selectors=tuple(_read_selector(entity, resolver) for entity in alert.informed_entity),
-        periods=tuple(
-            Period(period.start, period.end or math.inf) for period in alert.active_period
-        ),
-    )
+
+class AlertReader:
+    """Reads the alerts of one message."""
+
+    def __init__(self, resolver: IdResolver) -> None:
+        self._resolver = resolver
+        self._item_count = self._target_count = 0
+
+    def read_alert(self, alert: Alert) -> FeedAlert | None:
+        """Returns None for an alert without text. Raises FeedError past a limit."""
+        titles = _read_translations(alert.header_text)
+        texts = _read_translations(alert.description_text)
+        if not titles and not texts:
+            return None
+        self._item_count += sum(
+            map(len, [titles, texts, alert.active_period, alert.informed_entity])
+        )
+        if self._item_count > MAX_ALERT_ITEM_COUNT:
+            raise FeedError(f"The GTFS-Realtime alerts have over {MAX_ALERT_ITEM_COUNT} items.")
+        return FeedAlert(
+            titles=titles,
+            texts=texts,
+            selectors=tuple(map(self._resolve_selector, alert.informed_entity)),
+            periods=tuple(
+                Period(period.start, period.end or math.inf) for period in alert.active_period
+            ),
+        )
+
+    def _resolve_selector(self, entity: EntitySelector) -> Selector:
+        selector = _read_selector(entity, self._resolver)
+        targets = (selector.trip_indexes, selector.line_indexes, selector.platform_indexes)
+        self._target_count += sum(len(indexes) for indexes in targets if indexes)
+        if self._target_count > MAX_ALERT_TARGET_COUNT:
+            raise FeedError(f"The GTFS-Realtime alerts have over {MAX_ALERT_TARGET_COUNT} targets.")
+        return selector
 
 
 def _read_translations(text: TranslatedString) -> tuple[Translation, ...]:

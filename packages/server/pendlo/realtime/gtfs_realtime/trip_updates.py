@@ -36,7 +36,9 @@ def read_trip_update(
     if state != TripState.RUNNING:
         # The update's own timestamp dates a vehicle's position, which a cancelled trip lacks.
         return trip_run, TripObservation(generated_at, state)
-    stops = tuple(_TripReader(resolver, trip_run).read_stops(update))
+    # Of two observations for one position, the later one counts.
+    observations = _TripReader(resolver, trip_run).read_stops(update)
+    stops = tuple({stop.position: stop for stop in observations}.values())
     observed_at = min(update.timestamp or generated_at, generated_at)
     return (trip_run, TripObservation(observed_at, state, stops)) if stops else None
 
@@ -57,7 +59,6 @@ class _TripReader:
         }
 
     def read_stops(self, update: TripUpdate) -> Iterator[StopObservation]:
-        """Yields the observations; of two for one position, the later one counts."""
         if update.HasField("delay") and (observation := _build_observation(0, update.delay)):
             yield observation
         previous_position = -1

@@ -1,12 +1,12 @@
 """The trip runs of one time window, with their best known times."""
 
 from datetime import date
-from functools import lru_cache
 from itertools import compress
 from typing import NamedTuple
 
 import numpy as np
 
+from pendlo.routing.caching import cache_per_owner
 from pendlo.routing.columns import compute_offsets, concatenate_ranges, pack_keys
 from pendlo.routing.predictions import Predictions
 from pendlo.routing.service_days import (
@@ -18,6 +18,8 @@ from pendlo.routing.service_days import (
 from pendlo.routing.timetable import NO_INDEX, BoolColumn, IntColumn, Timetable
 from pendlo.routing.transit.blocks import find_next_trips
 from pendlo.routing.transit.index import TransitIndex
+
+SERVICE_DAY_CACHE_SIZE = 16
 
 
 class Runs(NamedTuple):
@@ -98,7 +100,7 @@ def get_trip_run(runs: Runs, run: int) -> TripRun:
     return TripRun(runs.trip_index.item(run), date.fromordinal(runs.date_ordinal.item(run)))
 
 
-@lru_cache(maxsize=16)
+@cache_per_owner(SERVICE_DAY_CACHE_SIZE)
 def _get_service_day(timetable: Timetable, index: TransitIndex, service_date: date) -> ServiceDay:
     is_trip_active = get_active_services(timetable, service_date)[timetable.trips.service_index]
     trip_pairs = list(find_next_trips(timetable, index, is_trip_active).items())

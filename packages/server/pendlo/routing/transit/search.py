@@ -2,13 +2,13 @@
 
 from bisect import bisect_right
 from dataclasses import dataclass
-from functools import lru_cache
 from itertools import groupby
 from operator import itemgetter
 from typing import NamedTuple
 
 import numpy as np
 
+from pendlo.routing.caching import cache_per_owner
 from pendlo.routing.predictions import Predictions
 from pendlo.routing.service_days import HOUR_SECONDS, TripRun
 from pendlo.routing.timetable import IntColumn, Timetable
@@ -106,7 +106,7 @@ def find_journeys(
     return sorted(journeys, key=lambda journey: (journey.departure, journey.arrival))
 
 
-@lru_cache(maxsize=NETWORK_CACHE_SIZE)
+@cache_per_owner(NETWORK_CACHE_SIZE)
 def _get_network(
     timetable: Timetable,
     index: TransitIndex,
