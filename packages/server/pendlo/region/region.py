@@ -9,6 +9,7 @@ import shapely
 from pendlo.common.errors import InvalidInputError
 from pendlo.region.models import Dataset
 from pendlo.region.station_ids import IFOPT_STATION_PATTERN
+from pendlo.region.text_index import TextIndex
 from pendlo.routing.geometry import Point
 from pendlo.routing.storage import load_arrays
 from pendlo.routing.streets import StreetRouter
@@ -44,10 +45,10 @@ class Region:
 
     def get_station_index(self, stop_id: str) -> int | None:
         """Returns the station that a station, parent station or platform id belongs to."""
-        if stop_id in self._station_indexes:
-            return self._station_indexes[stop_id]
-        match = re.match(IFOPT_STATION_PATTERN, stop_id)
-        return self._station_indexes.get(match[1]) if match else None
+        station_index = self._find_station_index(stop_id)
+        if station_index is None and (match := re.match(IFOPT_STATION_PATTERN, stop_id)):
+            return self._find_station_index(match[1])
+        return station_index
 
     def list_uncovered_operators(self, service_date: date) -> list[str]:
         """Returns the operators that have no feed valid on `service_date`, sorted by name."""
@@ -58,9 +59,16 @@ class Region:
         return sorted(operator_names)
 
     @cached_property
-    def _station_indexes(self) -> dict[str, int]:
-        platforms, stations = self.timetable.platforms, self.timetable.stations
-        indexes = dict(
-            zip(platforms.gtfs_id.tolist(), platforms.station_index.tolist(), strict=True)
-        )
-        return indexes | {id_: index for index, id_ in enumerate(stations.id.tolist())}
+    def _platform_id_index(self) -> TextIndex:
+        return TextIndex(self.timetable.platforms.gtfs_id)
+
+    @cached_property
+    def _station_id_index(self) -> TextIndex:
+        return TextIndex(self.timetable.stations.id)
+
+    def _find_station_index(self, stop_id: str) -> int | None:
+        if station_indexes := self._station_id_index.list_rows(stop_id):
+            return station_indexes[0]
+        if platform_indexes := self._platform_id_index.list_rows(stop_id):
+            return int(self.timetable.platforms.station_index[platform_indexes[-1]])
+        return None
