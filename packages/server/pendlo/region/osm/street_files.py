@@ -5,10 +5,11 @@ Python code runs per node. osmium's own reference tracking allocates a bit for e
 over 1 GB for any recent extract.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from pathlib import Path
 from typing import NamedTuple
 
+import numpy as np
 import osmium
 import polars as pl
 
@@ -18,7 +19,11 @@ from pendlo.region.osm.errors import OsmError
 MAX_NODE_OFFSET_DEGREES = 0.01
 # A way's line reads "w5 Thighway=path Nn7x14.29y48.3,n8x14.29y48.301". Tags escape their spaces.
 SELECTION_FORMAT = "opl,add_metadata=false,locations_on_ways=true"
+# Text takes several times the memory of the parsed nodes, so it is processed in batches.
+BATCH_BYTES = 4 * 2**20
+BATCH_NODE_COUNT = 100_000
 
+NODE_SCHEMA = pl.Schema({"id": pl.Int64, "lon": pl.Float64, "lat": pl.Float64})
 LINE = pl.col("line")
 TAGS = LINE.str.split(" ").list.get(1)
 NODE_REFERENCES = LINE.str.split(" ").list.get(2)
@@ -33,50 +38,52 @@ class StreetSelection(NamedTuple):
     def open_writer(self) -> osmium.SimpleWriter:
         return osmium.SimpleWriter(osmium.io.File(str(self.path), SELECTION_FORMAT))
 
-    def scan_lines(self, type_letter: str) -> pl.LazyFrame:
-        lines = pl.scan_csv(
-            self.path,
-            schema={"line": pl.String},
-            has_header=False,
-            separator="\t",
-            quote_char=None,
-            raise_if_empty=False,
-        )
-        return lines.filter(LINE.str.starts_with(type_letter))
+    def read_batches(self, type_letter: str) -> Iterator[pl.DataFrame]:
+        """Yields the `id` and `line` of the nodes ("n"), ways ("w") or relations ("r")."""
+        with self.path.open(encoding="utf-8") as file:
+            while lines := file.readlines(BATCH_BYTES):
+                typed_lines = [line.rstrip("\n") for line in lines if line[0] == type_letter]
+                batch = pl.DataFrame({"line": typed_lines}, schema={"line": pl.String})
+                yield batch.with_columns(id=LINE.str.extract(r"^.(\d+)").cast(pl.Int64))
 
 
 def merge_selections(selections: Sequence[StreetSelection], output_path: Path) -> None:
     """Writes an .osm.pbf file. Of an object in several selections, the first version is kept."""
     nodes = _merge_way_nodes(selections)
-    node_tags = _scan_distinct_lines(selections, "n").select("id", tags=TAGS)
-    node_lines = (
-        nodes.lazy()
-        .join(node_tags, on="id", how="left", maintain_order="left")
-        .select(line=pl.format("n{} {} x{} y{}", "id", pl.col("tags").fill_null("T"), "lon", "lat"))
-    )
+    node_tags = pl.concat(_read_distinct_batches(selections, "n")).select("id", tags=TAGS)
+    node_line = pl.format("n{} {} x{} y{}", "id", pl.col("tags").fill_null("T"), "lon", "lat")
     # osmium cannot read back a reference without a position, so all positions are removed.
-    references = NODE_REFERENCES.str.replace_all(r"x[^,]*", "")
-    way_lines = _scan_distinct_lines(selections, "w").select(
-        line=pl.format("w{} {} {}", "id", TAGS, references)
-    )
-    relation_lines = _scan_distinct_lines(selections, "r").select(LINE)
-    opl_path = output_path.with_suffix(".opl")
-    pl.concat([node_lines, way_lines, relation_lines]).sink_csv(
-        opl_path, include_header=False, quote_style="never"
-    )
+    way_line = pl.format("w{} {} {}", "id", TAGS, NODE_REFERENCES.str.replace_all(r"x[^,]*", ""))
     with osmium.SimpleWriter(output_path, overwrite=True) as writer:
-        osmium.apply(opl_path, writer)
+        for batch in nodes.iter_slices(BATCH_NODE_COUNT):
+            tagged_batch = batch.join(node_tags, on="id", how="left", maintain_order="left")
+            write_opl_lines(writer, tagged_batch.select(node_line).to_series())
+        for batch in _read_distinct_batches(selections, "w"):
+            write_opl_lines(writer, batch.select(way_line).to_series())
+        for batch in _read_distinct_batches(selections, "r"):
+            write_opl_lines(writer, batch["line"])
 
 
-def _scan_distinct_lines(selections: Sequence[StreetSelection], type_letter: str) -> pl.LazyFrame:
-    lines = pl.concat(selection.scan_lines(type_letter) for selection in selections)
-    object_id = LINE.str.extract(r"^.(\d+)").cast(pl.Int64)
-    return lines.with_columns(id=object_id).unique("id", keep="first", maintain_order=True)
+def write_opl_lines(writer: osmium.SimpleWriter, lines: pl.Series) -> None:
+    if not lines.is_empty():
+        content = lines.str.join("\n").item().encode()
+        osmium.apply(osmium.io.Reader(osmium.io.FileBuffer(content, "opl")), writer)
+
+
+def _read_distinct_batches(
+    selections: Sequence[StreetSelection], type_letter: str
+) -> Iterator[pl.DataFrame]:
+    known_ids = pl.DataFrame(schema={"id": pl.Int64})
+    for selection in selections:
+        for batch in selection.read_batches(type_letter):
+            new_objects = batch.join(known_ids, on="id", how="anti", maintain_order="left")
+            known_ids = pl.concat([known_ids, new_objects.select("id")])
+            yield new_objects
 
 
 def _merge_way_nodes(selections: Sequence[StreetSelection]) -> pl.DataFrame:
     """Returns the id, lon and lat of every way's nodes, sorted by id."""
-    nodes = pl.DataFrame(schema={"id": pl.Int64, "lon": pl.Float64, "lat": pl.Float64})
+    nodes = NODE_SCHEMA.to_frame()
     offset = sum((pl.col(axis) - pl.col(f"{axis}_right")).abs() for axis in ("lat", "lon"))
     for selection in selections:
         new_nodes = _read_way_nodes(selection)
@@ -86,19 +93,19 @@ def _merge_way_nodes(selections: Sequence[StreetSelection]) -> pl.DataFrame:
                 f"{selection.source_path.name}: node {collisions['id'].min()!s} has a different "
                 "position in an earlier OSM file. All files must use the same ids."
             )
-        nodes = pl.concat([nodes, new_nodes.join(nodes, on="id", how="anti")])
-    return nodes.sort("id")
+        nodes = nodes.merge_sorted(
+            new_nodes.join(nodes, on="id", how="anti", maintain_order="left"), key="id"
+        )
+    return nodes
 
 
 def _read_way_nodes(selection: StreetSelection) -> pl.DataFrame:
     references = NODE_REFERENCES.str.strip_prefix("Nn").str.split(",n").explode()
     fields = references.str.replace("y", "x", literal=True).str.split_exact("x", 2)
-    return (
-        selection.scan_lines("w")
-        .select(fields.struct.rename_fields(["id", "lon", "lat"]).struct.unnest())
+    nodes = NODE_SCHEMA.to_frame()
+    for batch in selection.read_batches("w"):
+        texts = batch.select(fields.struct.rename_fields(list(NODE_SCHEMA)).struct.unnest())
         # Where an extract clips a way, nodes lack a position. OSRM skips that part of the way.
-        .filter(pl.col("lon") != "")
-        .cast({"id": pl.Int64, "lon": pl.Float64, "lat": pl.Float64})
-        .unique("id")
-        .collect(engine="streaming")
-    )
+        nodes.extend(texts.filter(pl.col("lon") != "").cast(NODE_SCHEMA))
+    _, first_rows = np.unique(nodes["id"].to_numpy(), return_index=True)
+    return nodes[first_rows]
