@@ -1,12 +1,26 @@
-"""Payloads of the search, station and map endpoints."""
+"""Payloads of the region, search, station and map endpoints."""
 
 from typing import Any
 
 from rest_framework import serializers
 
 from pendlo.common.choices import VehicleKind
-from pendlo.common.serializers import AttributeSerializer
+from pendlo.common.serializers import AttributeSerializer, PointSerializer
 from pendlo.region.choices import PoiKind, SearchResultKind
+
+
+class FeedSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField()
+    operator_names = serializers.ListField(child=serializers.CharField())
+    start_date = serializers.DateField()
+    end_date = serializers.DateField()
+
+
+class RegionSerializer(serializers.Serializer[Any]):
+    version = serializers.CharField()
+    center = PointSerializer()
+    credits = serializers.ListField(child=serializers.CharField(), source="dataset.credits")
+    feeds = FeedSerializer(many=True)
 
 
 class SearchResultSerializer(AttributeSerializer):

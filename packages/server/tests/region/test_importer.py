@@ -19,7 +19,8 @@ from pendlo.region import importer
 from pendlo.region.active import clear_region_cache, get_active_region
 from pendlo.region.dataset_storage import IMPORT_LOCK_ID
 from pendlo.region.models import Dataset
-from tests.helpers.street_grid import create_street_grid
+from tests.helpers.osm_files import OsmBuilder
+from tests.helpers.street_grid import GRID_CENTER, create_street_grid, get_grid_point
 from tests.region.builders import BOUNDARY, REFERENCE_DATE, FeedBuilder
 
 pytestmark = pytest.mark.django_db
@@ -66,18 +67,38 @@ def assert_only_dataset(region, settings):
     assert list_stored_versions(settings) == {region.version}
 
 
-def test_import_activates_the_dataset_and_prints_a_summary(build_arguments):
-    output = run_command(*build_arguments(), "--credit=Statistik Austria", "--center=48.2,14.1")
+def test_import_activates_the_dataset(build_arguments):
+    run_command(*build_arguments())
 
-    region = get_active_region()
-    assert region.timetable.stations.id.tolist() == ["A", "B"]
-    assert region.center == (48.2, 14.1)
-    assert region.dataset.credits == [
+    assert get_active_region().timetable.stations.id.tolist() == ["A", "B"]
+
+
+def test_import_prints_a_summary(build_arguments):
+    output = run_command(*build_arguments())
+
+    assert "city: 2026-01-01 to 2027-12-31, trips: 1, operators: 1" in output
+
+
+def test_import_prints_the_warnings(build_arguments):
+    output = run_command(*build_arguments(start_date=date(2026, 12, 13)))
+
+    assert "Warning: city.gtfs.zip: is not valid before 2026-12-13." in output
+
+
+def test_center_option_sets_the_center(build_arguments):
+    run_command(*build_arguments(), "--center=48.2,14.1")
+
+    assert get_active_region().center == (48.2, 14.1)
+
+
+def test_credit_option_follows_the_derived_credits(build_arguments):
+    run_command(*build_arguments(), "--credit=Statistik Austria")
+
+    assert get_active_region().dataset.credits == [
         "Datenquelle: City Transit",
         importer.OSM_CREDIT,
         "Statistik Austria",
     ]
-    assert "city: 2026-01-01 to 2027-12-31, trips: 1, operators: 1" in output
 
 
 def test_import_keeps_the_replaced_dataset_and_prunes_older_ones(
@@ -111,6 +132,21 @@ def test_broken_osm_file_leaves_the_previous_dataset(
 
     with pytest.raises(CommandError, match=r"streets\.osm\.pbf"):
         run_command(*build_arguments())
+
+    assert_only_dataset(region, settings)
+
+
+def test_failed_car_profile_leaves_the_previous_dataset(
+    build_arguments, activate_region, settings, tmp_path
+):
+    region = activate_region()
+    footway = OsmBuilder()
+    footway.add_way([GRID_CENTER, get_grid_point(100, 0)], {"highway": "footway"})
+    footway.write_file(tmp_path / "footway.osm")
+    arguments = [argument for argument in build_arguments() if not argument.startswith("--osm")]
+
+    with pytest.raises(CommandError, match="profile car"):
+        run_command(*arguments, f"--osm={tmp_path / 'footway.osm'}")
 
     assert_only_dataset(region, settings)
 

@@ -8,6 +8,7 @@ import polars as pl
 
 from pendlo.region.gtfs.columns import compute_group_index, convert_frame
 from pendlo.region.gtfs.stops import LocationType
+from pendlo.region.park_and_ride import PARK_AND_RIDE_PATTERN
 from pendlo.region.station_ids import IFOPT_STATION_PATTERN
 from pendlo.routing.geometry import Point, compute_distance
 from pendlo.routing.timetable import Platforms, Stations
@@ -16,7 +17,6 @@ from pendlo.routing.timetable import Platforms, Stations
 # may collide by chance.
 MAX_IFOPT_OFFSET_METERS = 2000
 MAX_LOCAL_ID_OFFSET_METERS = 200
-PARK_AND_RIDE_PATTERN = r"(?i)\bp(ark)? ?(and|und|&|\+) ?r(ide)?\b"
 
 
 def assign_station_ids(stops: pl.DataFrame, feed_names: Sequence[str]) -> pl.DataFrame:

@@ -9,6 +9,7 @@ from typing import NamedTuple
 import polars as pl
 
 from pendlo.region.geocoding.terms import build_acronym
+from pendlo.region.park_and_ride import PARK_AND_RIDE_PATTERN
 from pendlo.routing.geometry import Point
 
 type Tags = Mapping[str, str]
@@ -71,7 +72,6 @@ ALIAS_KEYS = ("alt_name", "short_name", "official_name", "loc_name", "old_name",
 RESTRICTED_ACCESS = frozenset({"private", "no", "permit", "employees", "residents", "delivery"})
 # Spaces along a street and private garages are not car parks.
 EXCLUDED_PARKING = frozenset({"lane", "street_side", "on_kerb", "half_on_kerb", "garage_boxes"})
-PARK_AND_RIDE_PATTERN = re.compile(r"\bP ?[+&] ?R\b|park.?(and|und|&|\+).?ride", re.IGNORECASE)
 UNADDRESSABLE_HIGHWAYS = frozenset({"platform", "bus_stop", "motorway", "motorway_link"})
 
 
@@ -131,7 +131,7 @@ def _is_public_car_park(tags: Tags) -> bool:
 def _is_park_and_ride(tags: Tags) -> bool:
     if "park_ride" in tags:
         return tags["park_ride"] != "no"
-    return PARK_AND_RIDE_PATTERN.search(tags.get("name", "")) is not None
+    return re.search(PARK_AND_RIDE_PATTERN, tags.get("name", "")) is not None
 
 
 def _compute_place_importance(tags: Tags, square_meters: float) -> float:
