@@ -17,6 +17,11 @@ from pendlo.routing.streets.profiles import Profile, get_base_path
 OSRM_VERSION = version("osrm-bindings")
 
 MAX_ISLAND_SIZE = 1000
+# Cells smaller than OSRM's default make tables faster. A fifth level would overflow its 64-bit
+# cell id in a large region.
+MAX_CELL_SIZES = "32,256,2048,32768"
+# Four cuts instead of OSRM's ten halve the partitioning time, but slow down car tables.
+OPTIMIZING_CUT_COUNTS = {Profile.FOOT: 4, Profile.BIKE: 4, Profile.CAR: 10}
 # Files that only the import tools read.
 INTERMEDIATE_SUFFIXES = (".cnbg", ".cnbg_to_ebg", ".ebg", ".enw", ".turn_penalties_index")
 
@@ -62,7 +67,13 @@ def _build_profile(
         f"--output={base_path}",
         f"--small-component-size={island_size}",
     )
-    _run_tool(profile, "partition", str(base_path))
+    _run_tool(
+        profile,
+        "partition",
+        str(base_path),
+        f"--max-cell-sizes={MAX_CELL_SIZES}",
+        f"--optimizing-cuts={OPTIMIZING_CUT_COUNTS[profile]}",
+    )
     _run_tool(profile, "customize", str(base_path))
     for path in output_directory.glob(f"{base_path.name}*"):
         if path.suffix in INTERMEDIATE_SUFFIXES:
