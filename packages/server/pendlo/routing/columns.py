@@ -17,6 +17,7 @@ def concatenate_ranges(starts: IntColumn, counts: IntColumn) -> NDArray[np.intp]
     return np.arange(offsets[-1]) + np.repeat(starts - offsets[:-1], counts)
 
 
-def pack_keys(high: np.ndarray, low: np.ndarray) -> np.ndarray:
+def pack_keys(high: np.ndarray, low: np.ndarray) -> NDArray[np.int64]:
     """Combines two 32-bit columns into one key that sorts by `high` and then by `low`."""
-    return (high.astype(np.int64) << 32) + low
+    keys: NDArray[np.int64] = (high.astype(np.int64) << 32) + low
+    return keys
