@@ -131,30 +131,36 @@ def _connect_offer(
         return []
     result = min(results, key=lambda item: ride_query.rank_journey(item.journey))
     match = match_by_option[result.option]
-    departure, arrival = _measure_trip_times(context, query, match, result.journey, is_access)
+    pickup_time, dropoff_time = get_ride_times(match)
+    departure = pickup_time if is_access else result.journey.departure
+    arrival = result.journey.arrival if is_access else dropoff_time
     is_in_time = is_ride_at_requested_time(query, is_access) or (
         0 <= query.get_time_distance(departure, arrival) <= HOUR_SECONDS
     )
-    if not is_in_time or not saves_time(departure, arrival, plain_journeys):
+    # Most connections fail before the walk to or from the car is added, which needs a street route.
+    if not is_in_time or not _saves_time_from_query(query, departure, arrival, plain_journeys):
         return []
     leg = build_ride_leg(context, match)
     if leg is None:
         return []
+
+    streets = context.region.streets
+    if is_access:
+        departure -= measure_connecting_walk(streets, query.origin.point, leg.origin.point)
+    else:
+        arrival += measure_connecting_walk(streets, leg.destination.point, query.destination.point)
+    if not _saves_time_from_query(query, departure, arrival, plain_journeys):
+        return []
     return [_Combination(arrival - departure, result.build_connection(query, leg, is_access))]
 
 
-def _measure_trip_times(
-    context: PlanningContext, query: RouteQuery, match: RideMatch, journey: Journey, is_access: bool
-) -> tuple[int, int]:
-    """Returns the departure and the arrival, with the walk between the trip's end and the car."""
-    streets, (pickup_time, dropoff_time) = context.region.streets, get_ride_times(match)
-    if is_access:
-        walk_seconds = measure_connecting_walk(streets, query.origin.point, match.plan.pickup.point)
-        return pickup_time - walk_seconds, journey.arrival
-    walk_seconds = measure_connecting_walk(
-        streets, match.plan.dropoff.point, query.destination.point
-    )
-    return journey.departure, dropoff_time + walk_seconds
+def _saves_time_from_query(
+    query: RouteQuery, departure: int, arrival: int, plain_journeys: list[Journey]
+) -> bool:
+    """A ride may leave before the requested time, or arrive after it, but that saves no time."""
+    excess_seconds = max(-query.get_time_distance(departure, arrival), 0)
+    shift = -excess_seconds if query.is_arrive_by else excess_seconds
+    return saves_time(departure + shift, arrival + shift, plain_journeys)
 
 
 def _build_option(match: RideMatch, anchor: int, is_access: bool) -> FeederOption:

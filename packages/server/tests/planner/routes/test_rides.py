@@ -135,6 +135,26 @@ class TestCombinedRide:
 
         assert len(list_combinations(planner, VILLAGE.point, "H", "11:55")) == 1
 
+    def test_does_not_save_time_by_leaving_before_the_requested_time(
+        self, planner, activate_region
+    ):
+        feed = FeedBuilder().add_route("S1", route_type=RAIL_ROUTE_TYPE)
+        feed.add_stop("village", VILLAGE.point).add_trip("village 12:26, H 12:50", line="2")
+        activate_region(feed.add_trip("A 12:20, H 12:32", line="S1"))
+        create_offer(origin=VILLAGE, destination=STATION_A)
+
+        assert list_combinations(planner, VILLAGE.point, "H", "12:25") == []
+
+    def test_does_not_save_time_by_arriving_after_the_requested_time(
+        self, planner, activate_region
+    ):
+        feed = FeedBuilder().add_route("S1", route_type=RAIL_ROUTE_TYPE)
+        feed.add_stop("works", WORKS.point).add_trip("A 11:25, works 11:45", line="2")
+        activate_region(feed.add_trip("A 11:40, H 11:52", line="S1"))
+        create_offer(origin=STATION_H, destination=WORKS)
+
+        assert list_combinations(planner, "A", WORKS.point, "11:46", timeKind="arrive") == []
+
     def test_is_limited_to_the_two_fastest(self, planner):
         for minutes in (-10, 0, -20, -5):
             depart_at = DEPART_AT + timedelta(minutes=minutes)
