@@ -61,10 +61,9 @@ type MatchKey = tuple[UUID, int, int]
 def match_offers(
     region: Region, user: User, queryset: QuerySet[RideOffer], criteria: Criteria
 ) -> list[RideMatch]:
-    points = [end.point for end in min(criteria.starts, criteria.ends, key=len)]
-    return match_candidates(
-        region, load_candidates(user, queryset, points, [criteria.window]), criteria
-    )
+    points = [start.point for start in criteria.starts]
+    candidates = load_candidates(user, queryset, points, [criteria.window])
+    return match_candidates(region, candidates, criteria)
 
 
 def match_candidates(region: Region, candidates: Candidates, criteria: Criteria) -> list[RideMatch]:
