@@ -4,12 +4,9 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 
+import { MOBILE_DIRECTORY, NODE_MODULES_DIRECTORY } from './directories.ts';
 import { checkAutolinking, checkCodegen } from './phone/nativeModules.ts';
-import {
-  MOBILE_DIRECTORY,
-  NODE_MODULES_DIRECTORY,
-  runReactNative,
-} from './phone/reactNative.ts';
+import { runReactNative } from './phone/reactNative.ts';
 
 const HERMES_COMPILER_PATH = join(
   NODE_MODULES_DIRECTORY,

@@ -2,11 +2,8 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import {
-  MOBILE_DIRECTORY,
-  NODE_MODULES_DIRECTORY,
-  runReactNative,
-} from './reactNative.ts';
+import { MOBILE_DIRECTORY, NODE_MODULES_DIRECTORY } from '../directories.ts';
+import { runReactNative } from './reactNative.ts';
 
 type Platform = 'android' | 'ios';
 

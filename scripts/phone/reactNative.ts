@@ -1,15 +1,7 @@
 // Runs React Native's command line in the mobile package.
 import { execFileSync } from 'node:child_process';
-import { resolve } from 'node:path';
 
-export const MOBILE_DIRECTORY = resolve(
-  import.meta.dirname,
-  '../../packages/mobile'
-);
-export const NODE_MODULES_DIRECTORY = resolve(
-  import.meta.dirname,
-  '../../node_modules'
-);
+import { MOBILE_DIRECTORY } from '../directories.ts';
 
 /** Returns the command's standard output. Throws if it fails. */
 export function runReactNative(args: string[]): string {

@@ -1,14 +1,10 @@
 // The long-running processes of the development stack. Each replaces its shell by `exec`, so that
 // the runner sees its exit and not the shell's.
-import { fileURLToPath } from 'node:url';
 import type { ConcurrentlyCommandInput } from 'concurrently';
 
+import { MOBILE_DIRECTORY, SERVER_DIRECTORY } from '../directories.ts';
 import type { StackPorts } from './ports.ts';
-import { PYTHON_ENVIRONMENT, SERVER_DIRECTORY } from './python.ts';
-
-const MOBILE_DIRECTORY = fileURLToPath(
-  new URL('../../packages/mobile', import.meta.url)
-);
+import { PYTHON_ENVIRONMENT } from './python.ts';
 
 export function listServerProcesses(
   ports: StackPorts

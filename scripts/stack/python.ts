@@ -2,11 +2,9 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-export const SERVER_DIRECTORY = fileURLToPath(
-  new URL('../../packages/server', import.meta.url)
-);
+import { SERVER_DIRECTORY } from '../directories.ts';
+
 const BIN_DIRECTORY = join(SERVER_DIRECTORY, '.venv', 'bin');
 
 export const PYTHON_ENVIRONMENT = {

@@ -1,4 +1,4 @@
-"""The ASGI entry point for HTTP and the WebSocket: `daphne config.asgi:application`."""
+"""The ASGI application for HTTP and the WebSocket, which `config.server` serves."""
 
 import os
 import sys

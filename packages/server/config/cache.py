@@ -20,7 +20,7 @@ def _get_shared_client(url: str) -> RedisCacheClient:
     )
 
 
-def _fail_open(method: Callable[..., Any], get_fallback: Callable[..., Any]) -> Any:
+def _add_fallback(method: Callable[..., Any], get_fallback: Callable[..., Any]) -> Any:
     def call_method(self: RedisCache, *args: Any, **kwargs: Any) -> Any:
         try:
             return method(self, *args, **kwargs)
@@ -41,11 +41,11 @@ class FailOpenRedisCache(RedisCache):
         # Under ASGI, Django creates a backend per request; each would open its own connection.
         return _get_shared_client(self._url)
 
-    get = _fail_open(RedisCache.get, lambda key, default=None, version=None: default)
-    get_many = _fail_open(RedisCache.get_many, lambda *args, **kwargs: {})
-    has_key = _fail_open(RedisCache.has_key, lambda *args, **kwargs: False)
-    set = _fail_open(RedisCache.set, lambda *args, **kwargs: None)
-    set_many = _fail_open(RedisCache.set_many, lambda data, *args, **kwargs: list(data))
+    get = _add_fallback(RedisCache.get, lambda key, default=None, version=None: default)
+    get_many = _add_fallback(RedisCache.get_many, lambda *args, **kwargs: {})
+    has_key = _add_fallback(RedisCache.has_key, lambda *args, **kwargs: False)
+    set = _add_fallback(RedisCache.set, lambda *args, **kwargs: None)
+    set_many = _add_fallback(RedisCache.set_many, lambda data, *args, **kwargs: list(data))
     # True lets a caller that uses `add` as a lock proceed.
-    add = _fail_open(RedisCache.add, lambda *args, **kwargs: True)
-    delete = _fail_open(RedisCache.delete, lambda *args, **kwargs: False)
+    add = _add_fallback(RedisCache.add, lambda *args, **kwargs: True)
+    delete = _add_fallback(RedisCache.delete, lambda *args, **kwargs: False)

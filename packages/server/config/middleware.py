@@ -1,26 +1,20 @@
 """Response headers and error handling that apply to every view."""
 
 import logging
-from collections.abc import Callable
 
 from django.db import OperationalError
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.utils import timezone
+from django.utils.deprecation import MiddlewareMixin
 from django.utils.http import http_date
 
 from config.error_views import create_unavailable_response
 
 logger = logging.getLogger(__name__)
 
-type GetResponse = Callable[[HttpRequest], HttpResponse]
 
-
-class ResponseHeadersMiddleware:
-    def __init__(self, get_response: GetResponse) -> None:
-        self.get_response = get_response
-
-    def __call__(self, request: HttpRequest) -> HttpResponse:
-        response = self.get_response(request)
+class ResponseHeadersMiddleware(MiddlewareMixin):
+    def process_response(self, request: HttpRequest, response: HttpResponse) -> HttpResponse:
         # The app corrects its clock by this header, which Daphne does not send.
         response["Date"] = http_date(timezone.now().timestamp())
         # Keeps personal data out of the phone's HTTP cache, which outlives a sign-out.
@@ -28,14 +22,8 @@ class ResponseHeadersMiddleware:
         return response
 
 
-class DatabaseOutageMiddleware:
+class DatabaseOutageMiddleware(MiddlewareMixin):
     """Answers 503 instead of 500 while PostgreSQL is unreachable or the pool is exhausted."""
-
-    def __init__(self, get_response: GetResponse) -> None:
-        self.get_response = get_response
-
-    def __call__(self, request: HttpRequest) -> HttpResponse:
-        return self.get_response(request)
 
     def process_exception(self, request: HttpRequest, error: Exception) -> JsonResponse | None:
         if not isinstance(error, OperationalError):

@@ -13,6 +13,7 @@ from dev.clock import reset_clock, set_clock
 from dev.sample_region.files import get_sample_files
 from dev.users import get_or_create_dev_user
 from pendlo.accounts.sessions import create_session_token
+from pendlo.common.serializers import validate_input
 
 
 class DevView(APIView):
@@ -36,10 +37,9 @@ class SessionSerializer(serializers.Serializer[None]):
 
 class SessionsView(DevView):
     def post(self, request: Request) -> Response:
-        serializer = SessionSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
+        values = validate_input(SessionSerializer, request.data)
         try:
-            user = get_or_create_dev_user(serializer.validated_data["email"])
+            user = get_or_create_dev_user(values["email"])
         except DjangoValidationError as error:
             raise serializers.ValidationError({"email": error.messages}) from error
         return Response({"token": create_session_token(user)}, status=201)
@@ -60,9 +60,7 @@ class ClockView(DevView):
         return Response({"now": timezone.localtime()})
 
     def put(self, request: Request) -> Response:
-        serializer = ClockSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        set_clock(serializer.validated_data["now"])
+        set_clock(validate_input(ClockSerializer, request.data)["now"])
         return Response(status=204)
 
     def delete(self, request: Request) -> Response:

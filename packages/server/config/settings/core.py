@@ -28,8 +28,6 @@ INSTALLED_APPS = [
     "pendlo.rides",
     "pendlo.support",
 ]
-# The innermost middleware is synchronous, so Django runs the whole chain in one thread instead of
-# switching threads twice per middleware.
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
@@ -54,7 +52,7 @@ DATABASES = {
         # Replaces the connections that a restart of PostgreSQL has broken.
         "CONN_HEALTH_CHECKS": True,
         "OPTIONS": {
-            # Daphne runs each request in its own thread; each would open its own connection.
+            # Without a pool, each request would open its own connection.
             "pool": {
                 "min_size": 1,
                 "max_size": env.int("DATABASE_POOL_SIZE", default=10),

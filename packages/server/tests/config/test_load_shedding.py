@@ -1,4 +1,4 @@
-"""The order in which a server process starts its requests."""
+"""The order in which a server process starts its requests, and when it refuses them."""
 
 import asyncio
 import time
@@ -75,6 +75,30 @@ async def test_queued_requests_count_towards_the_limit(busy_cpu, send_requests):
     last_request = await send_requests("/a", "/b", "/c", "/d", "/e", "/f")
 
     assert (await last_request.receive_output(TIMEOUT_SECONDS))["status"] == 503
+
+
+async def test_request_over_the_concurrency_limit_gets_503_until_one_finishes():
+    has_started, may_finish = asyncio.Event(), asyncio.Event()
+
+    async def respond_when_released(scope, receive, send):
+        has_started.set()
+        await may_finish.wait()
+        await send({"type": "http.response.start", "status": 200})
+        await send({"type": "http.response.body", "body": b""})
+
+    application = ConcurrencyLimit(respond_when_released, max_request_count=1)
+
+    def send_request():
+        return HttpCommunicator(application, "GET", "/routes").get_response(timeout=10)
+
+    first_request = asyncio.create_task(send_request())
+    await has_started.wait()
+    refusal = await send_request()
+    may_finish.set()
+    await first_request
+
+    assert (refusal["status"], dict(refusal["headers"])[b"Retry-After"]) == (503, b"5")
+    assert (await send_request())["status"] == 200
 
 
 @pytest.mark.parametrize(("max_queue_seconds", "is_refused"), [(0, True), (3600, False)])

@@ -16,6 +16,11 @@ def test_planning_works_without_redis(deployment, driver_api):
 
     assert {(leg["lineName"], leg["delaySec"]) for leg in legs} == {("1", None)}
     assert {(row["line"], row["delaySec"]) for row in departures} == {("1", None)}
+
+
+def test_health_is_degraded_without_redis(deployment, driver_api):
+    deployment.redis.kill()
+
     assert driver_api.get("/health").status_code == 200
     assert driver_api.get_check("redis")["status"] == "degraded"
 

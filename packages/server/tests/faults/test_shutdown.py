@@ -48,3 +48,15 @@ def test_frame_that_stays_blocked_does_not_prevent_the_exit(
 
         assert server.wait_for_exit() == 1
     assert driver_api.list_message_texts(confirmed_booking) == []
+
+
+def test_exit_after_a_search_logs_nothing(deployment, passenger_api):
+    server = deployment.servers[1]
+    passenger_api.list_transit_legs()
+    with passenger_api.open_socket():
+        log_offset = len(server.read_log())
+
+        server.request_shutdown()
+        server.wait_for_exit()
+
+    assert server.read_log()[log_offset:] == ""

@@ -63,12 +63,12 @@ class Deployment:
         with ApiClient(server.port, "none") as client:
             wait_until(lambda: client.get("/health").json()["status"] == status, 120)
 
-    def build_import_arguments(self, line="1", end_date=None):
+    def build_import_arguments(self, line="1"):
         """The line leaves A for D and H every ten minutes, day and night."""
         today = timezone.localdate()
         feed = FeedBuilder(
             start_date=today - timedelta(days=7),
-            end_date=end_date or today + timedelta(days=365),
+            end_date=today + timedelta(days=365),
         )
         feed.add_trip("A 00:00, D 00:08, H 00:16", trip_id="trip", line=line)
         period = {"start_time": "00:00:00", "end_time": "24:00:00", "headway_secs": 600}
