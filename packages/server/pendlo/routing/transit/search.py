@@ -8,12 +8,11 @@ from typing import NamedTuple
 
 import numpy as np
 
-from pendlo.routing.caching import cache_per_owner
 from pendlo.routing.predictions import Predictions
 from pendlo.routing.service_days import HOUR_SECONDS, TripRun
 from pendlo.routing.timetable import IntColumn, Timetable
 from pendlo.routing.transit.index import TransitIndex
-from pendlo.routing.transit.network import Network, build_network
+from pendlo.routing.transit.network_cache import NetworkKey, get_network
 from pendlo.routing.transit.raptor import (
     ALIGHTING_CALL,
     BOARDING_CALL,
@@ -21,13 +20,11 @@ from pendlo.routing.transit.raptor import (
     UNREACHABLE,
     search_range,
 )
-from pendlo.routing.transit.runs import Runs, collect_runs, get_trip_run, mirror_runs
+from pendlo.routing.transit.runs import Runs, get_trip_run
 from pendlo.routing.transit.transfer_points import shorten_transfers
 
 # How far past the window a journey may arrive, or for arrive-by, how far before it depart.
 HORIZON_SECONDS = 6 * HOUR_SECONDS
-# A network takes 26 bytes per call in its window: about 4 MB for a morning in Upper Austria.
-NETWORK_CACHE_SIZE = 10
 
 
 class PlatformTimes(NamedTuple):
@@ -82,11 +79,13 @@ def find_journeys(
     end = query.window_end + (0 if query.is_arrive_by else HORIZON_SECONDS)
     # Whole hours let the searches of one hour share a network.
     epoch, network_end = start - start % HOUR_SECONDS, end - end % HOUR_SECONDS + HOUR_SECONDS
-    network = _get_network(timetable, index, predictions, epoch, network_end, query.is_arrive_by)
+    key = NetworkKey(predictions, epoch, network_end, is_mirrored=query.is_arrive_by)
+    network = get_network(timetable, index, key)
     access = _spread_over_nodes(timetable, index, query.access)
     egress = _spread_over_nodes(timetable, index, query.egress)
     window_start, window_end = query.window_start - epoch, query.window_end - epoch
     if query.is_arrive_by:
+        # In the mirrored network, the journey starts at the destination.
         access, egress = egress, access
         rides = search_range(network, access, egress, -window_end, -window_start, epoch - start)
     else:
@@ -104,21 +103,6 @@ def find_journeys(
         segments = _list_segments(runs, calls, is_mirrored=query.is_arrive_by)
         journeys.append(Journey(epoch + departure, epoch + arrival, segments))
     return sorted(journeys, key=lambda journey: (journey.departure, journey.arrival))
-
-
-@cache_per_owner(NETWORK_CACHE_SIZE)
-def _get_network(
-    timetable: Timetable,
-    index: TransitIndex,
-    predictions: Predictions,
-    start: int,
-    end: int,
-    is_mirrored: bool,
-) -> Network:
-    runs = collect_runs(timetable, index, predictions, start, end)
-    if is_mirrored:
-        return build_network(mirror_runs(runs), index.backward_transfers)
-    return build_network(runs, index.forward_transfers)
 
 
 def _spread_over_nodes(
