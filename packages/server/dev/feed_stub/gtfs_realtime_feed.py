@@ -8,13 +8,12 @@ from google.transit.gtfs_realtime_pb2 import Alert, FeedMessage, TripDescriptor
 from dev.feed_stub.scenario import Scenario
 from pendlo.common.choices import VehicleKind
 from pendlo.realtime.live_data import LIVE_HORIZON_SECONDS
+from pendlo.region.region import Region
 from pendlo.routing.service_days import (
     TripRun,
     get_active_services,
-    get_service_day_start,
     list_service_dates,
 )
-from pendlo.routing.timetable import Timetable
 
 ALERT_ROUTE_ID = "S3"
 ALERT_TEXTS = {
@@ -29,11 +28,11 @@ ALERT_TEXTS = {
 }
 
 
-def write_gtfs_realtime_feed(timetable: Timetable, scenario: Scenario, now: int) -> bytes:
-    message = FeedMessage()
+def write_gtfs_realtime_feed(region: Region, scenario: Scenario, now: int) -> bytes:
+    timetable, message = region.timetable, FeedMessage()
     message.header.gtfs_realtime_version = "2.0"
     message.header.timestamp = now
-    for trip_run in _list_reported_runs(timetable, scenario, now):
+    for trip_run in _list_reported_runs(region, scenario, now):
         trip_id = str(timetable.trips.gtfs_id[trip_run.trip_index])
         update = message.entity.add(id=f"{trip_id}:{trip_run.service_date}").trip_update
         update.trip.trip_id = trip_id
@@ -50,16 +49,13 @@ def write_gtfs_realtime_feed(timetable: Timetable, scenario: Scenario, now: int)
     return message.SerializeToString()
 
 
-def _list_reported_runs(timetable: Timetable, scenario: Scenario, now: int) -> Iterator[TripRun]:
-    trips = timetable.trips
+def _list_reported_runs(region: Region, scenario: Scenario, now: int) -> Iterator[TripRun]:
+    timetable, index, trips = region.timetable, region.transit_index, region.timetable.trips
     is_train = (timetable.lines.vehicle_kind == VehicleKind.RAIL.value)[trips.line_index]
     is_named = np.isin(trips.gtfs_id, scenario.named_trip_ids)
-    first_departures = timetable.stop_times.departure[trips.offsets[:-1]]
-    last_arrivals = timetable.stop_times.arrival[trips.offsets[1:] - 1]
     start, end = now - LIVE_HORIZON_SECONDS, now + LIVE_HORIZON_SECONDS
-    for service_date in list_service_dates(start, end, int(last_arrivals.max())):
-        day_start = get_service_day_start(service_date)
-        is_near = (first_departures <= end - day_start) & (last_arrivals >= start - day_start)
+    for service_date in list_service_dates(start, end, int(index.last_arrival.max())):
+        is_near = index.find_overlapping_trips(service_date, start, end)
         is_active = get_active_services(timetable, service_date)[trips.service_index]
         for trip_index in np.flatnonzero(is_active & (is_named | (is_train & is_near))).tolist():
             yield TripRun(trip_index, service_date)

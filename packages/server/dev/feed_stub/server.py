@@ -104,7 +104,7 @@ class _RequestHandler(BaseHTTPRequestHandler):
             body = write_efa_board(get_active_region(), scenario, stop_id, row_limit, now)
             self._send_body(HTTPStatus.OK, "text/xml", body)
         else:
-            body = write_gtfs_realtime_feed(get_active_region().timetable, scenario, now)
+            body = write_gtfs_realtime_feed(get_active_region(), scenario, now)
             self._send_body(HTTPStatus.OK, "application/x-protobuf", body)
 
     def _send_json(self, status: HTTPStatus, data: Any) -> None:

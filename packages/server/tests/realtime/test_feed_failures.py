@@ -87,7 +87,7 @@ def test_hanging_feed_gives_scheduled_times_and_then_a_back_off(
     assert feed_server.requested_stations == ["A"]
 
 
-def test_answer_after_the_deadline_serves_the_next_request(
+def test_response_after_the_deadline_serves_the_next_request(
     feed_server, get_rows, monkeypatch, wait_for_fetches
 ):
     monkeypatch.setattr(board, "MAX_WAIT_SECONDS", 0.05)

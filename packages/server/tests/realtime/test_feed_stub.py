@@ -52,7 +52,7 @@ def test_default_has_live_rows_a_cancellation_and_disruptions(put_scenario, get_
         ("malformed", "onTime", None),
     ],
 )
-def test_mode_takes_effect_at_once(put_scenario, get_rows, mode, status, delay):
+def test_mode_applies_to_the_next_response(put_scenario, get_rows, mode, status, delay):
     get_rows()
     put_scenario(mode=mode)
 

@@ -51,15 +51,15 @@ class Departure:
 
     @property
     def scheduled(self) -> datetime:
-        return _to_datetime(self.scheduled_time)
+        return _convert_to_datetime(self.scheduled_time)
 
     @property
     def expected(self) -> datetime | None:
-        return None if self.delay_sec is None else _to_datetime(self.best_known_time)
+        return None if self.delay_sec is None else _convert_to_datetime(self.best_known_time)
 
     @property
     def observed_at(self) -> datetime | None:
-        return None if self.observed_time is None else _to_datetime(int(self.observed_time))
+        return None if self.observed_time is None else _convert_to_datetime(int(self.observed_time))
 
     @property
     def status(self) -> DepartureStatus:
@@ -133,5 +133,5 @@ def build_operator_departure(
     )
 
 
-def _to_datetime(unix_time: int) -> datetime:
+def _convert_to_datetime(unix_time: int) -> datetime:
     return datetime.fromtimestamp(unix_time, TIME_ZONE)

@@ -65,14 +65,8 @@ def _find_candidates(
     station_calls = {
         row: calls_by_key[row.line_name.casefold(), row.scheduled // 60] for row in rows
     }
-    platform_ids, platform_indexes = (
-        timetable.platforms.gtfs_id,
-        timetable.stop_times.platform_index,
-    )
     platform_calls = {
-        row: [
-            c for c in calls if platform_ids[platform_indexes[c.stop_time_index]] == row.platform_id
-        ]
+        row: [call for call in calls if _get_platform_id(timetable, call) == row.platform_id]
         for row, calls in station_calls.items()
     }
     claimed_calls = {call for calls in platform_calls.values() for call in calls}
@@ -80,6 +74,11 @@ def _find_candidates(
         row: platform_calls[row] or [call for call in calls if call not in claimed_calls]
         for row, calls in station_calls.items()
     }
+
+
+def _get_platform_id(timetable: Timetable, call: ScheduledCall) -> str:
+    platform_index = timetable.stop_times.platform_index[call.stop_time_index]
+    return str(timetable.platforms.gtfs_id[platform_index])
 
 
 def _select_matches(

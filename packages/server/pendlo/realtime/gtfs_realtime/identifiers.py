@@ -8,7 +8,7 @@ from functools import cached_property
 import numpy as np
 from google.transit.gtfs_realtime_pb2 import TripDescriptor
 
-from pendlo.realtime.timetable_lookup import get_stop_time_range, get_timetable_lookup
+from pendlo.realtime.timetable_lookup import get_timetable_lookup
 from pendlo.realtime.trip_copies import get_trip_copy_index
 from pendlo.region.region import Region
 from pendlo.routing.service_days import (
@@ -98,11 +98,8 @@ class IdResolver:
         return max(first_departure - seconds, seconds - last_arrival, 0)
 
     def _get_time_span(self, trip_index: int) -> tuple[int, int]:
-        rows, stop_times = (
-            get_stop_time_range(self.timetable, trip_index),
-            self.timetable.stop_times,
-        )
-        return int(stop_times.departure[rows.start]), int(stop_times.arrival[rows.stop - 1])
+        index = self._region.transit_index
+        return int(index.first_departure[trip_index]), int(index.last_arrival[trip_index])
 
 
 def parse_start_date(text: str) -> date | None:

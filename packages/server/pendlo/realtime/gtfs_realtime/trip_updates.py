@@ -89,7 +89,8 @@ class _TripReader:
             return sequence_position
         # On a loop line, the predicted time tells which visit is meant.
         if time := update.departure.time or update.arrival.time:
-            return min(positions, key=lambda p: abs(self._day_start + self._departures[p] - time))
+            seconds = time - self._day_start
+            return min(positions, key=lambda position: abs(self._departures[position] - seconds))
         return positions[0]
 
     def _read_stop(self, update: StopTimeUpdate, position: int) -> StopObservation | None:

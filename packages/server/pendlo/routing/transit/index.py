@@ -1,10 +1,12 @@
 """The date-independent structures of the transit search, built once per import."""
 
 from dataclasses import dataclass
+from datetime import date
 from itertools import pairwise
 
 import numpy as np
 
+from pendlo.routing.service_days import get_service_day_start
 from pendlo.routing.timetable import BoardingType, BoolColumn, IntColumn, Timetable
 from pendlo.routing.transit.transfers import (
     Nodes,
@@ -28,6 +30,11 @@ class TransitIndex:
     stop_sequence_index: IntColumn
     first_departure: IntColumn
     last_arrival: IntColumn
+
+    def find_overlapping_trips(self, service_date: date, start: int, end: int) -> BoolColumn:
+        """Returns, per trip, whether its times on the date overlap Unix time `start` to `end`."""
+        day_start = get_service_day_start(service_date)
+        return (self.last_arrival >= start - day_start) & (self.first_departure <= end - day_start)
 
 
 def build_transit_index(timetable: Timetable) -> TransitIndex:

@@ -112,10 +112,7 @@ def _select_trips(
 ) -> dict[date, IntColumn]:
     selections = {}
     for service_date in list_service_dates(start, end, int(index.last_arrival.max())):
-        day_start = get_service_day_start(service_date)
-        overlaps = (index.last_arrival >= start - day_start) & (
-            index.first_departure <= end - day_start
-        )
+        overlaps = index.find_overlapping_trips(service_date, start, end)
         # A delay can move a trip into the window.
         overlaps[[trip for trip, day in predictions.by_trip_run if day == service_date]] = True
         is_trip_active = _get_service_day(timetable, index, service_date).is_trip_active

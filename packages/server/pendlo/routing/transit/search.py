@@ -78,18 +78,20 @@ def find_journeys(
     start = query.window_start - (HORIZON_SECONDS if query.is_arrive_by else 0)
     end = query.window_end + (0 if query.is_arrive_by else HORIZON_SECONDS)
     # Whole hours let the searches of one hour share a network.
-    epoch, network_end = start - start % HOUR_SECONDS, end - end % HOUR_SECONDS + HOUR_SECONDS
-    key = NetworkKey(predictions, epoch, network_end, is_mirrored=query.is_arrive_by)
+    time_origin, network_end = start - start % HOUR_SECONDS, end - end % HOUR_SECONDS + HOUR_SECONDS
+    key = NetworkKey(predictions, time_origin, network_end, is_mirrored=query.is_arrive_by)
     network = get_network(timetable, index, key)
-    access = _spread_over_nodes(timetable, index, query.access)
-    egress = _spread_over_nodes(timetable, index, query.egress)
-    window_start, window_end = query.window_start - epoch, query.window_end - epoch
+    access = _map_to_nodes(timetable, index, query.access)
+    egress = _map_to_nodes(timetable, index, query.egress)
+    window_start, window_end = query.window_start - time_origin, query.window_end - time_origin
     if query.is_arrive_by:
         # In the mirrored network, the journey starts at the destination.
         access, egress = egress, access
-        rides = search_range(network, access, egress, -window_end, -window_start, epoch - start)
+        rides = search_range(
+            network, access, egress, -window_end, -window_start, time_origin - start
+        )
     else:
-        rides = search_range(network, access, egress, window_start, window_end, end - epoch)
+        rides = search_range(network, access, egress, window_start, window_end, end - time_origin)
     shorten_transfers(network, rides)
 
     runs, journeys = network.runs, []
@@ -101,13 +103,11 @@ def find_journeys(
         if query.is_arrive_by:
             departure, arrival = -arrival, -departure
         segments = _list_segments(runs, calls, is_mirrored=query.is_arrive_by)
-        journeys.append(Journey(epoch + departure, epoch + arrival, segments))
+        journeys.append(Journey(time_origin + departure, time_origin + arrival, segments))
     return sorted(journeys, key=lambda journey: (journey.departure, journey.arrival))
 
 
-def _spread_over_nodes(
-    timetable: Timetable, index: TransitIndex, times: PlatformTimes
-) -> IntColumn:
+def _map_to_nodes(timetable: Timetable, index: TransitIndex, times: PlatformTimes) -> IntColumn:
     seconds = np.full(len(timetable.platforms.lat), UNREACHABLE, dtype=np.int32)
     seconds[times.platform_index] = times.seconds
     return seconds.take(index.nodes.platform_index)
