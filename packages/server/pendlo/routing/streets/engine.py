@@ -1,6 +1,7 @@
 """A typed interface to one OSRM dataset, with coordinates in (lat, lon) order."""
 
 import math
+from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from typing import Any, Literal, NamedTuple
 
@@ -16,6 +17,7 @@ type IndexArray = NDArray[np.intp]
 type Annotation = Literal["distance", "duration"]
 
 NO_ROUTE_ERROR_PREFIXES = ("NoRoute", "NoSegment", "NoTable")
+ROUTE_THREAD_COUNT = 2
 # A one-to-many search slows down with each target, so several small searches beat one large one.
 MAX_SECTOR_SIZE = 32
 
@@ -50,6 +52,9 @@ class Engine:
         self._osrm = osrm.OSRM(
             storage_config=str(base_path), algorithm="MLD", use_shared_memory=False, use_mmap=True
         )
+        # OSRM caches a route's sections per thread, and takes two graphs of equal size for one.
+        # In a thread that served an earlier import of the same streets, routes would be wrong.
+        self._route_executor = ThreadPoolExecutor(ROUTE_THREAD_COUNT)
 
     def snap_point(self, point: Point) -> SnappedPoint:
         parameters = osrm.NearestParameters(
@@ -66,7 +71,7 @@ class Engine:
             overview="full" if with_path else "false",
             generate_hints=False,
         )
-        response = _call_service(self._osrm.Route, parameters)
+        response = self._route_executor.submit(_call_service, self._osrm.Route, parameters).result()
         if response is None:
             return None
         route, waypoints = response["routes"][0], response["waypoints"]

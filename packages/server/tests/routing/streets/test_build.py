@@ -48,6 +48,19 @@ def test_walk_between_unconnected_networks_is_estimated(router):
     assert router.measure_walks(GRID_CENTER, [SECOND_TOWN]) == pytest.approx([6500], rel=0.01)
 
 
+def test_route_is_the_same_after_the_same_streets_are_imported_again(street_grid_path, tmp_path):
+    """Each build numbers the same graph differently, so no cached section may carry over."""
+    start, end = get_grid_point(-7000, -6900), get_grid_point(7000, 6900)
+    distances = []
+
+    for index in range(4):
+        build_street_files(street_grid_path, tmp_path / str(index), [Profile.FOOT])
+        router = StreetRouter(tmp_path / str(index), [Profile.FOOT])
+        distances.append(router.find_route(Profile.FOOT, start, end).distance_meters)
+
+    assert distances == pytest.approx([27_800] * 4, rel=0.01)
+
+
 def test_map_without_roads_fails_with_the_profile_name(tmp_path):
     builder = OsmBuilder()
     builder.add_way([GRID_CENTER, get_grid_point(100, 0)], {"highway": "footway"})
