@@ -6,14 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import type { Alert } from '../../services/generated';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
-import {
-  Column,
-  Icon,
-  InlineIcon,
-  ModalSheet,
-  Text,
-  Touchable,
-} from '../common';
+import { Column, Icon, ModalSheet, Text, Touchable } from '../common';
 
 export function DisruptionBanner({ alerts }: { alerts: Alert[] }) {
   const { t } = useTranslation();
@@ -36,7 +29,7 @@ export function DisruptionBanner({ alerts }: { alerts: Alert[] }) {
         onPress={() => setIsOpen(true)}
         style={styles.banner}
       >
-        <InlineIcon icon={TriangleAlert} size={18} color="warning" />
+        <Icon icon={TriangleAlert} size={18} color="warning" />
         <Column gap="none" fill>
           <Text variant="label" color="warning" numberOfLines={2}>
             {firstAlert.title}

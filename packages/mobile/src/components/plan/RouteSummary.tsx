@@ -74,7 +74,7 @@ function SummaryContent({
             />
           ))}
         </Row>
-        <Text variant="title" tabular>
+        <Text variant="title" tabular style={styles.duration}>
           {formatDuration(route.durationMin)}
         </Text>
       </Row>
@@ -141,5 +141,6 @@ const styles = StyleSheet.create({
   summary: { gap: 10 },
   shrinking: { flexShrink: 1 },
   headline: { alignItems: 'flex-start' },
+  duration: { flexShrink: 0 },
   timeAndTags: { flexShrink: 1, rowGap: spacing.xs, paddingTop: 2 },
 });
