@@ -3,17 +3,15 @@
 import asyncio
 import faulthandler
 import gc
-import subprocess
 import sys
-from importlib import import_module
 
 from daphne.cli import CommandLineInterface
 from daphne.http_protocol import HTTPFactory
-from daphne.server import Server
-from django.conf import settings
+from daphne.server import Server, twisted_loop
 
+from config.allocator import configure_allocator
 from config.body_limit import BoundedHTTPFactory
-from pendlo.routing.transit.warm_up import compile_search
+from config.warm_up import warm_up_process
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 128 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -30,11 +28,12 @@ class PendloServer(Server):  # type: ignore[misc]
         self._http_factory = BoundedHTTPFactory(self)
 
     def run(self) -> None:
-        _warm_up()
+        warm_up_process()
         super().run()
         # The interpreter's exit joins every thread, including one that waits for a database lock.
         faulthandler.dump_traceback_later(SHUTDOWN_TIMEOUT_SECONDS, exit=True)
         self._finish_applications()
+        # OSRM's bindings report each of their types that is not collected at the exit.
         gc.unfreeze()
 
     def kill_all_applications(self) -> None:
@@ -48,18 +47,7 @@ class PendloServer(Server):  # type: ignore[misc]
             if "application_instance" in details
         ]
         if instances:
-            asyncio.get_event_loop().run_until_complete(asyncio.wait(instances))
-
-
-def _warm_up() -> None:
-    # A child fills Numba's disk cache, because the compiler never releases its 70 MB.
-    command = "from pendlo.routing.transit.warm_up import compile_search; compile_search()"
-    subprocess.run([sys.executable, "-c", command], check=True)
-    compile_search()
-    import_module(settings.ROOT_URLCONF)
-    # A full collection would otherwise pause the process to traverse every imported module.
-    gc.collect()
-    gc.freeze()
+            twisted_loop.run_until_complete(asyncio.wait(instances))
 
 
 class PendloCommandLineInterface(CommandLineInterface):  # type: ignore[misc]
@@ -76,4 +64,5 @@ class PendloCommandLineInterface(CommandLineInterface):  # type: ignore[misc]
 
 
 if __name__ == "__main__":
+    configure_allocator(twisted_loop)
     PendloCommandLineInterface().run([*sys.argv[1:], "config.asgi:application"])
