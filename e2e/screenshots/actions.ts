@@ -1,11 +1,13 @@
 // Steps that the capture scripts share: pressing controls, and delaying or failing requests.
 import type { Page } from '@playwright/test';
 
-import { API_URL, expect } from '../support/index.ts';
+import { advanceClock, API_URL, expect } from '../support/index.ts';
 import { getButton } from '../support/steps.ts';
 import { captureState } from './capture.ts';
 
 const OFFLINE_PATTERN = /^(Offline|You’re offline)/;
+const DISABLE_REQUEST_TIMEOUT_SCRIPT =
+  "Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { value: 0, writable: true })";
 
 /** A dialog comes last in the DOM, so its button wins over one of the same name on the screen. */
 export function pressLastButton(
@@ -23,6 +25,23 @@ export function waitForText(page: Page, text: string | RegExp): Promise<void> {
   return expect(
     page.getByText(text).filter({ visible: true }).first()
   ).toBeVisible();
+}
+
+/**
+ * Moves the server's clock by `minutes` and reconnects `page`, which refetches. The app reads the
+ * time from a response's Date header, so its clock would otherwise jump between two variants.
+ */
+export async function shiftAppClock(
+  page: Page,
+  minutes: number
+): Promise<void> {
+  await page.context().setOffline(true);
+  await waitForText(page, OFFLINE_PATTERN);
+  await advanceClock(minutes);
+  const profileResponse = page.waitForResponse(`${API_URL}/me`);
+  await page.context().setOffline(false);
+  await (await profileResponse).finished();
+  await expect(page.getByText(OFFLINE_PATTERN)).toHaveCount(0);
 }
 
 /** Answers requests to `path` with an API error, after `delay` has resolved. */
@@ -54,10 +73,9 @@ export async function captureLoadingAndError(
   path: string,
   openScreen: () => Promise<unknown>
 ): Promise<void> {
-  // The capture can outlast the app's request timeout.
-  await page.evaluate(
-    "Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { value: 0, writable: true })"
-  );
+  // The capture can outlast the app's request timeout, and `openScreen` may reload the page.
+  await page.evaluate(DISABLE_REQUEST_TIMEOUT_SCRIPT);
+  await page.addInitScript(DISABLE_REQUEST_TIMEOUT_SCRIPT);
   let releaseRequests = (): void => undefined;
   const release = new Promise<void>(resolve => (releaseRequests = resolve));
   await failRequests(page, path, { delay: release });

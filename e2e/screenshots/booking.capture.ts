@@ -1,12 +1,21 @@
 // Ride detail in each booking state.
 import type { Page } from '@playwright/test';
 
-import { advanceClock, test, type TestUser } from '../support/index.ts';
+import {
+  advanceClock,
+  getServerTime,
+  test,
+  WORK,
+  type TestUser,
+} from '../support/index.ts';
 import { searchCommute } from '../support/plan.ts';
 import {
   bookSeat,
+  createBookedRide,
   DRIVER,
   findRideToWork,
+  MEETING_POINT,
+  openFirstBooking,
   publishOffer,
 } from '../support/rides.ts';
 import {
@@ -69,6 +78,27 @@ test('booking', async ({ createUser, openApp }) => {
   await driver.api.post(`/offers/${offer.id}/cancel`);
   await waitForText(page, 'Gets you there by');
   await captureState(page, 'ride-cancelled');
+});
+
+test('follow-up rides', async ({ createUser, openApp }) => {
+  const { driver, passenger } = await createBookedRide(createUser);
+  await publishOffer(driver, { departAt: await getServerTime(26 * 60) });
+  await publishOffer(driver, {
+    originLat: WORK.lat,
+    originLon: WORK.lon,
+    destLat: MEETING_POINT.lat,
+    destLon: MEETING_POINT.lon,
+    departAt: await getServerTime(10 * 60),
+  });
+  const page = await openApp(passenger);
+  await openFirstBooking(page);
+  await pressLastButton(page, 'Expand panel');
+  const nextRideRow = page.getByTestId('follow-up-nextRide');
+  await captureState(page, 'ride-follow-ups', nextRideRow);
+
+  await nextRideRow.getByRole('button', { name: 'Request' }).click();
+  await nextRideRow.getByText('Requested').waitFor();
+  await captureState(page, 'ride-follow-ups-requested', nextRideRow);
 });
 
 test('failed requests', async ({ createUser, openApp }) => {

@@ -5,6 +5,7 @@ import {
   captureLoadingAndError,
   captureOffline,
   pressLastButton,
+  shiftAppClock,
   waitForText,
 } from './actions.ts';
 import { captureState } from './capture.ts';
@@ -37,7 +38,7 @@ test('chat', async ({ createUser, openApp }) => {
   await captureState(page, 'chat-closed');
 });
 
-test('failed message', async ({ createUser, openApp }) => {
+test('unacknowledged message', async ({ createUser, openApp }) => {
   const { passenger } = await createBookedRide(createUser);
   const page = await openApp(passenger);
   await page.routeWebSocket(
@@ -56,6 +57,12 @@ test('failed message', async ({ createUser, openApp }) => {
   await pressLastButton(page, /^Message$/);
 
   await pressLastButton(page, 'On my way');
-  await page.getByText('Not sent').waitFor({ timeout: 20_000 });
+  // The capture can outlast the acknowledgement timeout of 10 s.
+  await shiftAppClock(page, -5);
+  await waitForText(page, 'Sending');
+  await captureState(page, 'chat-sending');
+
+  await shiftAppClock(page, 6);
+  await waitForText(page, 'Not sent');
   await captureState(page, 'chat-failed');
 });

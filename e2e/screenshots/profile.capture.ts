@@ -34,6 +34,22 @@ test('profile', async ({ openApp }) => {
   }
 });
 
+test('profile without cached responses', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser());
+  await page.addInitScript("localStorage.removeItem('cache:persist:pendlo')");
+
+  for (const [name, path] of [
+    ['profile', '/me'],
+    ['profile-places', '/places'],
+  ] as const) {
+    await captureLoadingAndError(page, name, path, async () => {
+      await page.reload();
+      await pressLastButton(page, 'Profile');
+    });
+    await waitForText(page, 'Add a place');
+  }
+});
+
 test('failed change', async ({ createUser, openApp }) => {
   const page = await openApp(await createUser());
   await pressLastButton(page, 'Profile');
@@ -41,7 +57,7 @@ test('failed change', async ({ createUser, openApp }) => {
   await failRequests(page, '/me');
   await page.getByRole('switch', { name: 'Chat messages' }).click();
   await waitForText(page, 'wasn’t saved');
-  await captureState(page, 'profile-error');
+  await captureState(page, 'profile-not-saved');
 });
 
 test('editing a saved place', async ({ createUser, openApp }) => {

@@ -59,8 +59,16 @@ test('empty ride lists', async ({ createUser, openApp }) => {
   await waitForText(page, 'Ride alerts');
   await captureState(page, 'rides-find-subscribed');
 
-  // Bookings load when the app starts, so My offers shows the list's loading and error states.
-  await pressTab(page, 'My bookings');
+  // Bookings load when the app starts.
+  await captureLoadingAndError(
+    page,
+    'rides-bookings',
+    '/bookings',
+    async () => {
+      await page.reload();
+      await openRides(page, 'My bookings');
+    }
+  );
   await waitForText(page, 'No bookings yet');
   await captureState(page, 'rides-bookings-empty');
 

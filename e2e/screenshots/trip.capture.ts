@@ -8,7 +8,7 @@ import {
   openFirstBooking,
   openFirstOffer,
 } from '../support/rides.ts';
-import { pressLastButton, waitForText } from './actions.ts';
+import { pressLastButton, shiftAppClock, waitForText } from './actions.ts';
 import { captureState } from './capture.ts';
 
 async function moveDevice(page: Page, lat: number, lon: number): Promise<void> {
@@ -38,13 +38,14 @@ test('trip', async ({ createUser, openApp }) => {
   await waitForText(page, 'Markus is here');
   await captureState(page, 'trip-at-pickup');
 
-  await advanceClock(8);
+  await shiftAppClock(driverPage, 8);
   await page.reload();
   await openFirstBooking(page);
   await moveDevice(driverPage, 48.2882, 14.275);
   await waitForText(page, /min to go/);
   await captureState(page, 'trip-on-board');
   await waitForText(driverPage, 'Navigate to next stop');
+  await waitForText(driverPage, 'Sharing your location');
   await captureState(driverPage, 'drive-on-board');
 
   await driverPage.context().setOffline(true);
