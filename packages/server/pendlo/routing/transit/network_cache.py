@@ -34,8 +34,16 @@ def get_network(timetable: Timetable, index: TransitIndex, key: NetworkKey) -> N
 @cache_per_owner(1)
 def _get_cached_builder(_: Timetable) -> Callable[[Timetable, TransitIndex, NetworkKey], Network]:
     cache: LRUCache[NetworkKey, Network] = LRUCache(MAX_CACHE_BYTES, getsizeof=_compute_cache_size)
-    decorate = cached(cache, key=lambda _timetable, _index, key: key, condition=Condition())
-    return decorate(_build_window_network)
+    condition = Condition()
+
+    @cached(cache, key=lambda _timetable, _index, key: key, condition=condition)
+    def build_cached_network(timetable: Timetable, index: TransitIndex, key: NetworkKey) -> Network:
+        with condition:
+            for stale_key in [other for other in cache if other.predictions is not key.predictions]:
+                del cache[stale_key]
+        return _build_window_network(timetable, index, key)
+
+    return build_cached_network
 
 
 def _build_window_network(timetable: Timetable, index: TransitIndex, key: NetworkKey) -> Network:

@@ -16,8 +16,8 @@ from tests.routing.transit.random_timetables import SERVICE_DATES, create_timeta
 START = get_service_day_start(SERVICE_DATES[0])
 
 
-def create_key(predictions=NO_PREDICTIONS):
-    return NetworkKey(predictions, START, START + DAY_SECONDS, is_mirrored=False)
+def create_key(predictions=NO_PREDICTIONS, offset_seconds=0):
+    return NetworkKey(predictions, START + offset_seconds, START + DAY_SECONDS, is_mirrored=False)
 
 
 def create_dataset():
@@ -40,6 +40,14 @@ def test_new_predictions_get_a_new_network(dataset):
     assert get_network(*dataset, create_key(Predictions())) is not scheduled
 
 
+def test_networks_of_replaced_predictions_are_released(dataset):
+    column = weakref.ref(get_network(*dataset, create_key()).later_run)
+
+    get_network(*dataset, create_key(Predictions()))
+
+    assert column() is None
+
+
 @pytest.mark.parametrize(
     ("later_count", "is_kept"), [(MIN_NETWORK_COUNT - 1, True), (MIN_NETWORK_COUNT, False)]
 )
@@ -48,8 +56,8 @@ def test_only_the_minimum_count_of_oversized_networks_is_kept(
 ):
     monkeypatch.setattr(network_cache, "MAX_CACHE_BYTES", 300)
     first = get_network(*dataset, create_key())
-    for _ in range(later_count):
-        get_network(*dataset, create_key(Predictions()))
+    for index in range(later_count):
+        get_network(*dataset, create_key(offset_seconds=index + 1))
 
     assert (get_network(*dataset, create_key()) is first) == is_kept
 
