@@ -5,10 +5,10 @@ import {
   createBookedRide,
   DRIVER,
   findRideToWork,
-  MEETING_POINT,
   openFirstBooking,
   openFirstOffer,
   openRides,
+  publishFollowUpOffers,
   publishOffer,
 } from './support/rides.ts';
 import {
@@ -160,14 +160,7 @@ test('the return trip and the same ride next time are each requested in one tap'
   openApp,
 }) => {
   const { driver, passenger } = await createBookedRide(createUser);
-  await publishOffer(driver, { departAt: await getServerTime(26 * 60) });
-  await publishOffer(driver, {
-    originLat: WORK.lat,
-    originLon: WORK.lon,
-    destLat: MEETING_POINT.lat,
-    destLon: MEETING_POINT.lon,
-    departAt: await getServerTime(10 * 60),
-  });
+  await publishFollowUpOffers(driver);
   const page = await openApp(passenger);
   await openFirstBooking(page);
 

@@ -1,21 +1,15 @@
 // Ride detail in each booking state.
 import type { Page } from '@playwright/test';
 
-import {
-  advanceClock,
-  getServerTime,
-  test,
-  WORK,
-  type TestUser,
-} from '../support/index.ts';
+import { advanceClock, test, type TestUser } from '../support/index.ts';
 import { searchCommute } from '../support/plan.ts';
 import {
   bookSeat,
   createBookedRide,
   DRIVER,
   findRideToWork,
-  MEETING_POINT,
   openFirstBooking,
+  publishFollowUpOffers,
   publishOffer,
 } from '../support/rides.ts';
 import {
@@ -82,14 +76,7 @@ test('booking', async ({ createUser, openApp }) => {
 
 test('follow-up rides', async ({ createUser, openApp }) => {
   const { driver, passenger } = await createBookedRide(createUser);
-  await publishOffer(driver, { departAt: await getServerTime(26 * 60) });
-  await publishOffer(driver, {
-    originLat: WORK.lat,
-    originLon: WORK.lon,
-    destLat: MEETING_POINT.lat,
-    destLon: MEETING_POINT.lon,
-    departAt: await getServerTime(10 * 60),
-  });
+  await publishFollowUpOffers(driver);
   const page = await openApp(passenger);
   await openFirstBooking(page);
   await pressLastButton(page, 'Expand panel');

@@ -93,3 +93,15 @@ export async function openFirstOffer(page: Page): Promise<void> {
   await openRides(page, 'My offers');
   await page.getByTestId('offer-card').first().click();
 }
+
+/** Publishes the return trip of `publishOffer`'s ride, and the same ride on the next day. */
+export async function publishFollowUpOffers(driver: TestUser): Promise<void> {
+  await publishOffer(driver, { departAt: await getServerTime(26 * 60) });
+  await publishOffer(driver, {
+    originLat: WORK.lat,
+    originLon: WORK.lon,
+    destLat: MEETING_POINT.lat,
+    destLon: MEETING_POINT.lon,
+    departAt: await getServerTime(10 * 60),
+  });
+}

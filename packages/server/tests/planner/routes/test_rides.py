@@ -25,13 +25,8 @@ STATION_A, STATION_H = build_stop(-7000, 0, "A"), build_stop(7000, 0, "H")
 
 
 @pytest.fixture(autouse=True)
-def clock(time_machine):
+def region(activate_region, time_machine):
     time_machine.move_to(NOW, tick=False)
-    return time_machine
-
-
-@pytest.fixture(autouse=True)
-def region(activate_region, clock):
     feed = FeedBuilder().add_route("S1", route_type=RAIL_ROUTE_TYPE)
     feed.add_trip("A 11:40, H 11:52", "noon", line="S1")
     return activate_region(feed.add_trip("A 12:20, H 12:32", "afternoon", line="S1"))
@@ -59,15 +54,15 @@ class TestDirectRide:
 
         assert route["co2Grams"] == pytest.approx(12 * 170 / 3, abs=3)
 
-    def test_is_omitted_once_booking_has_closed(self, planner, clock):
+    def test_is_omitted_once_booking_has_closed(self, planner, time_machine):
         create_offer()
-        clock.move_to(DEPART_AT.replace(minute=1, hour=9))
+        time_machine.move_to(DEPART_AT.replace(minute=1, hour=9))
 
         assert planner.list_routes(START, END, "12:00", "ride") == []
 
-    def test_stays_listed_for_a_confirmed_passenger(self, planner, clock):
+    def test_stays_listed_for_a_confirmed_passenger(self, planner, time_machine):
         create_confirmed_booking(create_offer(), planner.user)
-        clock.move_to(DEPART_AT.replace(minute=1, hour=9))
+        time_machine.move_to(DEPART_AT.replace(minute=1, hour=9))
 
         [route] = planner.list_routes(START, END, "12:00", "ride")
 
