@@ -14,7 +14,9 @@ MAX_COMFORTABLE_MINUTES = {Mode.WALK: 60, Mode.BIKE: 90}
 def find_direct_routes(context: PlanningContext, query: RouteQuery) -> dict[Mode, Route]:
     """Returns the route of every selected street mode that has one."""
     routes = {}
-    for mode in (mode for mode in _list_street_modes(query) if mode in query.modes):
+    for mode in _list_street_modes(query):
+        if mode not in query.modes:
+            continue
         leg = build_street_leg(
             context.region.streets, mode, query.origin, query.destination, query.local_time
         )

@@ -91,6 +91,12 @@ def list_combinations(planner, *args, **kwargs):
     return [route for route in routes if len(get_vehicle_modes(route)) > 1]
 
 
+def build_feed_with_bus(bus_stop, bus_trip, train_trip):
+    feed = FeedBuilder().add_route("S1", route_type=RAIL_ROUTE_TYPE)
+    feed.add_stop(bus_stop.name, bus_stop.point).add_trip(bus_trip, line="2")
+    return feed.add_trip(train_trip, line="S1")
+
+
 class TestCombinedRide:
     @pytest.mark.parametrize(("time", "time_kind"), [("11:55", "depart"), ("12:45", "arrive")])
     def test_reaches_the_train(self, planner, time, time_kind):
@@ -122,9 +128,7 @@ class TestCombinedRide:
     def test_is_listed_beside_a_direct_ride_that_is_slower_than_transit(
         self, planner, activate_region
     ):
-        feed = FeedBuilder().add_route("S1", route_type=RAIL_ROUTE_TYPE)
-        feed.add_stop("village", VILLAGE.point).add_trip("village 12:45, H 13:00", line="2")
-        activate_region(feed.add_trip("A 12:20, H 12:32", line="S1"))
+        activate_region(build_feed_with_bus(VILLAGE, "Village 12:45, H 13:00", "A 12:20, H 12:32"))
         create_offer(origin=VILLAGE, destination=STATION_A)
         create_offer(origin=VILLAGE, destination=STATION_H)
 
@@ -133,9 +137,7 @@ class TestCombinedRide:
     def test_does_not_save_time_by_leaving_before_the_requested_time(
         self, planner, activate_region
     ):
-        feed = FeedBuilder().add_route("S1", route_type=RAIL_ROUTE_TYPE)
-        feed.add_stop("village", VILLAGE.point).add_trip("village 12:26, H 12:50", line="2")
-        activate_region(feed.add_trip("A 12:20, H 12:32", line="S1"))
+        activate_region(build_feed_with_bus(VILLAGE, "Village 12:26, H 12:50", "A 12:20, H 12:32"))
         create_offer(origin=VILLAGE, destination=STATION_A)
 
         assert list_combinations(planner, VILLAGE.point, "H", "12:25") == []
@@ -143,9 +145,7 @@ class TestCombinedRide:
     def test_does_not_save_time_by_arriving_after_the_requested_time(
         self, planner, activate_region
     ):
-        feed = FeedBuilder().add_route("S1", route_type=RAIL_ROUTE_TYPE)
-        feed.add_stop("works", WORKS.point).add_trip("A 11:25, works 11:45", line="2")
-        activate_region(feed.add_trip("A 11:40, H 11:52", line="S1"))
+        activate_region(build_feed_with_bus(WORKS, "A 11:25, Works 11:45", "A 11:40, H 11:52"))
         create_offer(origin=STATION_H, destination=WORKS)
 
         assert list_combinations(planner, "A", WORKS.point, "11:46", timeKind="arrive") == []
